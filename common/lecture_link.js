@@ -1,0 +1,95 @@
+// React Native's URL class differs from Node's, so this module parses with regular expressions.
+const VIDEO_ID_PATTERN = /^[\w-]{11}$/;
+const PLAYLIST_ID_PATTERN = /^[\w-]{2,64}$/;
+// Mixes, Watch Later and the liked lists belong to one viewer; the Data API cannot list them.
+const PERSONAL_PLAYLIST_PATTERN = /^(RD|LL|WL$|LM$)/;
+const URL_TOKEN_PATTERN = /[\w.~:/?#@&=%+-]+/g;
+const YOUTUBE_URL_PATTERN =
+  /^(?:https?:\/\/)?(?:(?:www|m|music)\.)?(youtube\.com|youtube-nocookie\.com|youtu\.be)(\/[^?#&]*)(.*)$/i;
+const VIDEO_PATH_PATTERN = /^\/(?:embed|live|shorts|v|watch)\/([^/]+)\/?$/i;
+const QUERY_PATH_PATTERN = /^\/(?:watch|playlist|embed(?:\/videoseries)?)\/?$/i;
+const START_TIME_PATTERN =
+  /^(?:(\d{1,3})h)?(?:(\d{1,5})m)?(?:(\d{1,7})(?:\.\d+)?s?)?$/i;
+
+export function isVideoId(text) {
+  return typeof text === 'string' && VIDEO_ID_PATTERN.test(text);
+}
+
+function isPublicPlaylistId(text = '') {
+  return (
+    PLAYLIST_ID_PATTERN.test(text) && !PERSONAL_PLAYLIST_PATTERN.test(text)
+  );
+}
+
+// Reads the query and the fragment alike, because `t` appears in both.
+function parseParameters(queryAndFragment) {
+  return new Map(queryAndFragment.split(/[?#&]/).map(pair => pair.split('=')));
+}
+
+function parseStartSeconds(text) {
+  const match = text ? START_TIME_PATTERN.exec(text) : null;
+  if (!match) {
+    return null;
+  }
+  const [, hours = 0, minutes = 0, seconds = 0] = match;
+  return Number(hours) * 3600 + Number(minutes) * 60 + Number(seconds);
+}
+
+// Removes a label joined to the scheme ("Link:https://…") and closing punctuation.
+function trimUrlToken(token) {
+  const schemeIndex = Math.max(token.search(/https?:\/\//i), 0);
+  return token.slice(schemeIndex).replace(/[.?:]{1,3}$/, '');
+}
+
+function parseYouTubeUrl(url) {
+  const match = YOUTUBE_URL_PATTERN.exec(url);
+  if (!match) {
+    return null;
+  }
+  const [, host, path, queryAndFragment] = match;
+  const parameters = parseParameters(queryAndFragment);
+
+  let candidateId;
+  if (host.toLowerCase() === 'youtu.be') {
+    candidateId = path.split('/')[1];
+  } else if (QUERY_PATH_PATTERN.test(path)) {
+    candidateId = parameters.get('v');
+  } else if (VIDEO_PATH_PATTERN.test(path)) {
+    candidateId = VIDEO_PATH_PATTERN.exec(path)[1];
+  } else {
+    return null;
+  }
+
+  const videoId = isVideoId(candidateId) ? candidateId : null;
+  const listId = parameters.get('list');
+  const playlistId = isPublicPlaylistId(listId) ? listId : null;
+  if (!videoId && !playlistId) {
+    return null;
+  }
+  const startSeconds = videoId
+    ? parseStartSeconds(parameters.get('t') ?? parameters.get('start'))
+    : null;
+  return {videoId, playlistId, startSeconds};
+}
+
+// Returns {videoId, playlistId, startSeconds} (each nullable) for the first
+// supported link in `text`, or null if there is none.
+export function parseLectureLink(text) {
+  const tokens = text.replace(/&amp;/g, '&').match(URL_TOKEN_PATTERN) ?? [];
+  for (const token of tokens) {
+    const link = parseYouTubeUrl(trimUrlToken(token));
+    if (link) {
+      return link;
+    }
+  }
+  return null;
+}
+
+export function buildVideoUrl(videoId, seconds = null) {
+  const url = `https://www.youtube.com/watch?v=${videoId}`;
+  return seconds === null ? url : `${url}&t=${Math.floor(seconds)}`;
+}
+
+export function buildPlaylistUrl(playlistId) {
+  return `https://www.youtube.com/playlist?list=${playlistId}`;
+}
