@@ -1,0 +1,27 @@
+import {Platform} from 'react-native';
+
+import {GoogleAccount, ICloudContainer} from '../../../modules/cloud-storage';
+import {fetchIsOnline} from '../system_state';
+import {createDriveStorage} from './drive_storage';
+import {createICloudStorage} from './icloud_storage';
+
+const DRIVE_API_ORIGIN = 'https://www.googleapis.com';
+
+export function createCloudStorage() {
+  return Platform.OS === 'ios'
+    ? createICloudStorage({
+        container: ICloudContainer,
+        fetchIsOnline,
+        waitForDelay,
+      })
+    : createDriveStorage({
+        account: GoogleAccount,
+        apiOrigin: DRIVE_API_ORIGIN,
+        fetch,
+        waitForDelay,
+      });
+}
+
+function waitForDelay(delayMs) {
+  return new Promise(resolve => setTimeout(resolve, delayMs));
+}

@@ -1,0 +1,170 @@
+import {applicationId} from 'expo-application';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
+import {Linking} from 'react-native';
+import YoutubeIframe, {
+  PLAYER_ERRORS,
+  PLAYER_STATES,
+} from 'react-native-youtube-iframe';
+
+// YouTube requires a Referer that identifies the app. Nothing is requested from this host.
+const PAGE_BASE_URL = `https://${applicationId}/`;
+const READY_TIMEOUT_MS = 20000;
+const UNAVAILABLE_VIDEO_ERRORS = [
+  PLAYER_ERRORS.INVALID_PARAMETER,
+  PLAYER_ERRORS.VIDEO_NOT_FOUND,
+  PLAYER_ERRORS.EMBED_NOT_ALLOWED,
+];
+// Buffering, cued and unstarted also occur on the way to playing, so they are not reported.
+const REPORTED_STATES = [
+  PLAYER_STATES.PLAYING,
+  PLAYER_STATES.PAUSED,
+  PLAYER_STATES.ENDED,
+];
+
+export function YoutubeEmbed({
+  ref,
+  videoId,
+  startSeconds,
+  width,
+  height,
+  isPlaying,
+  playbackRate,
+  onReady,
+  onPlayingChange,
+  onEnded,
+  onProgress,
+  onPlaybackRateChange,
+  onError,
+  onProcessTermination,
+}) {
+  const [status, setStatus] = useState('loading');
+  const iframeRef = useRef(null);
+  const pendingSeekSecondsRef = useRef(null);
+  // What the player last reported or was last sent. A prop that only repeats a report is not sent
+  // back, because two crossing messages would otherwise toggle the player forever.
+  const playerStateRef = useRef({isPlaying: false, playbackRate: 1});
+
+  const reportTimeout = useEffectEvent(() => reportError('load_failed'));
+  useEffect(() => {
+    if (status === 'loading') {
+      const timeoutId = setTimeout(() => reportTimeout(), READY_TIMEOUT_MS);
+      return () => clearTimeout(timeoutId);
+    }
+  }, [status]);
+
+  useEffect(() => {
+    if (status === 'ready' && pendingSeekSecondsRef.current !== null) {
+      iframeRef.current.seekTo(pendingSeekSecondsRef.current, true);
+    }
+  }, [status]);
+
+  useEffect(() => {
+    if (status !== 'ready' || isPlaying === playerStateRef.current.isPlaying) {
+      return;
+    }
+    playerStateRef.current.isPlaying = isPlaying;
+    if (isPlaying) {
+      iframeRef.current.playVideo();
+    } else {
+      iframeRef.current.pauseVideo();
+    }
+  }, [status, isPlaying]);
+
+  useEffect(() => {
+    if (
+      status === 'ready' &&
+      playbackRate !== playerStateRef.current.playbackRate
+    ) {
+      playerStateRef.current.playbackRate = playbackRate;
+      iframeRef.current.setPlaybackRate(playbackRate);
+    }
+  }, [status, playbackRate]);
+
+  useImperativeHandle(ref, () => ({seekTo}));
+
+  function seekTo(seconds) {
+    if (status === 'ready') {
+      iframeRef.current.seekTo(seconds, true);
+      // Seeking does not resume, and the report of a pause may still be in transit.
+      if (isPlaying) {
+        iframeRef.current.playVideo();
+      }
+    } else {
+      pendingSeekSecondsRef.current = seconds;
+    }
+    onProgress(seconds);
+  }
+
+  function handleReady({duration}) {
+    if (status !== 'loading') {
+      return;
+    }
+    setStatus('ready');
+    onReady({durationSec: duration || null});
+  }
+
+  function handleStateChange(state) {
+    if (!REPORTED_STATES.includes(state)) {
+      return;
+    }
+    playerStateRef.current.isPlaying = state === PLAYER_STATES.PLAYING;
+    onPlayingChange(playerStateRef.current.isPlaying);
+    if (state === PLAYER_STATES.ENDED) {
+      onEnded();
+    }
+  }
+
+  function handlePlaybackRateChange(reportedRate) {
+    playerStateRef.current.playbackRate = reportedRate;
+    onPlaybackRateChange(reportedRate);
+  }
+
+  // playerError is undefined for a code that the library does not know.
+  function handlePlayerError(playerError) {
+    reportError(
+      UNAVAILABLE_VIDEO_ERRORS.includes(playerError)
+        ? 'unavailable'
+        : 'load_failed',
+    );
+  }
+
+  function reportError(reason) {
+    setStatus('failed');
+    onError(reason);
+  }
+
+  return (
+    <YoutubeIframe
+      ref={iframeRef}
+      videoId={videoId}
+      width={width}
+      height={height}
+      useLocalHTML
+      baseUrlOverride={PAGE_BASE_URL}
+      initialPlayerParams={{start: Math.floor(startSeconds)}}
+      webViewProps={{
+        scrollEnabled: false,
+        onContentProcessDidTerminate: onProcessTermination,
+        onRenderProcessGone: onProcessTermination,
+        onOpenWindow: openPlayerLink,
+      }}
+      onReady={handleReady}
+      onChangeState={handleStateChange}
+      onProgress={onProgress}
+      onPlaybackRateChange={handlePlaybackRateChange}
+      onError={handlePlayerError}
+    />
+  );
+}
+
+function openPlayerLink({nativeEvent: {targetUrl}}) {
+  if (targetUrl.startsWith('https://')) {
+    Linking.openURL(targetUrl);
+  }
+}
