@@ -1,4 +1,6 @@
+import {decodePoints, encodePoints} from '../src/ink/stroke_codec';
 import {NEUTRAL_PRESSURE} from '../src/ink/stroke_points';
+import {simplifyPoints} from '../src/ink/stroke_simplification';
 
 const DEFAULT_PAYLOADS = {
   text: {text: 'Eigenvalues', color: '#14181F', fontSize: 18},
@@ -67,4 +69,11 @@ export function createElement(kind, overrides = {}) {
     ...overrides,
     payload: {...DEFAULT_PAYLOADS[kind], ...overrides.payload},
   };
+}
+
+// Converts unsimplified {tool, color, width, points} input to the stroke that a page would hold.
+export function createStoredStroke(input) {
+  const simplifiedPoints = simplifyPoints(input.points, input.width);
+  const points = decodePoints(encodePoints(simplifiedPoints));
+  return createStroke([], {...input, points});
 }

@@ -71,6 +71,18 @@ export function getUnionBounds(boundsList) {
   });
 }
 
+// first and second must intersect.
+export function getIntersectionBounds(first, second) {
+  const x = Math.max(first.x, second.x);
+  const y = Math.max(first.y, second.y);
+  return {
+    x,
+    y,
+    w: Math.min(first.x + first.w, second.x + second.w) - x,
+    h: Math.min(first.y + first.h, second.y + second.h) - y,
+  };
+}
+
 // Adds margin on every side.
 export function inflateBounds({x, y, w, h}, margin) {
   return {x: x - margin, y: y - margin, w: w + 2 * margin, h: h + 2 * margin};

@@ -1,0 +1,71 @@
+import {LRUCache} from 'lru-cache';
+import {createAreaImage, createEncodedImage} from './skia_objects';
+
+const MAX_ENCODED_BYTES = 96 * 1024 * 1024;
+const MAX_DECODED_BYTES = 64 * 1024 * 1024;
+const BYTES_PER_PIXEL = 4;
+
+// The path, for the files service, of an image element's payload.fileName.
+export function getImagePath(fileName) {
+  return `documents/images/${fileName}`;
+}
+
+// Holds image files, and the pixels of those drawn most recently, each within a byte limit.
+export class ImageCache {
+  constructor(files) {
+    this.files = files;
+    this.pendingLoads = new Map();
+    this.encodedImages = new LRUCache({
+      maxSize: MAX_ENCODED_BYTES,
+      dispose: image => image.dispose(),
+    });
+    this.decodedImages = new LRUCache({
+      maxSize: MAX_DECODED_BYTES,
+      sizeCalculation: image =>
+        image.width() * image.height() * BYTES_PER_PIXEL,
+      dispose: image => image.dispose(),
+      memoMethod: fileName => this.decodeImage(fileName),
+    });
+  }
+
+  hasImage(fileName) {
+    return this.encodedImages.has(fileName);
+  }
+
+  // Returns an SkImage that the cache owns, or null if the file is not loaded.
+  getImage(fileName) {
+    return this.encodedImages.get(fileName)
+      ? this.decodedImages.memo(fileName)
+      : null;
+  }
+
+  // Resolves to false if the file is missing or is not an image.
+  async loadImage(fileName) {
+    if (this.hasImage(fileName)) {
+      return true;
+    }
+    if (!this.pendingLoads.has(fileName)) {
+      const load = this.readImage(fileName).finally(() =>
+        this.pendingLoads.delete(fileName),
+      );
+      this.pendingLoads.set(fileName, load);
+    }
+    return this.pendingLoads.get(fileName);
+  }
+
+  async readImage(fileName) {
+    const path = getImagePath(fileName);
+    const bytes = await this.files.readBytes(path).catch(() => null);
+    const image = bytes?.length ? createEncodedImage(bytes) : null;
+    if (image) {
+      this.encodedImages.set(fileName, image, {size: bytes.length});
+    }
+    return Boolean(image);
+  }
+
+  decodeImage(fileName) {
+    const image = this.encodedImages.get(fileName);
+    const bounds = {x: 0, y: 0, w: image.width(), h: image.height()};
+    return createAreaImage(bounds, 1, canvas => canvas.drawImage(image, 0, 0));
+  }
+}

@@ -1,0 +1,86 @@
+import {getUnionBounds, inflateBounds} from '../ink/item_bounds';
+import {PAGE_BOUNDS} from '../ink/page_size';
+import {
+  beginLayer,
+  clipToBounds,
+  createOutlinePath,
+  getPaint,
+} from './skia_objects';
+import {getStrokeStyle} from './stroke_style';
+import {listTilePositions, Tile} from './tile';
+
+function getPathBounds(path) {
+  const {x, y, width, height} = path.getBounds();
+  return {x, y, w: width, h: height};
+}
+
+// Draws a StrokeRecorder's stroke. Its finished parts are drawn once onto transparent tiles, so
+// a frame builds one short path however long the stroke is.
+export class LiveStrokeRenderer {
+  // scale is in pixels per page point.
+  constructor(recorder, scale) {
+    this.recorder = recorder;
+    this.scale = scale;
+    this.style = getStrokeStyle(recorder);
+    this.tiles = new Map();
+    this.finishedCount = 0;
+    this.finishedBounds = null;
+  }
+
+  // Draws the whole stroke, in page points, clipped to the page.
+  drawStroke(canvas) {
+    const {finishedOutlines} = this.recorder;
+    while (this.finishedCount < finishedOutlines.length) {
+      this.drawOnTiles(finishedOutlines[this.finishedCount++]);
+    }
+    const outline = this.recorder.getActiveOutline();
+    if (outline.length === 0) {
+      return;
+    }
+
+    const path = createOutlinePath(outline);
+    const saveCount = canvas.save();
+    clipToBounds(canvas, PAGE_BOUNDS);
+    // A translucent stroke's parts are joined in an opaque layer, or their overlaps would be darker.
+    const needsLayer = this.style.opacity < 1 && this.finishedCount > 0;
+    if (needsLayer) {
+      const bounds = getUnionBounds([this.finishedBounds, getPathBounds(path)]);
+      const layerBounds = inflateBounds(bounds, 1 / this.scale);
+      beginLayer(canvas, getPaint(this.style), layerBounds);
+    }
+    this.tiles.forEach(tile => tile.drawImage(canvas));
+    const paint = needsLayer ? this.getOpaquePaint() : getPaint(this.style);
+    canvas.drawPath(path, paint);
+    canvas.restoreToCount(saveCount);
+    path.dispose();
+  }
+
+  getOpaquePaint() {
+    return getPaint({color: this.style.color});
+  }
+
+  drawOnTiles(outline) {
+    const path = createOutlinePath(outline);
+    const bounds = getPathBounds(path);
+    listTilePositions(bounds, this.scale).forEach(position => {
+      if (!this.tiles.has(position.key)) {
+        this.tiles.set(position.key, new Tile(position));
+      }
+      this.tiles
+        .get(position.key)
+        .updateImage(bounds, canvas =>
+          canvas.drawPath(path, this.getOpaquePaint()),
+        );
+    });
+    this.finishedBounds = getUnionBounds([
+      this.finishedBounds ?? bounds,
+      bounds,
+    ]);
+    path.dispose();
+  }
+
+  dispose() {
+    this.tiles.forEach(tile => tile.dispose());
+    this.tiles.clear();
+  }
+}

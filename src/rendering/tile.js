@@ -1,0 +1,102 @@
+import {
+  BlendMode,
+  FilterMode,
+  MipmapMode,
+  Skia,
+} from '@shopify/react-native-skia';
+import {inflateBounds} from '../ink/item_bounds';
+import {PAGE_HEIGHT, PAGE_WIDTH} from '../ink/page_size';
+import {clipToBounds, toSkiaRect} from './skia_objects';
+
+const TILE_SIZE_PX = 256;
+const TILE_RECT = {x: 0, y: 0, width: TILE_SIZE_PX, height: TILE_SIZE_PX};
+
+let workspace;
+
+// All tiles are drawn on one CPU surface and keep only a snapshot of it.
+function getWorkspace() {
+  if (!workspace) {
+    const surface = Skia.Surface.Make(TILE_SIZE_PX, TILE_SIZE_PX);
+    const copyPaint = Skia.Paint();
+    copyPaint.setBlendMode(BlendMode.Src);
+    // Anti-aliased edges would show as seams between tiles.
+    const tilePaint = Skia.Paint();
+    tilePaint.setAntiAlias(false);
+    workspace = {surface, canvas: surface.getCanvas(), copyPaint, tilePaint};
+  }
+  return workspace;
+}
+
+function listTileIndices(start, end, pageLength, scale) {
+  const tileLength = TILE_SIZE_PX / scale;
+  const first = Math.floor(Math.max(start, 0) / tileLength);
+  const count = Math.ceil(Math.min(end, pageLength) / tileLength) - first;
+  return Array.from({length: count}, (_, offset) => first + offset);
+}
+
+// Returns the {key, column, row, scale} of each tile that covers the part of bounds on the page.
+export function listTilePositions({x, y, w, h}, scale) {
+  const columns = listTileIndices(x, x + w, PAGE_WIDTH, scale);
+  return listTileIndices(y, y + h, PAGE_HEIGHT, scale).flatMap(row =>
+    columns.map(column => ({
+      key: `${scale} ${column} ${row}`,
+      column,
+      row,
+      scale,
+    })),
+  );
+}
+
+// A square of pixels on a page's pixel grid at scale pixels per point.
+export class Tile {
+  constructor({key, column, row, scale}) {
+    const size = TILE_SIZE_PX / scale;
+    this.key = key;
+    this.scale = scale;
+    this.leftPx = column * TILE_SIZE_PX;
+    this.topPx = row * TILE_SIZE_PX;
+    this.bounds = {x: column * size, y: row * size, w: size, h: size};
+    this.image = null;
+  }
+
+  // Calls drawContent(canvas, clipBounds) to draw, in page points, over the pixels that bounds touches.
+  updateImage(bounds, drawContent) {
+    const {surface, canvas, copyPaint} = getWorkspace();
+    const {scale} = this;
+    if (this.image) {
+      canvas.drawImage(this.image, 0, 0, copyPaint);
+    } else {
+      canvas.clear(Skia.Color('transparent'));
+    }
+    const clipBounds = inflateBounds(bounds, 1 / scale);
+    const saveCount = canvas.save();
+    try {
+      canvas.translate(-this.leftPx, -this.topPx);
+      canvas.scale(scale, scale);
+      clipToBounds(canvas, clipBounds);
+      // The clip is rounded to whole pixels, so it can be up to half a pixel larger.
+      drawContent(canvas, inflateBounds(clipBounds, 1 / scale));
+    } finally {
+      canvas.restoreToCount(saveCount);
+    }
+    this.image?.dispose();
+    this.image = surface.makeImageSnapshot();
+  }
+
+  drawImage(canvas) {
+    canvas.drawImageRectOptions(
+      this.image,
+      TILE_RECT,
+      toSkiaRect(this.bounds),
+      FilterMode.Linear,
+      MipmapMode.None,
+      getWorkspace().tilePaint,
+    );
+  }
+
+  // A picture that recorded the image keeps the pixels alive for as long as it needs them.
+  dispose() {
+    this.image?.dispose();
+    this.image = null;
+  }
+}
