@@ -1,0 +1,98 @@
+import {decodePoints, encodePoints} from '../../ink/stroke_codec';
+import {normalizeSearchText} from '../../utils/search_text';
+
+function getSearchText({text, label, cells}) {
+  return normalizeSearchText(text ?? label ?? cells?.flat().join(' ') ?? '');
+}
+
+// An item is a stroke or an element.
+export function createItemRepository({database}) {
+  function listStrokes(pageId) {
+    const strokes = database.getAllSync(
+      `SELECT id, 'stroke' AS kind, z, tool, color, width, points, video_id, video_time_ms
+       FROM strokes WHERE page_id = ?`,
+      [pageId],
+    );
+    for (const stroke of strokes) {
+      stroke.points = decodePoints(stroke.points);
+    }
+    return strokes;
+  }
+
+  function listElements(pageId) {
+    return database
+      .getAllSync(
+        `SELECT id, kind, z, x, y, w, h, rotation, payload, video_id, video_time_ms
+         FROM elements WHERE page_id = ?`,
+        [pageId],
+      )
+      .map(row => ({...row, payload: JSON.parse(row.payload)}));
+  }
+
+  function saveStroke(pageId, stroke) {
+    database.runSync(
+      `INSERT OR REPLACE INTO strokes
+         (page_id, id, z, tool, color, width, points, video_id, video_time_ms)
+       VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+      [
+        pageId,
+        stroke.id,
+        stroke.z,
+        stroke.tool,
+        stroke.color,
+        stroke.width,
+        encodePoints(stroke.points),
+        stroke.video_id,
+        stroke.video_time_ms,
+      ],
+    );
+  }
+
+  function saveElement(pageId, element) {
+    database.runSync(
+      `INSERT OR REPLACE INTO elements
+         (page_id, id, z, kind, x, y, w, h, rotation, payload, search_text, video_id, video_time_ms)
+       VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+      [
+        pageId,
+        element.id,
+        element.z,
+        element.kind,
+        element.x,
+        element.y,
+        element.w,
+        element.h,
+        element.rotation,
+        JSON.stringify(element.payload),
+        getSearchText(element.payload),
+        element.video_id,
+        element.video_time_ms,
+      ],
+    );
+  }
+
+  return {
+    // Returns the page's items from back to front.
+    listItems(pageId) {
+      return listStrokes(pageId)
+        .concat(listElements(pageId))
+        .sort((first, second) => first.z - second.z);
+    },
+
+    saveItem(pageId, item) {
+      if (item.kind === 'stroke') {
+        saveStroke(pageId, item);
+      } else {
+        saveElement(pageId, item);
+      }
+    },
+
+    deleteItem(pageId, item) {
+      const tableName = item.kind === 'stroke' ? 'strokes' : 'elements';
+      database.runSync(
+        `DELETE FROM ${tableName} WHERE page_id = ? AND id = ?`,
+        [pageId, item.id],
+      );
+    },
+  };
+}
