@@ -1,0 +1,3 @@
+export function AccountSettingsGroup() {
+  return null;
+}

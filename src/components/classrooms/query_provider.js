@@ -1,0 +1,3 @@
+export function QueryProvider({children}) {
+  return children;
+}

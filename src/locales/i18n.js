@@ -1,0 +1,32 @@
+import {createInstance} from 'i18next';
+import {LANGUAGES} from './languages';
+
+export function createI18n() {
+  const i18n = createInstance();
+  i18n.init({
+    resources: {},
+    fallbackLng: false,
+    load: 'currentOnly',
+    initAsync: false,
+    // React Native renders text, never markup.
+    interpolation: {escapeValue: false},
+  });
+  return i18n;
+}
+
+export function activateLanguage(i18n, languageCode) {
+  if (!i18n.hasResourceBundle(languageCode, 'translation')) {
+    i18n.addResourceBundle(
+      languageCode,
+      'translation',
+      LANGUAGES[languageCode].loadMessages(),
+    );
+  }
+  i18n.changeLanguage(languageCode);
+}
+
+export function translateError(i18n, error) {
+  return i18n.t([`errors.${error.code}`, 'errors.unexpected'], {
+    ...error.params,
+  });
+}

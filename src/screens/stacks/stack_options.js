@@ -1,0 +1,5 @@
+export const STACK_SCREEN_OPTIONS = {
+  headerBackButtonDisplayMode: 'minimal',
+  headerShadowVisible: false,
+  headerTitleStyle: {fontWeight: '700'},
+};
