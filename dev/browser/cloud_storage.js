@@ -1,0 +1,3 @@
+export function createPreviewCloudStorage(_fetch) {
+  return {};
+}

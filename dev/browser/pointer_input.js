@@ -1,0 +1,3 @@
+export function BrowserPointerInput() {
+  return null;
+}
