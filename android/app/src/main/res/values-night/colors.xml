@@ -1,0 +1,3 @@
+<resources>
+  <color name="splashscreen_background">#161B24</color>
+</resources>
