@@ -1,3 +1,133 @@
-import {types} from 'mobx-state-tree';
+import {reaction, when} from 'mobx';
+import {addDisposer, getEnv, getRoot, isAlive, types} from 'mobx-state-tree';
+import {PAGE_BOUNDS} from '../ink/page_size';
+import {renderPagePng} from '../rendering/page_images';
+import {forEachInTimeSlices, yieldToEventLoop} from '../rendering/time_slicing';
 
-export const PageImageStore = types.model('PageImageStore', {});
+const CACHE_DIRECTORY = 'cache/page_images';
+const CLEANUP_DELAY_MS = 5000;
+// Widths are rounded up to a step, so that similar sizes share a file.
+const WIDTH_STEP_PX = 128;
+const MAX_WIDTH_PX = 1280;
+
+function getPageDirectory(pageId) {
+  return `${CACHE_DIRECTORY}/${pageId}`;
+}
+
+function getCachePath(page, {widthPx, region}) {
+  const regionParts = [region.x, region.y, region.w, region.h].map(Math.round);
+  const name = [page.revision, widthPx, ...regionParts].join('_');
+  return `${getPageDirectory(page.id)}/${name}.png`;
+}
+
+function roundWidth(widthPx) {
+  const stepCount = Math.max(Math.ceil(widthPx / WIDTH_STEP_PX), 1);
+  return Math.min(stepCount * WIDTH_STEP_PX, MAX_WIDTH_PX);
+}
+
+// Thumbnails and crops of saved pages, rendered on demand and cached on disk by page revision.
+export const PageImageStore = types
+  .model('PageImageStore', {})
+  .views(self => ({
+    canShowPage(pageId) {
+      const {pages, notes} = getEnv(self).repositories;
+      const page = pages.getPage(pageId);
+      return (
+        Boolean(page) &&
+        getRoot(self).lock.canAccess(notes.getNote(page.note_id).notebook_id)
+      );
+    },
+  }))
+  .actions(self => {
+    const {files, fonts, repositories} = getEnv(self);
+    let lastTask = Promise.resolve();
+
+    // Tasks run one at a time, and none starts during a stroke.
+    function enqueueTask(task, signal) {
+      const result = lastTask.then(async () => {
+        if (signal?.aborted) {
+          return null;
+        }
+        await yieldToEventLoop();
+        await when(
+          () => !isAlive(self) || !getRoot(self).workspace.editor?.is_writing,
+        );
+        return isAlive(self) ? task() : null;
+      });
+      // The caller receives the rejection through result.
+      lastTask = result.catch(() => {});
+      return result;
+    }
+
+    async function findCachedPath(request) {
+      const page = repositories.pages.getPage(request.pageId);
+      const path = page && getCachePath(page, request);
+      return path && (await files.hasFile(path)) ? path : null;
+    }
+
+    async function deleteOtherRevisions(page) {
+      const directory = getPageDirectory(page.id);
+      for (const fileName of await files.listFiles(directory)) {
+        if (!fileName.startsWith(`${page.revision}_`)) {
+          await files.deletePath(`${directory}/${fileName}`);
+        }
+      }
+    }
+
+    async function renderToCache(request) {
+      if (!isAlive(self) || !self.canShowPage(request.pageId)) {
+        return null;
+      }
+      // Both are read in one tick, so that the revision describes these items.
+      const page = repositories.pages.getPage(request.pageId);
+      const items = repositories.items.listItems(page.id);
+      const bytes = await renderPagePng(
+        {files, fonts},
+        {background: page.background, items},
+        {widthPx: request.widthPx, bounds: request.region},
+      );
+      const path = getCachePath(page, request);
+      await files.writeBytes(path, bytes);
+      await deleteOtherRevisions(page);
+      return path;
+    }
+
+    return {
+      initializeStore() {
+        const disposeReaction = reaction(
+          () => getRoot(self).data_revision,
+          () => self.deleteImagesOfDeletedPages().catch(console.error),
+          {delay: CLEANUP_DELAY_MS},
+        );
+        addDisposer(self, disposeReaction);
+      },
+
+      // Resolves to null if the page is gone, its notebook is locked, or signal aborts the render.
+      async loadImageUri({pageId, region = PAGE_BOUNDS, widthPx, signal}) {
+        if (!self.canShowPage(pageId)) {
+          return null;
+        }
+        const request = {pageId, region, widthPx: roundWidth(widthPx)};
+        const path =
+          (await findCachedPath(request)) ??
+          (await enqueueTask(
+            // An earlier task may have rendered the same image in the meantime.
+            async () =>
+              (await findCachedPath(request)) ?? renderToCache(request),
+            signal,
+          ));
+        return path && files.getUri(path);
+      },
+
+      deleteImagesOfDeletedPages() {
+        return enqueueTask(async () =>
+          forEachInTimeSlices(
+            await files.listFiles(CACHE_DIRECTORY),
+            pageId =>
+              !repositories.pages.getPage(pageId) &&
+              files.deletePath(getPageDirectory(pageId)),
+          ),
+        );
+      },
+    };
+  });
