@@ -1,0 +1,106 @@
+import {createReadStream} from 'node:fs';
+import {stat} from 'node:fs/promises';
+import {Readable} from 'node:stream';
+import {fileTypeFromFile} from 'file-type';
+import sharp from 'sharp';
+import {ApiError} from '../api_error.js';
+
+export const THUMBNAIL_CONTENT_TYPE = 'image/jpeg';
+export const THUMBNAIL_EDGE_PIXELS = 640;
+export const MAX_IMAGE_PIXELS = 64_000_000;
+const MAX_FILE_NAME_LENGTH = 120;
+
+const ENCODING_BY_CONTENT_TYPE = {
+  'image/jpeg': {format: 'jpeg', options: {quality: 90}},
+  'image/png': {format: 'png', options: {adaptiveFiltering: true}},
+  'image/webp': {format: 'webp', options: {quality: 90}},
+};
+
+// Each file is read for one request only, and the cache would keep deleted files open.
+sharp.cache(false);
+
+// sharp writes no metadata unless asked to, so re-encoding removes EXIF, GPS and XMP data.
+async function encodeImage(path, {format, options}) {
+  const image = sharp(path, {
+    autoOrient: true,
+    limitInputPixels: MAX_IMAGE_PIXELS,
+  });
+  try {
+    return await Promise.all([
+      image
+        .clone()
+        .toFormat(format, options)
+        .toBuffer({resolveWithObject: true}),
+      image
+        .clone()
+        .resize(THUMBNAIL_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS, {
+          fit: 'inside',
+          withoutEnlargement: true,
+        })
+        .flatten({background: 'white'})
+        .jpeg()
+        .toBuffer(),
+    ]);
+  } catch (error) {
+    throw new ApiError(
+      'unsupported_file_type',
+      `file must be an undamaged image of at most ${MAX_IMAGE_PIXELS} pixels`,
+      {cause: error},
+    );
+  }
+}
+
+async function processImage(path, contentType) {
+  const [{data, info}, thumbnail] = await encodeImage(
+    path,
+    ENCODING_BY_CONTENT_TYPE[contentType],
+  );
+  return {
+    properties: {
+      kind: 'image',
+      contentType,
+      byteCount: info.size,
+      // A photo's file name often holds its capture time.
+      fileName: null,
+      width: info.width,
+      height: info.height,
+    },
+    openContent: () => Readable.from(data),
+    thumbnail,
+  };
+}
+
+function sanitizeFileName(fileName = '') {
+  const characters = [...fileName.replace(/[\p{Cc}\p{Bidi_Control}]/gu, '')];
+  return characters.slice(0, MAX_FILE_NAME_LENGTH).join('').trim() || null;
+}
+
+async function processPdf(path, fileName) {
+  return {
+    properties: {
+      kind: 'pdf',
+      contentType: 'application/pdf',
+      byteCount: (await stat(path)).size,
+      fileName: sanitizeFileName(fileName),
+      width: null,
+      height: null,
+    },
+    openContent: () => createReadStream(path),
+    thumbnail: null,
+  };
+}
+
+// Types the file by its content alone. Returns {properties, openContent, thumbnail}.
+export async function processUpload({path, fileName}) {
+  const contentType = (await fileTypeFromFile(path))?.mime;
+  if (contentType === 'application/pdf') {
+    return processPdf(path, fileName);
+  }
+  if (contentType in ENCODING_BY_CONTENT_TYPE) {
+    return processImage(path, contentType);
+  }
+  throw new ApiError(
+    'unsupported_file_type',
+    'The content of file must be JPEG, PNG, WebP or PDF',
+  );
+}

@@ -1,0 +1,65 @@
+export function createSessionRepository(database) {
+  return {
+    createSession({accountId, tokenHash, expiresAt}) {
+      return database.queryFirstRow(
+        `WITH session AS (
+           INSERT INTO sessions (account_id, expires_at) VALUES ($1, $3) RETURNING id
+         )
+         INSERT INTO refresh_tokens (token_hash, session_id)
+         SELECT $2, id FROM session
+         RETURNING session_id AS id`,
+        [accountId, tokenHash, expiresAt],
+      );
+    },
+
+    // Adds a child of the presented (parent) token, extends the session, and revokes all of its tokens
+    // except the parent and the parent's children. Returns null if the parent is not valid.
+    rotateToken({parentHash, tokenHash, now, expiresAt}) {
+      return database.queryFirstRow(
+        `WITH session AS (
+           UPDATE sessions SET expires_at = $4
+           WHERE id = (SELECT session_id FROM refresh_tokens WHERE token_hash = $1)
+             AND expires_at > $3
+           RETURNING id, account_id
+         ), revoked_tokens AS (
+           DELETE FROM refresh_tokens
+           WHERE session_id = (SELECT id FROM session)
+             AND token_hash <> $1 AND parent_hash IS DISTINCT FROM $1
+         ), new_token AS (
+           INSERT INTO refresh_tokens (token_hash, parent_hash, session_id)
+           SELECT $2, $1, id FROM session
+         )
+         SELECT * FROM session`,
+        [parentHash, tokenHash, now, expiresAt],
+      );
+    },
+
+    // Returns null if the session has ended. `role` is null for a non-member, and
+    // `feed_version` is null if there is no such classroom.
+    findViewer(sessionId, classroomId) {
+      return database.queryFirstRow(
+        `SELECT
+           account_id,
+           (SELECT role FROM memberships
+            WHERE classroom_id = $2 AND account_id = sessions.account_id),
+           (SELECT feed_version FROM classrooms WHERE id = $2)
+         FROM sessions WHERE id = $1`,
+        [sessionId, classroomId],
+      );
+    },
+
+    async deleteByToken(tokenHash) {
+      await database.queryRows(
+        `DELETE FROM sessions
+         WHERE id = (SELECT session_id FROM refresh_tokens WHERE token_hash = $1)`,
+        [tokenHash],
+      );
+    },
+
+    async deleteExpired(now) {
+      await database.queryRows('DELETE FROM sessions WHERE expires_at <= $1', [
+        now,
+      ]);
+    },
+  };
+}

@@ -1,0 +1,29 @@
+import {buildApp} from './app.js';
+import {createTokenService} from './auth/token_service.js';
+import {cacheLectureProvider} from './lectures/provider_cache.js';
+import {createYouTubeClient} from './lectures/youtube_client.js';
+import {createLoggerOptions} from './logging.js';
+import {createDiskStorage} from './media/disk_storage.js';
+import {createPostgresStore} from './postgres/store.js';
+
+// Closing the returned app also ends `pool`.
+export async function buildProductionApp(settings, pool) {
+  const youTubeClient = createYouTubeClient({
+    apiKey: settings.YOUTUBE_API_KEY,
+    apiUrl: settings.YOUTUBE_API_URL,
+  });
+  const app = buildApp(
+    {
+      ...createPostgresStore(pool),
+      mediaStorage: await createDiskStorage(settings.MEDIA_DIRECTORY),
+      lectureProvider: cacheLectureProvider(youTubeClient),
+      tokenService: createTokenService(settings.TOKEN_SECRET),
+    },
+    {
+      logger: createLoggerOptions(settings.LOG_LEVEL),
+      trustProxy: settings.TRUSTED_PROXIES,
+    },
+  );
+  app.addHook('onClose', () => pool.end());
+  return app;
+}
