@@ -6,6 +6,15 @@
     <link rel="icon" href="data:," />
     <title>Scrawlback</title>
     <style>
+      @font-face {
+        font-family: NotoSans;
+        src: url(/fonts/NotoSans);
+      }
+      @font-face {
+        font-family: NotoSans;
+        src: url(/fonts/NotoSansArabic);
+        unicode-range: U+0600-06FF;
+      }
       html,
       body {
         height: 100%;

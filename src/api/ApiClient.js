@@ -4,8 +4,8 @@ const REQUEST_TIMEOUT_MS = 10000;
 
 // status is the HTTP status, or null when no response arrived.
 export class ApiError extends AppError {
-  constructor(code, message, status = null, params = {}) {
-    super(code, message, params);
+  constructor(code, message, status = null) {
+    super(code, message);
     this.name = 'ApiError';
     this.status = status;
   }
@@ -28,7 +28,6 @@ export function parseResponse(status, bodyText) {
       body?.code ?? 'server_unavailable',
       body?.message ?? `Request failed with status ${status}`,
       status,
-      body?.params,
     );
   }
   return body;

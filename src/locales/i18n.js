@@ -1,4 +1,5 @@
 import {createInstance} from 'i18next';
+import {LIMIT_BY_ERROR_CODE} from '@scrawlback/common/error_codes.js';
 import {LANGUAGES} from './languages';
 
 export function createI18n() {
@@ -27,6 +28,7 @@ export function activateLanguage(i18n, languageCode) {
 
 export function translateError(i18n, error) {
   return i18n.t([`errors.${error.code}`, 'errors.unexpected'], {
+    limit: LIMIT_BY_ERROR_CODE[error.code],
     ...error.params,
   });
 }

@@ -4,6 +4,7 @@ import {BackupStore} from './BackupStore';
 import {ClassroomStore} from './ClassroomStore';
 import {CourseStore} from './CourseStore';
 import {DeviceStore} from './DeviceStore';
+import {ElementStore} from './ElementStore';
 import {ExportStore} from './ExportStore';
 import {FeedbackStore} from './FeedbackStore';
 import {ImportStore} from './ImportStore';
@@ -13,6 +14,7 @@ import {LockStore} from './LockStore';
 import {PageImageStore} from './PageImageStore';
 import {PlaybackStore} from './PlaybackStore';
 import {SettingsStore} from './SettingsStore';
+import {SplitViewStore} from './SplitViewStore';
 import {ToolStore} from './ToolStore';
 import {WorkspaceStore} from './WorkspaceStore';
 
@@ -24,6 +26,8 @@ const CHILD_STORES = {
   feedback: FeedbackStore,
   tools: ToolStore,
   workspace: WorkspaceStore,
+  elements: ElementStore,
+  split_view: SplitViewStore,
   library: LibraryStore,
   lock: LockStore,
   page_images: PageImageStore,

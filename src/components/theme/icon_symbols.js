@@ -108,6 +108,7 @@ export const ICON_SYMBOLS = {
   textLarger: {sf: 'textformat.size.larger', material: 'text_increase'},
   textSmaller: {sf: 'textformat.size.smaller', material: 'text_decrease'},
   timestamp: {sf: 'stopwatch', material: 'timer'},
+  undo: {sf: 'arrow.uturn.left', material: 'undo', isMirroredInRtl: true},
   unlock: {sf: 'lock.open', material: 'lock_open'},
   video: {sf: 'play.rectangle', material: 'smart_display'},
   videoOff: {sf: 'video.slash', material: 'videocam_off'},
