@@ -1,9 +1,17 @@
 import {runInTransaction} from '../transactions';
 import {createVersionedTable} from '../versioned_table';
 
+// A subquery for statements that select from notes.
+export const FIRST_PAGE_ID_QUERY =
+  'SELECT id FROM pages WHERE note_id = notes.id ORDER BY position LIMIT 1';
+
 export function createNoteRepository(context, pages) {
   const {database, clock, createUuid} = context;
   const table = createVersionedTable(context, 'notes');
+
+  function updateNote(noteId, changes) {
+    table.updateRow(noteId, {...changes, updated_at: clock.getWallTimeMs()});
+  }
 
   return {
     // Creates the note with its first page and returns the note's id.
@@ -36,9 +44,33 @@ export function createNoteRepository(context, pages) {
       ]);
     },
 
+    // Last modified first, each with its lecture's title and its first page.
+    listNotes(notebookId) {
+      return database.getAllSync(
+        `SELECT notes.id, notes.notebook_id, notes.video_id, notes.title, notes.updated_at,
+           videos.title AS video_title,
+           pages.id AS first_page_id, pages.revision AS first_page_revision
+         FROM notes
+         LEFT JOIN videos ON videos.provider_video_id = notes.video_id
+         JOIN pages ON pages.id = (${FIRST_PAGE_ID_QUERY})
+         WHERE notes.notebook_id = ? AND notes.deleted_at IS NULL
+         ORDER BY notes.updated_at DESC, notes.rowid DESC`,
+        [notebookId],
+      );
+    },
+
+    countNotes(notebookId) {
+      return database.getFirstSync(
+        'SELECT count(*) AS note_count FROM notes WHERE notebook_id = ? AND deleted_at IS NULL',
+        [notebookId],
+      ).note_count;
+    },
+
+    updateNote,
+
     // Belongs in the same transaction as every change to the note's pages or items.
     markNoteChanged(noteId) {
-      table.updateRow(noteId, {updated_at: clock.getWallTimeMs()});
+      updateNote(noteId, {});
     },
 
     // Reading a note is not an edit, so this leaves the version vector unchanged.

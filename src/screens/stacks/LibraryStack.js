@@ -1,6 +1,7 @@
-import {View} from 'react-native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useTranslation} from 'react-i18next';
+import {Library} from '../library/Library';
+import {Notebook} from '../library/Notebook';
 import {STACK_SCREEN_OPTIONS} from './stack_options';
 
 const Stack = createNativeStackNavigator();
@@ -11,9 +12,10 @@ export function LibraryStack() {
     <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
       <Stack.Screen
         name="Library"
-        component={View}
+        component={Library}
         options={{title: t('tabs.library')}}
       />
+      <Stack.Screen name="Notebook" component={Notebook} />
     </Stack.Navigator>
   );
 }

@@ -1,0 +1,81 @@
+import {StyleSheet, View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {PAGE_HEIGHT, PAGE_WIDTH} from '../../ink/page_size';
+import {AppText} from '../controls/app_text';
+import {Icon} from '../controls/icon';
+import {MenuButton, MenuItemTouchable} from '../controls/menus';
+import {useDateFormat} from '../hooks/use_date_format';
+import {useNoteActions} from '../library/use_note_actions';
+import {PageImage} from '../pages/page_image';
+import {CORNER_RADIUS, createThemedStyles} from '../theme/theme';
+
+export function NoteCardCell({note, width, onPress}) {
+  const {t} = useTranslation();
+  const {formatShortDate} = useDateFormat();
+  const getNoteActions = useNoteActions();
+  const styles = useStyles();
+  const actions = getNoteActions(note);
+  const dateText = formatShortDate(note.updated_at);
+  const pageHeight = (width * PAGE_HEIGHT) / PAGE_WIDTH;
+
+  return (
+    <View>
+      <MenuItemTouchable
+        actions={actions}
+        aria-label={[note.title, note.video_title, dateText]
+          .filter(Boolean)
+          .join(', ')}
+        onPress={onPress}>
+        <View style={[styles.page, {width, height: pageHeight}]}>
+          <PageImage
+            pageId={note.first_page_id}
+            revision={note.first_page_revision}
+            width={width}
+          />
+        </View>
+        <View style={styles.caption}>
+          <AppText variant="label" numberOfLines={2}>
+            {note.title}
+          </AppText>
+          {Boolean(note.video_title) && (
+            <View style={styles.lecture}>
+              <Icon name="video" size={14} color="accent" />
+              <AppText
+                variant="caption"
+                color="accent"
+                numberOfLines={1}
+                style={styles.lectureTitle}>
+                {note.video_title}
+              </AppText>
+            </View>
+          )}
+          <AppText variant="caption" color="secondaryText">
+            {dateText}
+          </AppText>
+        </View>
+      </MenuItemTouchable>
+      <View style={[styles.menuButton, {top: pageHeight}]}>
+        <MenuButton
+          actions={actions}
+          color="secondaryText"
+          label={t('library.actionsFor', {name: note.title})}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  page: {
+    overflow: 'hidden',
+    borderRadius: CORNER_RADIUS,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.divider,
+    backgroundColor: colors.paper,
+    boxShadow: `0 1px 4px ${colors.shadow}`,
+  },
+  caption: {paddingTop: 12, paddingEnd: 36, gap: 2},
+  lecture: {flexDirection: 'row', alignItems: 'center', gap: 4},
+  lectureTitle: {flexShrink: 1},
+  menuButton: {position: 'absolute', end: 0},
+}));

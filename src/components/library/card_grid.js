@@ -1,0 +1,53 @@
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {FlashList} from '@shopify/flash-list';
+import {useLayoutSize} from '../hooks/use_layout_size';
+
+const MIN_COLUMN_WIDTH = 168;
+const MIN_COLUMN_COUNT = 2;
+const LARGE_FONT_SCALE = 1.5;
+// Half of the gap between cards, and half of the margin around the grid.
+const CELL_PADDING = 8;
+
+function getColumnCount(gridWidth, fontScale) {
+  if (fontScale >= LARGE_FONT_SCALE) {
+    return Math.max(
+      1,
+      Math.floor(gridWidth / (MIN_COLUMN_WIDTH * LARGE_FONT_SCALE)),
+    );
+  }
+  return Math.max(MIN_COLUMN_COUNT, Math.floor(gridWidth / MIN_COLUMN_WIDTH));
+}
+
+// A grid of notebooks or notes. renderCard(record, cardWidth) returns one card.
+export function CardGrid({records, renderCard, header}) {
+  const [{width}, handleLayout] = useLayoutSize();
+  const {fontScale} = useWindowDimensions();
+  const gridWidth = width - 2 * CELL_PADDING;
+  const columnCount = getColumnCount(gridWidth, fontScale);
+  const cardWidth = Math.floor(gridWidth / columnCount) - 2 * CELL_PADDING;
+  return (
+    <View style={styles.frame} onLayout={handleLayout}>
+      <FlashList
+        data={records}
+        numColumns={columnCount}
+        keyExtractor={record => record.id}
+        renderItem={({item}) => (
+          <View style={styles.cell}>{renderCard(item, cardWidth)}</View>
+        )}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={styles.header}
+        // Otherwise a card that is added at the start appears above the viewport.
+        maintainVisibleContentPosition={{disabled: true}}
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.content}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {flex: 1},
+  content: {paddingHorizontal: CELL_PADDING, paddingBottom: 16},
+  header: {paddingHorizontal: CELL_PADDING},
+  cell: {padding: CELL_PADDING},
+});
