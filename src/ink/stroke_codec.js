@@ -4,7 +4,6 @@ import {POINT_STRIDE} from './stroke_points';
 const POSITION_STEPS = 16;
 const PRESSURE_STEPS = 64;
 const CHANNEL_STEPS = [POSITION_STEPS, POSITION_STEPS, PRESSURE_STEPS];
-const PRESSURE_CHANNEL = 2;
 
 // The value that a coordinate has after encoding and decoding.
 export function quantizePosition(coordinate) {
@@ -23,25 +22,6 @@ function writeVarint(bytes, value) {
     remainder >>>= 7;
   }
   bytes.push(remainder);
-}
-
-function readVarints(bytes) {
-  const values = [];
-  const byteCount = bytes.length;
-  let value = 0;
-  let shift = 0;
-  for (let offset = 0; offset < byteCount; offset++) {
-    const byte = bytes[offset];
-    if (byte > 0x7f) {
-      value |= (byte & 0x7f) << shift;
-      shift += 7;
-    } else {
-      values.push(value | (byte << shift));
-      value = 0;
-      shift = 0;
-    }
-  }
-  return values;
 }
 
 function computeZigzagDeltas(points, channel) {
@@ -65,7 +45,8 @@ export function encodePoints(points) {
     computeZigzagDeltas(points, channel),
   );
   const hasVaryingPressure = pressureDeltas.slice(1).some(delta => delta !== 0);
-  const values = [xDeltas.length * 2 + Number(hasVaryingPressure)].concat(
+  const header = xDeltas.length * 2 + Number(hasVaryingPressure);
+  const values = [header].concat(
     xDeltas,
     yDeltas,
     hasVaryingPressure ? pressureDeltas : pressureDeltas.slice(0, 1),
@@ -75,32 +56,65 @@ export function encodePoints(points) {
   return new Uint8Array(bytes);
 }
 
-// Returns a Float32Array. Throws a RangeError if bytes is truncated or has extra values.
-export function decodePoints(bytes) {
-  const values = readVarints(bytes);
-  const valueCount = values.length;
-  const pointCount = values[0] >>> 1;
-  const pressureCount = values[0] & 1 ? pointCount : Math.min(pointCount, 1);
-  const expectedCount = 1 + 2 * pointCount + pressureCount;
-  if (valueCount !== expectedCount) {
-    throw new RangeError(
-      `bytes holds ${valueCount} varints, expected ${expectedCount}`,
-    );
-  }
+function readHeader(bytes) {
+  let header = 0;
+  let headerLength = 0;
+  do {
+    header |= (bytes[headerLength] & 0x7f) << (7 * headerLength);
+  } while (bytes[headerLength++] > 0x7f);
+  return {header, headerLength};
+}
 
-  const length = pointCount * POINT_STRIDE;
-  const points = new Float32Array(length);
-  let valueIndex = 1;
-  for (let channel = 0; channel <= PRESSURE_CHANNEL; channel++) {
-    const steps = CHANNEL_STEPS[channel];
-    let value = 0;
-    for (let index = channel; index < length; index += POINT_STRIDE) {
-      if (valueIndex < valueCount) {
-        const zigzagDelta = values[valueIndex++];
-        value += (zigzagDelta >>> 1) ^ -(zigzagDelta & 1);
+// Fills one channel of points from deltaCount varints at startOffset; later points repeat the
+// last value. Returns the offset after the varints.
+function readChannel(bytes, startOffset, deltaCount, points, channel) {
+  const {length} = points;
+  const steps = CHANNEL_STEPS[channel];
+  const deltaEndIndex = deltaCount * POINT_STRIDE;
+  let offset = startOffset;
+  let value = 0;
+  for (let index = channel; index < length; index += POINT_STRIDE) {
+    if (index < deltaEndIndex) {
+      let byte = bytes[offset++];
+      let zigzagDelta = byte & 0x7f;
+      for (let shift = 7; byte > 0x7f; shift += 7) {
+        byte = bytes[offset++];
+        zigzagDelta |= (byte & 0x7f) << shift;
       }
-      points[index] = value / steps;
+      value += (zigzagDelta >>> 1) ^ -(zigzagDelta & 1);
     }
+    points[index] = value / steps;
+  }
+  return offset;
+}
+
+function createLengthError(byteCount, pointCount) {
+  return new RangeError(
+    `bytes has length ${byteCount}, which does not match its ${pointCount} points`,
+  );
+}
+
+// Returns a Float32Array. Throws a RangeError if bytes is truncated or too long.
+export function decodePoints(bytes) {
+  const byteCount = bytes.length;
+  const {header, headerLength} = readHeader(bytes);
+  const pointCount = header >>> 1;
+  if (2 * pointCount > byteCount) {
+    throw createLengthError(byteCount, pointCount);
+  }
+  const pressureCount = header & 1 ? pointCount : Math.min(pointCount, 1);
+  const points = new Float32Array(pointCount * POINT_STRIDE);
+  const yOffset = readChannel(bytes, headerLength, pointCount, points, 0);
+  const pressureOffset = readChannel(bytes, yOffset, pointCount, points, 1);
+  const endOffset = readChannel(
+    bytes,
+    pressureOffset,
+    pressureCount,
+    points,
+    2,
+  );
+  if (endOffset !== byteCount) {
+    throw createLengthError(byteCount, pointCount);
   }
   return points;
 }

@@ -1,46 +1,64 @@
-// Largest distance between the polygon and the curve that it approximates, in page points.
-const FLATTENING_TOLERANCE = 0.025;
-// Largest distance between a point and the curve that rounds it, in page points.
-const MAX_ROUNDING_OFFSET = 1.5;
-// Largest change of radius per unit of length. A steeper one would show as a step.
+import {StrokePolygon} from './stroke_polygon';
+
+// Largest distance between a point and the curve that rounds it: in page points, and as a
+// fraction of the radius, so that the point stays inside the ink.
+const MAX_ROUNDING_OFFSET = 2;
+const MAX_ROUNDING_RATIO = 0.9;
+// Largest change of radius per unit of length.
 const MAX_RADIUS_SLOPE = 0.5;
-const MIN_SEGMENT_LENGTH = 0.01;
-const MIN_CAP_STEPS = 6;
-const MAX_CAP_STEPS = 48;
-const MAX_CURVE_STEPS = 48;
-// Array elements that one join and one cap can add at either end of the buffer.
-const BUFFER_MARGIN = 2 * (MAX_CURVE_STEPS + 2 * MAX_CAP_STEPS);
+// Shorter movements are digitizer noise. In page points.
+const MIN_SEGMENT_LENGTH = 0.2;
+// A turn of about 90° or more is a corner.
+const MAX_CORNER_COSINE = 0.01;
 
-const {ceil, min, max, sqrt} = Math;
+// Hermes interprets this code, so the paths that run per point avoid calls of Math.min and Math.max.
+const {sqrt} = Math;
 
-// Builds a stroke's polygon by sweeping a diameter along the centre line. The diameter turns in
-// small steps even at a corner, which gives every covered position a non-zero winding number.
-// The polygon is buffer[start..end): the left side grows at the end and the right side grows
-// at the start, so adding a point never moves earlier vertices.
+// The unit vector from a segment's centre line to its edge. sign is 1 for left and -1 for right.
+function getEdgeDirection({unitX, unitY, slope}, sign) {
+  const normalLength = sign * sqrt(1 - slope * slope);
+  return {
+    x: normalLength * unitY - slope * unitX,
+    y: -normalLength * unitX - slope * unitY,
+  };
+}
+
+// A point of the stroke, with the segment that leads to it. The first point's length is 0.
+function createSegment(x, y, radius) {
+  return {x, y, radius, length: 0, unitX: 1, unitY: 0, slope: 0};
+}
+
+// Builds the envelope of a circle that moves along the stroke. The inner side of a tight turn is
+// traced too, loops included, which gives every covered position a non-zero winding number.
 export class StrokeOutlineBuilder {
   constructor() {
-    this.buffer = new Float32Array(8 * BUFFER_MARGIN);
+    this.polygon = new StrokePolygon();
+    // Swapped with tip at each point: allocating one object per point costs a tenth of the time.
+    this.spareSegment = createSegment(0, 0, 0);
   }
 
   beginStroke(strokeWidth) {
-    const maxStepAngle = sqrt((16 * FLATTENING_TOLERANCE) / strokeWidth);
-    const stepCount = ceil(Math.PI / maxStepAngle);
-    this.capStepCount = min(max(stepCount, MIN_CAP_STEPS), MAX_CAP_STEPS);
-    this.stepCosine = Math.cos(Math.PI / this.capStepCount);
-    this.stepSine = Math.sin(Math.PI / this.capStepCount);
-    this.start = this.end = this.buffer.length / 2;
-    // The newest point with the segment that leads to it; see addPoint.
+    this.polygon.setStrokeWidth(strokeWidth);
+    this.polygon.clearVertices();
+    // The newest segment, and how much of it the polygon already covers.
     this.tip = null;
+    this.coveredLength = 0;
   }
 
   addPoint(x, y, radius) {
     const previous = this.tip;
-    const dx = previous ? x - previous.x : 0;
-    const dy = previous ? y - previous.y : 0;
+    if (previous === null) {
+      this.tip = createSegment(x, y, radius);
+      return;
+    }
+    const dx = x - previous.x;
+    const dy = y - previous.y;
+    const growth = radius - previous.radius;
     const length = sqrt(dx * dx + dy * dy);
-    const growth = previous ? radius - previous.radius : 0;
-    if (!previous || (previous.length === 0 && growth >= length)) {
-      this.tip = {x, y, radius, length: 0, unitX: 1, unitY: 0, slope: 0};
+    const isFirstSegment = previous.length === 0;
+    // The stroke starts again here if this circle contains the only one so far.
+    if (isFirstSegment && growth >= length) {
+      this.tip = createSegment(x, y, radius);
       return;
     }
     if (length < MIN_SEGMENT_LENGTH || length <= -growth) {
@@ -53,22 +71,22 @@ export class StrokeOutlineBuilder {
     } else if (slope < -MAX_RADIUS_SLOPE) {
       slope = -MAX_RADIUS_SLOPE;
     }
-    const tip = {
-      x,
-      y,
-      radius: previous.radius + slope * length,
-      length,
-      unitX: dx / length,
-      unitY: dy / length,
-      slope,
-    };
+    const tip = this.spareSegment;
+    tip.x = x;
+    tip.y = y;
+    tip.radius = previous.radius + slope * length;
+    tip.length = length;
+    tip.unitX = dx / length;
+    tip.unitY = dy / length;
+    tip.slope = slope;
     this.tip = tip;
-    this.reserveCapacity();
-    const turnCosine = previous.unitX * tip.unitX + previous.unitY * tip.unitY;
-    if (previous.length === 0) {
-      this.addCap(previous, -tip.unitX, -tip.unitY);
-      this.sweptLength = 0;
-    } else if (turnCosine > 0.01) {
+    this.spareSegment = previous;
+
+    this.polygon.reserveCapacity();
+    const turnCosine = (previous.unitX * dx + previous.unitY * dy) / length;
+    if (isFirstSegment) {
+      this.addCap(previous, tip, -1);
+    } else if (turnCosine > MAX_CORNER_COSINE) {
       this.addCurve(previous, tip, turnCosine);
     } else {
       this.addCorner(previous, tip);
@@ -77,144 +95,85 @@ export class StrokeOutlineBuilder {
 
   // Returns the closed polygon as a view that is valid until the next call of any method.
   getOutline() {
-    const {tip, start, end} = this;
+    const {polygon, tip} = this;
+    const {end} = polygon;
     if (tip?.length === 0) {
-      this.addCap(tip, -tip.unitX, -tip.unitY);
+      this.addCap(tip, tip, -1);
     }
     if (tip) {
-      this.addCap(tip, tip.unitX, tip.unitY);
+      this.addCap(tip, tip, 1);
     }
-    const outline = this.buffer.subarray(start, this.end);
-    this.end = end;
+    const outline = polygon.getVertices();
+    polygon.end = end;
     return outline;
   }
 
   // Returns what getOutline would after addPoint, without adding the point.
   previewOutline(x, y, radius) {
-    this.reserveCapacity();
-    const {tip, start, end, sweptLength} = this;
+    const {polygon, tip, spareSegment, coveredLength} = this;
+    polygon.reserveCapacity();
+    const {start, end} = polygon;
     this.addPoint(x, y, radius);
     const outline = this.getOutline();
     this.tip = tip;
-    this.start = start;
-    this.end = end;
-    this.sweptLength = sweptLength;
+    this.spareSegment = spareSegment;
+    this.coveredLength = coveredLength;
+    polygon.start = start;
+    polygon.end = end;
     return outline;
   }
 
   // Removes the part that later points cannot change and returns it as a closed polygon.
   detachOutline() {
-    const {tip} = this;
-    const distance = tip.length - this.sweptLength;
-    const splitPoint = {
+    const {polygon, tip} = this;
+    const distance = tip.length - this.coveredLength;
+    const splitCircle = {
       x: tip.x - tip.unitX * distance,
       y: tip.y - tip.unitY * distance,
       radius: tip.radius - tip.slope * distance,
     };
-    this.addCap(splitPoint, tip.unitX, tip.unitY);
-    const outline = this.buffer.slice(this.start, this.end);
-    this.start = this.end = this.buffer.length / 2;
-    this.addCap(splitPoint, -tip.unitX, -tip.unitY);
+    this.addCap(splitCircle, tip, 1);
+    const outline = polygon.getVertices().slice();
+    polygon.clearVertices();
+    this.addCap(splitCircle, tip, -1);
     return outline;
   }
 
-  getVertexCount() {
-    return (this.end - this.start) / 2;
+  // Closes segment with an arc of circle. sign is 1 at the segment's end and -1 at its start.
+  addCap(circle, segment, sign) {
+    const from = getEdgeDirection(segment, sign);
+    const to = getEdgeDirection(segment, -sign);
+    this.polygon.addArc('left', circle, from, to, true);
   }
 
-  reserveCapacity() {
-    const capacity = this.buffer.length;
-    if (this.start < BUFFER_MARGIN || this.end > capacity - BUFFER_MARGIN) {
-      const buffer = new Float32Array(2 * capacity);
-      buffer.set(this.buffer, capacity / 2);
-      this.buffer = buffer;
-      this.start += capacity / 2;
-      this.end += capacity / 2;
-    }
-  }
-
-  addDiameter(x, y, leftOffsetX, leftOffsetY) {
-    const {buffer, start, end} = this;
-    buffer[end] = x + leftOffsetX;
-    buffer[end + 1] = y + leftOffsetY;
-    buffer[start - 2] = x - leftOffsetX;
-    buffer[start - 1] = y - leftOffsetY;
-    this.end = end + 2;
-    this.start = start - 2;
-  }
-
-  // Adds the half circle that faces (unitX, unitY).
-  addCap({x, y, radius}, unitX, unitY) {
-    const {buffer, capStepCount, stepCosine, stepSine} = this;
-    let {end} = this;
-    let offsetX = unitY * radius;
-    let offsetY = -unitX * radius;
-    for (let step = 0; step <= capStepCount; step++) {
-      buffer[end++] = x + offsetX;
-      buffer[end++] = y + offsetY;
-      const rotatedX = offsetX * stepCosine - offsetY * stepSine;
-      offsetY = offsetX * stepSine + offsetY * stepCosine;
-      offsetX = rotatedX;
-    }
-    this.end = end;
-  }
-
-  // Rotates the diameter about point, from its own segment's direction to the next one's.
   addCorner(point, next) {
-    const {x, y, radius} = point;
-    let {unitX, unitY} = point;
-    const cosine = this.stepCosine;
-    const isClockwise = unitX * next.unitY > unitY * next.unitX;
-    const sine = isClockwise ? this.stepSine : -this.stepSine;
-    this.addDiameter(x, y, unitY * radius, -unitX * radius);
-    while (unitX * next.unitX + unitY * next.unitY < cosine) {
-      const rotatedX = unitX * cosine - unitY * sine;
-      unitY = unitX * sine + unitY * cosine;
-      unitX = rotatedX;
-      this.addDiameter(x, y, unitY * radius, -unitX * radius);
-    }
-    this.addDiameter(x, y, next.unitY * radius, -next.unitX * radius);
-    this.sweptLength = 0;
+    const isClockwise = point.unitX * next.unitY > point.unitY * next.unitX;
+    const fromLeft = getEdgeDirection(point, 1);
+    const fromRight = getEdgeDirection(point, -1);
+    const toLeft = getEdgeDirection(next, 1);
+    const toRight = getEdgeDirection(next, -1);
+    this.polygon.addArc('left', point, fromLeft, toLeft, isClockwise);
+    this.polygon.addArc('right', point, fromRight, toRight, isClockwise);
+    this.coveredLength = 0;
   }
 
   // Rounds point with a quadratic Bézier curve that reaches at most the middle of each segment.
-  // The sharper the turn, the closer the curve stays to point.
+  // From a turn of 60° on, the curve tightens into a corner.
   addCurve(point, next, turnCosine) {
-    const {x, y, radius, unitX: inX, unitY: inY, slope: inSlope} = point;
-    const {unitX: outX, unitY: outY, slope: outSlope} = next;
     // The chord between the two directions approximates the angle in radians.
-    const turn = sqrt(
-      (outX - inX) * (outX - inX) + (outY - inY) * (outY - inY),
-    );
-    const maxOffset = min(0.8 * radius, MAX_ROUNDING_OFFSET) * turnCosine;
-    const maxReach = (4 * maxOffset) / turn;
-    const inReach = min(point.length / 2, maxReach);
-    const outReach = min(next.length / 2, maxReach);
-    const sagitta = ((2 * min(inReach, outReach) + radius * turn) * turn) / 8;
-    const stepCount =
-      min(ceil(sqrt(sagitta / FLATTENING_TOLERANCE)), MAX_CURVE_STEPS) || 1;
-    const continuesCurve = this.sweptLength + inReach === point.length;
-
-    for (let step = continuesCurve ? 1 : 0; step <= stepCount; step++) {
-      // Steps are even in direction, and t is the curve parameter with that tangent.
-      const outWeight = step / stepCount;
-      const inWeight = 1 - outWeight;
-      const t =
-        (outWeight * inReach) / (outWeight * inReach + inWeight * outReach);
-      const inDistance = (1 - t) * (1 - t) * inReach;
-      const outDistance = t * t * outReach;
-      const tangentX = inWeight * inX + outWeight * outX;
-      const tangentY = inWeight * inY + outWeight * outY;
-      const scale =
-        (radius - inSlope * inDistance + outSlope * outDistance) /
-        sqrt(tangentX * tangentX + tangentY * tangentY);
-      this.addDiameter(
-        x - inX * inDistance + outX * outDistance,
-        y - inY * inDistance + outY * outDistance,
-        tangentY * scale,
-        -tangentX * scale,
-      );
+    const turn = turnCosine < 1 ? sqrt(2 - 2 * turnCosine) : 0;
+    let maxOffset = MAX_ROUNDING_RATIO * point.radius;
+    if (maxOffset > MAX_ROUNDING_OFFSET) {
+      maxOffset = MAX_ROUNDING_OFFSET;
     }
-    this.sweptLength = outReach;
+    if (turnCosine < 0.5) {
+      maxOffset *= 2 * turnCosine;
+    }
+    const maxLength = (8 * maxOffset) / turn;
+    const inReach = (point.length < maxLength ? point.length : maxLength) / 2;
+    const outReach = (next.length < maxLength ? next.length : maxLength) / 2;
+    const hasStart = this.coveredLength + inReach === point.length;
+    this.polygon.addCurve(point, next, inReach, outReach, turn, hasStart);
+    this.coveredLength = outReach;
   }
 }

@@ -4,7 +4,7 @@ export const POINT_STRIDE = 3;
 // The pressure at which a stroke has its nominal width. Fingers and the highlighter use it.
 export const NEUTRAL_PRESSURE = 0.5;
 
-// Pressure 0..1 gives 50% to 150% of the nominal width.
+// Pressures of 0, 0.5 and 1 give 50%, 100% and 130% of the nominal width.
 export function getPointRadius(pressure, strokeWidth) {
-  return (strokeWidth / 2) * (1 + pressure - NEUTRAL_PRESSURE);
+  return (strokeWidth / 2) * (0.5 + pressure * (1.2 - 0.4 * pressure));
 }

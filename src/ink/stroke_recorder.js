@@ -35,7 +35,7 @@ export class StrokeRecorder {
   keepPoint(x, y, pressure) {
     this.keptValues.push(x, y, pressure);
     this.builder.addPoint(x, y, getPointRadius(pressure, this.width));
-    if (this.builder.getVertexCount() > MAX_ACTIVE_VERTEX_COUNT) {
+    if (this.builder.polygon.getVertexCount() > MAX_ACTIVE_VERTEX_COUNT) {
       this.finishedOutlines.push(this.builder.detachOutline());
     }
   }

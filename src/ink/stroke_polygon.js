@@ -1,0 +1,128 @@
+// Largest distance between the polygon and the curve that it approximates, in page points.
+const FLATTENING_TOLERANCE = 0.035;
+// Most edges in one half circle or one curve.
+const MAX_STEP_COUNT = 48;
+const MIN_HALF_CIRCLE_STEP_COUNT = 6;
+// Array elements that one join and two caps can add at either end of the buffer.
+const BUFFER_MARGIN = 10 * MAX_STEP_COUNT;
+
+const {ceil, sqrt} = Math;
+
+// The vertices of a stroke's outline, in buffer[start..end). The stroke's left side grows at the
+// end and its right side at the start, so extending the stroke never moves earlier vertices.
+export class StrokePolygon {
+  constructor() {
+    this.capacity = 4 * BUFFER_MARGIN;
+    this.buffer = new Float32Array(this.capacity);
+  }
+
+  // Chooses the angle between the vertices of arcs.
+  setStrokeWidth(strokeWidth) {
+    const maxStepAngle = Math.sqrt((16 * FLATTENING_TOLERANCE) / strokeWidth);
+    const stepCount = Math.min(
+      Math.max(Math.ceil(Math.PI / maxStepAngle), MIN_HALF_CIRCLE_STEP_COUNT),
+      MAX_STEP_COUNT,
+    );
+    this.stepCosine = Math.cos(Math.PI / stepCount);
+    this.stepSine = Math.sin(Math.PI / stepCount);
+  }
+
+  clearVertices() {
+    this.start = this.end = this.capacity / 2;
+  }
+
+  getVertexCount() {
+    return (this.end - this.start) / 2;
+  }
+
+  // Returns a flat x, y view of the buffer.
+  getVertices() {
+    return this.buffer.subarray(this.start, this.end);
+  }
+
+  reserveCapacity() {
+    const {capacity} = this;
+    if (this.start < BUFFER_MARGIN || this.end > capacity - BUFFER_MARGIN) {
+      const buffer = new Float32Array(2 * capacity);
+      buffer.set(this.buffer, capacity / 2);
+      this.buffer = buffer;
+      this.capacity = buffer.length;
+      this.start += capacity / 2;
+      this.end += capacity / 2;
+    }
+  }
+
+  // Adds both sides of the quadratic Bézier curve that starts inReach before point, has point as
+  // its control point and ends outReach along the next segment. turn is in radians. hasStart
+  // tells that the curve's first two vertices are already in the polygon.
+  addCurve(point, next, inReach, outReach, turn, hasStart) {
+    const {x, y, radius, unitX: inX, unitY: inY, slope: inSlope} = point;
+    const {unitX: outX, unitY: outY, slope: outSlope} = next;
+    const shorterReach = inReach < outReach ? inReach : outReach;
+    const sagitta = ((2 * shorterReach + radius * turn) * turn) / 8;
+    let stepCount = ceil(sqrt(sagitta / FLATTENING_TOLERANCE)) || 1;
+    if (stepCount > MAX_STEP_COUNT) {
+      stepCount = MAX_STEP_COUNT;
+    }
+
+    const {buffer} = this;
+    let {start, end} = this;
+    for (let step = hasStart ? 1 : 0; step <= stepCount; step++) {
+      // Steps are even in direction, and t is the curve parameter with that tangent.
+      const outWeight = step / stepCount;
+      const inWeight = 1 - outWeight;
+      const t =
+        (outWeight * inReach) / (outWeight * inReach + inWeight * outReach);
+      const inDistance = (1 - t) * (1 - t) * inReach;
+      const outDistance = t * t * outReach;
+      const tangentX = inWeight * inX + outWeight * outX;
+      const tangentY = inWeight * inY + outWeight * outY;
+      const slope = inWeight * inSlope + outWeight * outSlope;
+      // Where the radius grows, the envelope touches the circle behind its centre.
+      const squaredLength = tangentX * tangentX + tangentY * tangentY;
+      const scale =
+        (radius - inSlope * inDistance + outSlope * outDistance) /
+        squaredLength;
+      const behind = scale * slope;
+      const across = scale * sqrt(squaredLength - slope * slope);
+      const baseX =
+        x - inX * inDistance + outX * outDistance - behind * tangentX;
+      const baseY =
+        y - inY * inDistance + outY * outDistance - behind * tangentY;
+      buffer[end++] = baseX + across * tangentY;
+      buffer[end++] = baseY - across * tangentX;
+      buffer[--start] = baseY + across * tangentX;
+      buffer[--start] = baseX - across * tangentY;
+    }
+    this.start = start;
+    this.end = end;
+  }
+
+  // Adds to side ('left' or 'right') the arc of a circle between two unit vectors {x, y}.
+  addArc(side, {x, y, radius}, from, to, isClockwise) {
+    const {buffer, stepCosine} = this;
+    const stepSine = isClockwise ? this.stepSine : -this.stepSine;
+    const indexStep = side === 'left' ? 2 : -2;
+    const {x: toX, y: toY} = to;
+    let {x: unitX, y: unitY} = from;
+    let index = side === 'left' ? this.end : this.start - 2;
+    buffer[index] = x + radius * unitX;
+    buffer[index + 1] = y + radius * unitY;
+    while (unitX * toX + unitY * toY < stepCosine) {
+      const rotatedX = unitX * stepCosine - unitY * stepSine;
+      unitY = unitX * stepSine + unitY * stepCosine;
+      unitX = rotatedX;
+      index += indexStep;
+      buffer[index] = x + radius * unitX;
+      buffer[index + 1] = y + radius * unitY;
+    }
+    index += indexStep;
+    buffer[index] = x + radius * toX;
+    buffer[index + 1] = y + radius * toY;
+    if (side === 'left') {
+      this.end = index + 2;
+    } else {
+      this.start = index;
+    }
+  }
+}
