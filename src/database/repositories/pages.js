@@ -1,11 +1,47 @@
-export function createPageRepository({database}) {
-  return {
-    listPages(noteId) {
-      return database.getAllSync(
-        'SELECT * FROM pages WHERE note_id = ? ORDER BY position',
-        [noteId],
+import {createVersionedTable} from '../versioned_table';
+
+export function createPageRepository(context) {
+  const {database} = context;
+  const noteTable = createVersionedTable(context, 'notes');
+
+  function listPages(noteId) {
+    return database.getAllSync(
+      'SELECT * FROM pages WHERE note_id = ? ORDER BY position',
+      [noteId],
+    );
+  }
+
+  function insertPage({id, note_id, position, background}) {
+    database.runSync(
+      'INSERT INTO pages (id, note_id, position, background) VALUES (?, ?, ?, ?)',
+      [id, note_id, position, background],
+    );
+  }
+
+  function renewRevision(pageId) {
+    database.runSync(
+      'UPDATE pages SET revision = hex(randomblob(8)) WHERE id = ?',
+      [pageId],
+    );
+  }
+
+  function updatePage(storedPage, {position, background}) {
+    const hasNewBackground = background !== storedPage.background;
+    if (hasNewBackground || position !== storedPage.position) {
+      database.runSync(
+        'UPDATE pages SET position = ?, background = ? WHERE id = ?',
+        [position, background, storedPage.id],
       );
-    },
+    }
+    if (hasNewBackground) {
+      renewRevision(storedPage.id);
+    }
+  }
+
+  return {
+    listPages,
+    insertPage,
+    renewRevision,
 
     getPage(pageId) {
       return database.getFirstSync('SELECT * FROM pages WHERE id = ?', [
@@ -13,18 +49,30 @@ export function createPageRepository({database}) {
       ]);
     },
 
-    insertPage({id, note_id, position, background}) {
-      database.runSync(
-        'INSERT INTO pages (id, note_id, position, background) VALUES (?, ?, ?, ?)',
-        [id, note_id, position, background],
-      );
+    // pages is [{id, background}] in order. Stored pages that it omits are kept, after the others.
+    savePageList(noteId, pages) {
+      const storedPages = listPages(noteId);
+      const storedPagesById = new Map(storedPages.map(page => [page.id, page]));
+      const listedIds = new Set(pages.map(page => page.id));
+      pages
+        .concat(storedPages.filter(page => !listedIds.has(page.id)))
+        .forEach(({id, background}, position) => {
+          if (storedPagesById.has(id)) {
+            updatePage(storedPagesById.get(id), {position, background});
+          } else {
+            insertPage({id, note_id: noteId, position, background});
+          }
+        });
     },
 
-    renewRevision(pageId) {
-      database.runSync(
-        'UPDATE pages SET revision = hex(randomblob(8)) WHERE id = ?',
-        [pageId],
-      );
+    // Sets the background of the pages that are added to the note later.
+    setDefaultBackground(noteId, background) {
+      noteTable.updateRow(noteId, {default_background: background});
+    },
+
+    // Deletes the page's items too.
+    deletePage(pageId) {
+      database.runSync('DELETE FROM pages WHERE id = ?', [pageId]);
     },
   };
 }

@@ -1,0 +1,42 @@
+export const MAX_HISTORY_LENGTH = 100;
+
+export const EMPTY_HISTORY = {undoEdits: [], redoEdits: []};
+
+// An edit is {op, before, after, coalescingKey?}, where before and after list items. Consecutive
+// edits with the same coalescingKey become one, or none if they add and then remove an item.
+export function recordEdit({undoEdits}, edit) {
+  const lastEdit = undoEdits.at(-1);
+  const isCoalesced =
+    edit.coalescingKey && edit.coalescingKey === lastEdit?.coalescingKey;
+  const edits = isCoalesced
+    ? [...undoEdits.slice(0, -1), {...lastEdit, after: edit.after}]
+    : [...undoEdits, edit];
+  return {
+    undoEdits: edits.filter(hasChanges).slice(-MAX_HISTORY_LENGTH),
+    redoEdits: [],
+  };
+}
+
+export function hasChanges({before, after}) {
+  return before.length > 0 || after.length > 0;
+}
+
+export function recordUndo({undoEdits, redoEdits}) {
+  return {
+    undoEdits: undoEdits.slice(0, -1),
+    redoEdits: [...redoEdits, undoEdits.at(-1)],
+  };
+}
+
+export function recordRedo({undoEdits, redoEdits}) {
+  return {
+    undoEdits: [...undoEdits, redoEdits.at(-1)],
+    redoEdits: redoEdits.slice(0, -1),
+  };
+}
+
+export function listHistoryItems({undoEdits, redoEdits}) {
+  return [...undoEdits, ...redoEdits].flatMap(edit =>
+    edit.before.concat(edit.after),
+  );
+}

@@ -1,0 +1,169 @@
+import {observable} from 'mobx';
+import {getEnv, isAlive, types} from 'mobx-state-tree';
+import {NoteChanges} from '../../database/note_changes';
+import {
+  deleteRecoveryCopy,
+  writeRecoveryCopy,
+} from '../../database/recovery_copies';
+
+export const RETRY_DELAYS_MS = [200, 500, 1000];
+
+// retrying: a save failed and a retry is scheduled. recovery_copy: the retries failed, and a file
+// holds the changes. failed: the file failed too, so the changes are only in memory.
+const SAVE_STATES = ['saved', 'retrying', 'recovery_copy', 'failed'];
+
+// Reads and writes one note's pages. It outlives the editor and its reads include unsaved changes,
+// so those survive unloading a page and closing the note.
+export const NoteStorage = types
+  .model('NoteStorage', {
+    note_id: types.identifier,
+    save_state: types.optional(types.enumeration(SAVE_STATES), 'saved'),
+    save_count: 0,
+  })
+  .volatile(self => ({
+    changes: new NoteChanges(self.note_id),
+    // The revisions that saves have written since readPages, by page id.
+    saved_revisions: observable.map(),
+    has_recovery_file: false,
+    file_operation: Promise.resolve(),
+    retry_timer: null,
+  }))
+  .views(self => ({
+    readItems(pageId) {
+      const storedItems = getEnv(self).repositories.items.listItems(pageId);
+      return self.changes.applyToItems(pageId, storedItems);
+    },
+    listUnsavedItems() {
+      return self.changes
+        .listEditedPageIds()
+        .flatMap(pageId => self.changes.getPageEdit(pageId).after);
+    },
+  }))
+  .actions(self => {
+    const {repositories, files} = getEnv(self);
+
+    function readSavedRevisions(changes) {
+      const pages = changes.pages
+        ? repositories.pages.listPages(self.note_id)
+        : changes.listEditedPageIds().map(repositories.pages.getPage);
+      pages.forEach(page => self.saved_revisions.set(page.id, page.revision));
+    }
+
+    // Returns whether the database accepted the changes.
+    function writeChanges() {
+      try {
+        self.changes.writeToDatabase(repositories);
+        readSavedRevisions(self.changes);
+      } catch {
+        return false;
+      }
+      clearTimeout(self.retry_timer);
+      self.changes = new NoteChanges(self.note_id);
+      self.save_state = 'saved';
+      self.save_count += 1;
+      if (self.has_recovery_file) {
+        queueRecoveryFileUpdate();
+      }
+      return true;
+    }
+
+    async function updateRecoveryFile() {
+      if (!isAlive(self)) {
+        return;
+      }
+      const {changes} = self;
+      if (changes.isEmpty()) {
+        await deleteRecoveryCopy(files, changes.noteId).catch(console.error);
+        return;
+      }
+      const saveState = await writeRecoveryCopy(files, changes).then(
+        () => 'recovery_copy',
+        () => 'failed',
+      );
+      if (isAlive(self) && self.changes === changes) {
+        self.setSaveState(saveState);
+      }
+    }
+
+    // File operations run in order, so an older copy never replaces a newer one.
+    function queueRecoveryFileUpdate() {
+      self.has_recovery_file = !self.changes.isEmpty();
+      self.file_operation = self.file_operation.then(updateRecoveryFile);
+    }
+
+    function scheduleRetry(retryIndex) {
+      self.retry_timer = setTimeout(
+        () => self.retrySave(retryIndex),
+        RETRY_DELAYS_MS[retryIndex],
+      );
+    }
+
+    function saveChanges() {
+      if (writeChanges()) {
+        return;
+      }
+      if (self.has_recovery_file) {
+        queueRecoveryFileUpdate();
+      } else if (self.save_state === 'saved') {
+        self.save_state = 'retrying';
+        scheduleRetry(0);
+      }
+    }
+
+    return {
+      // Returns [{id, background, revision}]. A page that was never saved has no revision.
+      readPages() {
+        const storedPages = repositories.pages.listPages(self.note_id);
+        self.saved_revisions.clear();
+        if (self.changes.pages) {
+          readSavedRevisions(self.changes);
+        }
+        return self.changes.pages ?? storedPages;
+      },
+
+      // Takes {pageId, edit} for items, recordPageList's properties for pages, or both.
+      saveChange({pageId, edit, ...pageList}) {
+        if (pageList.pages) {
+          self.changes.recordPageList(pageList);
+        }
+        if (edit) {
+          self.changes.recordItems(pageId, edit);
+        }
+        saveChanges();
+      },
+
+      retrySave(retryIndex) {
+        if (writeChanges()) {
+          return;
+        }
+        if (retryIndex + 1 < RETRY_DELAYS_MS.length) {
+          scheduleRetry(retryIndex + 1);
+        } else {
+          queueRecoveryFileUpdate();
+        }
+      },
+
+      // Saves at once, to the recovery copy if need be. Resolves when save_state has the result.
+      flushChanges() {
+        if (!self.changes.isEmpty() && !writeChanges()) {
+          queueRecoveryFileUpdate();
+        }
+        return self.file_operation;
+      },
+
+      restoreChanges(changes) {
+        self.changes = changes;
+        self.has_recovery_file = true;
+        self.save_state = 'recovery_copy';
+        writeChanges();
+      },
+
+      setSaveState(saveState) {
+        self.save_state = saveState;
+      },
+
+      beforeDestroy() {
+        clearTimeout(self.retry_timer);
+      },
+    };
+  });

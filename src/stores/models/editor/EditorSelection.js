@@ -1,0 +1,137 @@
+import {getEnv, types} from 'mobx-state-tree';
+import {intersectsBounds} from '../../../ink/item_bounds';
+import {findItemsByIds, listItemIds} from '../../../ink/item_list';
+import {
+  getCenter,
+  getItemsBounds,
+  moveItemsWithinPage,
+} from '../../../ink/item_transforms';
+
+const COPY_OFFSET = {dx: 20, dy: 20};
+const RECOLORABLE_KINDS = ['stroke', 'shape', 'text'];
+
+function isHighlight(item) {
+  return item.tool === 'highlighter';
+}
+
+function recolorItem(item, color) {
+  return item.kind === 'stroke'
+    ? {...item, color}
+    : {...item, payload: {...item.payload, color}};
+}
+
+// Items that are outside visibleBounds move to its centre.
+function moveItemsIntoView(items, visibleBounds) {
+  const bounds = getItemsBounds(items);
+  if (intersectsBounds(bounds, visibleBounds)) {
+    return items;
+  }
+  const source = getCenter(bounds);
+  const target = getCenter(visibleBounds);
+  return moveItemsWithinPage(items, {
+    dx: target.x - source.x,
+    dy: target.y - source.y,
+  });
+}
+
+export const EditorSelection = types
+  .model('EditorSelection', {
+    // True while a drag draws the selection on the live layer instead of the page.
+    is_selection_lifted: false,
+  })
+  .volatile(() => ({selected_page_id: null, selected_item_ids: []}))
+  .views(self => ({
+    // {page_id, items} with at least one item, or null.
+    get selection() {
+      const page = self.selected_page_id && self.getPage(self.selected_page_id);
+      const items = page
+        ? findItemsByIds(page.items, self.selected_item_ids)
+        : [];
+      return items.length > 0 ? {page_id: page.id, items} : null;
+    },
+    get lifted_item_ids() {
+      return new Set(self.is_selection_lifted ? self.selected_item_ids : []);
+    },
+    // Highlights that are selected with ink keep their colour, or they would hide that ink.
+    get recolorable_items() {
+      const items = (self.selection?.items ?? []).filter(item =>
+        RECOLORABLE_KINDS.includes(item.kind),
+      );
+      return items.every(isHighlight)
+        ? items
+        : items.filter(item => !isHighlight(item));
+    },
+    get can_paste() {
+      return getEnv(self).root.workspace.clipboard_items.length > 0;
+    },
+  }))
+  .actions(self => {
+    const {workspace} = getEnv(self).root;
+
+    function addSelectedCopies(pageId, items) {
+      self.selectItems(pageId, listItemIds(self.addItems(pageId, items)));
+    }
+
+    return {
+      selectItems(pageId, ids) {
+        self.selected_page_id = pageId;
+        self.selected_item_ids = ids;
+        self.setCurrentPage(pageId);
+      },
+
+      clearSelection() {
+        self.selected_page_id = null;
+        self.is_selection_lifted = false;
+      },
+
+      setSelectionLifted(isLifted) {
+        self.is_selection_lifted = isLifted;
+      },
+
+      // transformedItems are the selected items after a move, a resize or a rotation.
+      transformSelection(transformedItems) {
+        const {page_id, items} = self.selection;
+        self.applyEdit(page_id, {
+          op: 'transform',
+          before: items,
+          after: transformedItems,
+        });
+      },
+
+      recolorSelection(color) {
+        const before = self.recolorable_items;
+        const after = before.map(item => recolorItem(item, color));
+        self.applyEdit(self.selected_page_id, {op: 'edit', before, after});
+      },
+
+      deleteSelection() {
+        self.removeItems(self.selected_page_id, self.selected_item_ids);
+        self.clearSelection();
+      },
+
+      duplicateSelection() {
+        const {page_id, items} = self.selection;
+        addSelectedCopies(page_id, moveItemsWithinPage(items, COPY_OFFSET));
+      },
+
+      copySelection() {
+        workspace.setClipboard(self.selection.items, self.notebook_id);
+      },
+
+      cutSelection() {
+        self.copySelection();
+        self.deleteSelection();
+      },
+
+      // The pasted items replace the clipboard's, so that repeated pastes do not cover each other.
+      pasteClipboard() {
+        const pageId = self.current_page.id;
+        const items = moveItemsIntoView(
+          moveItemsWithinPage(workspace.clipboard_items, COPY_OFFSET),
+          self.getVisibleBounds(pageId),
+        );
+        addSelectedCopies(pageId, items);
+        workspace.setClipboard(items, self.notebook_id);
+      },
+    };
+  });
