@@ -1,1 +1,7 @@
-export default {};
+import {NoteTimestampsSheet} from '../note_timestamps_sheet';
+import {TimestampSheet} from '../timestamp_sheet';
+
+export default {
+  noteTimestamps: NoteTimestampsSheet,
+  timestamp: TimestampSheet,
+};

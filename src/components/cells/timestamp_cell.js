@@ -1,0 +1,66 @@
+import {StyleSheet, View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {getChipCropRegion} from '../../utils/chip_layout';
+import {formatTimestamp} from '../../utils/timestamps';
+import {AppText} from '../controls/app_text';
+import {Touchable} from '../controls/touchable';
+import {PageImage} from '../pages/page_image';
+import {CORNER_RADIUS, createThemedStyles} from '../theme/theme';
+import {describeChip} from '../timestamps/chip_labels';
+import {ChipPill} from '../timestamps/chip_pill';
+
+const TIME_COLUMN_WIDTH = 88;
+const INSET = 8;
+const PILL_HEIGHT = 26;
+
+// A chip's time and label, with a crop of the handwriting next to it. width is the list's.
+export function TimestampCell({chip, width, isCurrent, onPress}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {seconds, tag, label} = chip.payload;
+  const region = getChipCropRegion(chip);
+  const availableWidth = width - TIME_COLUMN_WIDTH - 4 * INSET;
+  return (
+    <Touchable
+      aria-label={describeChip(formatTimestamp(seconds), chip.payload, t)}
+      onPress={onPress}
+      style={[styles.row, isCurrent && styles.currentRow]}>
+      <View style={styles.timeColumn}>
+        <ChipPill payload={{seconds, tag}} height={PILL_HEIGHT} />
+      </View>
+      <View style={styles.content}>
+        {label !== '' && (
+          <AppText variant="label" numberOfLines={2}>
+            {label}
+          </AppText>
+        )}
+        <PageImage
+          pageId={chip.page_id}
+          revision={chip.revision}
+          region={region}
+          hidesChips
+          width={availableWidth}
+          style={styles.crop}
+        />
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  row: {
+    marginHorizontal: INSET,
+    padding: INSET,
+    borderRadius: CORNER_RADIUS,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  currentRow: {backgroundColor: colors.accentSurface},
+  timeColumn: {width: TIME_COLUMN_WIDTH, alignItems: 'flex-start'},
+  content: {flex: 1, gap: 2},
+  crop: {
+    borderRadius: 8,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.divider,
+  },
+}));

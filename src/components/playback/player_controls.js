@@ -1,0 +1,158 @@
+import {ActivityIndicator, View} from 'react-native';
+import {observer} from 'mobx-react';
+import {useTranslation} from 'react-i18next';
+import {PLAYBACK_RATES} from '../../stores/models/Player';
+import {AppText} from '../controls/app_text';
+import {IconButton} from '../controls/icon_button';
+import {MenuButton} from '../controls/menus';
+import {Touchable} from '../controls/touchable';
+import {useStore} from '../hooks/store_context';
+import {showSheet} from '../sheets/sheet';
+import {createThemedStyles, TOUCH_TARGET, useColors} from '../theme/theme';
+import {LeftToRight} from './left_to_right';
+import {Scrubber, SCRUBBER_HEIGHT, SKIP_SECONDS} from './scrubber';
+import {CONTROL_FONT_SCALE_LIMIT} from './time_text';
+
+export const CONTROL_ROW_HEIGHT = SCRUBBER_HEIGHT;
+
+export const PlayButton = observer(function PlayButton() {
+  const {t} = useTranslation();
+  const {playback} = useStore();
+  const styles = useStyles();
+  const colors = useColors();
+  const {is_ready: isReady, failure} = playback.player;
+  const isPlaying = playback.is_play_requested;
+
+  if (!isReady && !failure) {
+    return (
+      <ActivityIndicator
+        aria-label={t('common.loading')}
+        color={colors.accent}
+        style={styles.playButton}
+      />
+    );
+  }
+  return (
+    <IconButton
+      icon={isPlaying ? 'pause' : 'play'}
+      label={isPlaying ? t('playback.pause') : t('playback.play')}
+      color="accent"
+      disabled={!isReady}
+      onPress={() => (isPlaying ? playback.pauseVideo() : playback.playVideo())}
+      style={styles.playButton}
+    />
+  );
+});
+
+const SkipButton = observer(function SkipButton({seconds, ...buttonProps}) {
+  const {playback} = useStore();
+  const {player} = playback;
+  return (
+    <IconButton
+      disabled={!player.is_ready}
+      onPress={() => playback.seekTo(player.position_seconds + seconds)}
+      {...buttonProps}
+    />
+  );
+});
+
+const SpeedButton = observer(function SpeedButton() {
+  const {t} = useTranslation();
+  const {player} = useStore().playback;
+  const styles = useStyles();
+  const actions = PLAYBACK_RATES.map(rate => ({
+    id: String(rate),
+    title: t('playback.rate', {rate}),
+    icon: rate === player.playback_rate ? 'check' : undefined,
+    onSelect: () => player.setPlaybackRate(rate),
+  }));
+  return (
+    <MenuButton actions={actions}>
+      <Touchable
+        aria-label={t('playback.speed', {rate: player.playback_rate})}
+        style={styles.speedButton}>
+        <AppText
+          variant="label"
+          numberOfLines={1}
+          maxFontSizeMultiplier={CONTROL_FONT_SCALE_LIMIT}>
+          {t('playback.rate', {rate: player.playback_rate})}
+        </AppText>
+      </Touchable>
+    </MenuButton>
+  );
+});
+
+// One row, or with isStacked the scrubber above a row of buttons.
+export function PlayerControls({isStacked, hasListButton}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const transportButtons = (
+    <View style={[styles.transport, isStacked && styles.centeredTransport]}>
+      <SkipButton
+        icon="rewind10"
+        label={t('playback.rewind')}
+        seconds={-SKIP_SECONDS}
+      />
+      <PlayButton />
+      <SkipButton
+        icon="forward10"
+        label={t('playback.forward')}
+        seconds={SKIP_SECONDS}
+      />
+    </View>
+  );
+  const listButton = hasListButton && (
+    <IconButton
+      icon="list"
+      label={t('timestamps.title')}
+      onPress={() => showSheet('noteTimestamps')}
+    />
+  );
+
+  if (!isStacked) {
+    return (
+      <LeftToRight style={styles.row}>
+        {transportButtons}
+        <Scrubber style={styles.inlineScrubber} />
+        <SpeedButton />
+        {listButton}
+      </LeftToRight>
+    );
+  }
+  return (
+    <LeftToRight>
+      <Scrubber style={styles.stackedScrubber} />
+      <View style={styles.row}>
+        <SpeedButton />
+        {transportButtons}
+        <View style={styles.listButtonSlot}>{listButton}</View>
+      </View>
+    </LeftToRight>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  row: {
+    height: CONTROL_ROW_HEIGHT,
+    paddingHorizontal: 4,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  transport: {flexDirection: 'row'},
+  centeredTransport: {flex: 1, justifyContent: 'center', columnGap: '6%'},
+  inlineScrubber: {flex: 1},
+  stackedScrubber: {marginHorizontal: 8},
+  playButton: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    borderRadius: TOUCH_TARGET / 2,
+    backgroundColor: colors.accentSurface,
+  },
+  speedButton: {
+    minWidth: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  listButtonSlot: {width: TOUCH_TARGET},
+}));

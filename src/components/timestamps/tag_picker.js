@@ -1,0 +1,56 @@
+import {View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {CHIP_TAGS} from '../../utils/chip_input';
+import {AppText} from '../controls/app_text';
+import {Touchable} from '../controls/touchable';
+import {createThemedStyles, TOUCH_TARGET} from '../theme/theme';
+import {ChipIcon} from './chip_icon';
+import {getTagName} from './chip_labels';
+
+// Chooses one tag or null, which is shown as nullLabel.
+export function TagPicker({selectedTag, nullLabel, onSelect}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={t('timestamps.tag')} style={styles.row}>
+      {[null, ...CHIP_TAGS].map(tag => {
+        const name = tag ? getTagName(tag, t) : nullLabel;
+        const isSelected = tag === selectedTag;
+        const color = isSelected ? 'onAccent' : 'secondaryText';
+        return (
+          <Touchable
+            key={tag}
+            role="radio"
+            aria-label={name}
+            aria-checked={isSelected}
+            onPress={() => onSelect(tag)}
+            style={styles.target}>
+            <View style={[styles.pill, isSelected && styles.selectedPill]}>
+              {tag && <ChipIcon tag={tag} size={12} color={color} />}
+              <AppText variant="label" color={color}>
+                {name}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  row: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 6},
+  target: {minHeight: TOUCH_TARGET, justifyContent: 'center'},
+  pill: {
+    minWidth: TOUCH_TARGET,
+    paddingHorizontal: 10,
+    paddingVertical: 6,
+    borderRadius: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 4,
+    backgroundColor: colors.surface,
+  },
+  selectedPill: {backgroundColor: colors.accent},
+}));

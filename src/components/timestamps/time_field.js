@@ -1,0 +1,45 @@
+import {StyleSheet, View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {IconButton} from '../controls/icon_button';
+import {TextField} from '../controls/text_field';
+
+const STEP_SECONDS = 5;
+
+// A time that can be typed, or corrected in steps through onStep(differenceSeconds).
+export function TimeField({onStep, ...fieldProps}) {
+  const {t} = useTranslation();
+  return (
+    <View style={styles.row}>
+      <View style={styles.field}>
+        <TextField
+          label={t('timestamps.time')}
+          keyboardType="numbers-and-punctuation"
+          autoCorrect={false}
+          autoCapitalize="none"
+          {...fieldProps}
+        />
+      </View>
+      <IconButton
+        icon="minus"
+        color="accent"
+        label={t('timestamps.earlier')}
+        onPress={() => onStep(-STEP_SECONDS)}
+        style={styles.stepButton}
+      />
+      <IconButton
+        icon="add"
+        color="accent"
+        label={t('timestamps.later')}
+        onPress={() => onStep(STEP_SECONDS)}
+        style={styles.stepButton}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', gap: 4},
+  field: {flex: 1},
+  // Level with the input, below the field's label.
+  stepButton: {marginTop: 26},
+});

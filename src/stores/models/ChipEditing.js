@@ -1,0 +1,77 @@
+import {getEnv, getParent, getRoot, types} from 'mobx-state-tree';
+import {measureChipSize} from '../../rendering/element_layout';
+import {parseChipLabel, parseChipTime} from '../../utils/chip_input';
+import {fitChipWidth, placeChip} from '../../utils/chip_layout';
+import {getSeekSeconds} from '../../utils/timestamps';
+
+// Inserts, changes and deletes the chips of the open note.
+export const ChipEditing = types.model('ChipEditing', {}).actions(self => {
+  const {fonts, repositories} = getEnv(self);
+
+  function getEditor() {
+    return getRoot(self).workspace.editor;
+  }
+
+  function getDurationSec(chip) {
+    return repositories.videos.getVideo(chip.payload.videoId)?.duration_sec;
+  }
+
+  return {
+    parseTime(chip, timeText) {
+      return parseChipTime(timeText, getDurationSec(chip));
+    },
+    clampTime(chip, seconds) {
+      return getSeekSeconds(seconds, getDurationSec(chip));
+    },
+
+    // Returns the new element, or null if the player is not ready.
+    insertChip() {
+      const {player, timeline} = getParent(self);
+      if (!player.is_ready) {
+        return null;
+      }
+      const editor = getEditor();
+      const payload = {
+        seconds: player.whole_seconds,
+        videoId: player.video_id,
+        label: '',
+        tag: null,
+      };
+      const page = editor.current_page;
+      const penPosition = editor.last_pen_position;
+      const box = placeChip(
+        measureChipSize(payload, fonts),
+        penPosition?.page_id === page.id ? penPosition : null,
+        page.items,
+      );
+      const chip = editor.insertElement({
+        kind: 'timestamp',
+        payload,
+        pageId: page.id,
+        ...box,
+      });
+      timeline.refreshTimeline();
+      return chip;
+    },
+
+    // timeText and labelText are as the user typed them.
+    updateChip(pageId, chip, {timeText, labelText, tag}) {
+      const payload = {
+        ...chip.payload,
+        seconds: self.parseTime(chip, timeText),
+        label: parseChipLabel(labelText),
+        tag,
+      };
+      getEditor().updateElement(pageId, chip.id, {
+        payload,
+        ...fitChipWidth(chip, measureChipSize(payload, fonts)),
+      });
+      getParent(self).timeline.refreshTimeline();
+    },
+
+    deleteChip(pageId, chipId) {
+      getEditor().removeItems(pageId, [chipId]);
+      getParent(self).timeline.refreshTimeline();
+    },
+  };
+});

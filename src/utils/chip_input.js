@@ -1,0 +1,62 @@
+import {AppError} from './app_error';
+import {parseName} from './names';
+import {formatTimestamp} from './timestamps';
+
+export const CHIP_TAGS = ['important', 'question', 'exam'];
+export const MAX_CHIP_LABEL_LENGTH = 60;
+// Bounds the time of a lecture whose duration is unknown.
+const MAX_SECONDS = 100 * 3600 - 1;
+
+// The code points of zero in the Arabic, Persian, Devanagari, Bengali and Thai digits.
+const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50];
+const CLOCK_PATTERN = /^(?:(?:(\d+):(?=[0-5]?\d:))?(\d+):(?=[0-5]?\d$))?(\d+)$/;
+const UNIT_PATTERN =
+  /^(?=\d)(?:(\d+)h(?:ours?|rs?)?)?(?:(\d+)m(?:in(?:ute)?s?)?)?(?:(\d+)s(?:ec(?:ond)?s?)?)?$/;
+
+function convertToAsciiDigit(character) {
+  const codePoint = character.codePointAt(0);
+  const zero = ZERO_CODE_POINTS.find(
+    candidate => codePoint >= candidate && codePoint <= candidate + 9,
+  );
+  return zero ? String(codePoint - zero) : character;
+}
+
+// Returns the match of hours, minutes and seconds, or null.
+function matchTime(text) {
+  const asciiText = [...text.normalize('NFKC').trim().toLowerCase()]
+    .map(convertToAsciiDigit)
+    .join('');
+  const clockText = asciiText.replace(/\s*[:.,;]\s*|\s+/g, ':');
+  // The last unit may be left out, as in 1h30 and 2m5.
+  const unitText = asciiText
+    .replace(/\s*([a-z]+)\s*/g, '$1')
+    .replace(/h[a-z]*\d+$/, '$&m')
+    .replace(/m[a-z]*\d+$/, '$&s');
+  return CLOCK_PATTERN.exec(clockText) ?? UNIT_PATTERN.exec(unitText);
+}
+
+// Returns the seconds in a time such as 2:05, 1:01:09, 2.05, 2 05, 2m5s, 2 min or 125.
+export function parseChipTime(text, durationSec) {
+  const match = matchTime(text);
+  if (!match) {
+    throw new AppError('time_invalid', `text "${text}" is not a time`);
+  }
+  const [hours, minutes, seconds] = match
+    .slice(1)
+    .map(part => Number(part ?? 0));
+  const totalSeconds = hours * 3600 + minutes * 60 + seconds;
+  const maxSeconds = durationSec || MAX_SECONDS;
+  if (totalSeconds > maxSeconds) {
+    throw new AppError(
+      'time_too_late',
+      `time ${totalSeconds} s exceeds maxSeconds ${maxSeconds}`,
+      {time: formatTimestamp(maxSeconds)},
+    );
+  }
+  return totalSeconds;
+}
+
+// The label is optional.
+export function parseChipLabel(text) {
+  return text.trim() === '' ? '' : parseName(text, MAX_CHIP_LABEL_LENGTH);
+}

@@ -1,0 +1,95 @@
+import {
+  getItemBounds,
+  inflateBounds,
+  intersectsBounds,
+} from '../ink/item_bounds';
+import {PAGE_HEIGHT, PAGE_WIDTH} from '../ink/page_size';
+
+// All lengths are page points.
+const PAGE_MARGIN = 8;
+const PEN_GAP = 12;
+// Keeps one chip's touch target off the next chip when the page is fitted to a phone.
+const CHIP_GAP = 30;
+const CROP_SIZE = {w: 480, h: 76};
+// A chip with less room than this on its left precedes its handwriting.
+const MIN_WRITING_WIDTH = 140;
+const CROP_MIN_X = 64;
+
+function clampValue(value, min, max) {
+  return Math.max(min, Math.min(value, max));
+}
+
+function clampToPage({x, y, w, h}) {
+  return {
+    x: clampValue(x, PAGE_MARGIN, PAGE_WIDTH - PAGE_MARGIN - w),
+    y: clampValue(y, PAGE_MARGIN, PAGE_HEIGHT - PAGE_MARGIN - h),
+    w,
+    h,
+  };
+}
+
+// Right of the pen, left of it (for right-to-left writing), and below it.
+function listBoxesBesidePen({x, y}, {w, h}) {
+  return [
+    {x: x + PEN_GAP, y: y - h / 2, w, h},
+    {x: x - PEN_GAP - w, y: y - h / 2, w, h},
+    {x: x - w / 2, y: y + PEN_GAP, w, h},
+  ].map(clampToPage);
+}
+
+// A grid of boxes that covers the page, nearest to origin first, and below before above.
+function listBoxesAround(origin) {
+  const stepX = origin.w + CHIP_GAP + 2;
+  const stepY = origin.h + CHIP_GAP + 2;
+  const rowCount = Math.ceil(PAGE_HEIGHT / stepY);
+  const columnCount = Math.ceil(PAGE_WIDTH / stepX);
+  const boxes = [];
+  for (let row = rowCount; row >= -rowCount; row--) {
+    for (let column = columnCount; column >= -columnCount; column--) {
+      const x = origin.x + column * stepX;
+      const y = origin.y + row * stepY;
+      boxes.push(clampToPage({...origin, x, y}));
+    }
+  }
+  const getDistance = box =>
+    Math.round(Math.hypot(box.x - origin.x, box.y - origin.y));
+  return boxes.sort(
+    (first, second) => getDistance(first) - getDistance(second),
+  );
+}
+
+function findFreeBox(boxes, obstacles) {
+  const isFree = box => !obstacles.some(other => intersectsBounds(box, other));
+  return boxes.find(isFree) ?? boxes[0];
+}
+
+// Returns the {x, y, w, h} of a new chip: beside penPosition, on the side that has no ink, or at
+// the page centre if penPosition is null. It then moves as little as it must to clear other chips.
+export function placeChip(size, penPosition, items) {
+  const preferredBox = penPosition
+    ? findFreeBox(
+        listBoxesBesidePen(penPosition, size),
+        items.map(getItemBounds),
+      )
+    : {x: (PAGE_WIDTH - size.w) / 2, y: (PAGE_HEIGHT - size.h) / 2, ...size};
+  const chipAreas = items
+    .filter(item => item.kind === 'timestamp')
+    .map(chip => inflateBounds(getItemBounds(chip), CHIP_GAP));
+  return findFreeBox(listBoxesAround(preferredBox), chipAreas);
+}
+
+// Returns the {x, w} at which chip holds a text of unscaledSize, keeping its scale.
+export function fitChipWidth(chip, unscaledSize) {
+  const w = Math.min((unscaledSize.w * chip.h) / unscaledSize.h, PAGE_WIDTH);
+  return {x: clampValue(chip.x, 0, PAGE_WIDTH - w), w};
+}
+
+// The part of the page that holds the handwriting next to chip.
+export function getChipCropRegion(chip) {
+  const x =
+    chip.x < MIN_WRITING_WIDTH
+      ? chip.x + chip.w
+      : Math.max(chip.x - CROP_SIZE.w, CROP_MIN_X);
+  const y = chip.y + (chip.h - CROP_SIZE.h) / 2;
+  return clampToPage({x, y, ...CROP_SIZE});
+}
