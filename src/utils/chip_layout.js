@@ -3,6 +3,7 @@ import {
   inflateBounds,
   intersectsBounds,
 } from '../ink/item_bounds';
+import {clampValue} from '../ink/item_transforms';
 import {PAGE_HEIGHT, PAGE_WIDTH} from '../ink/page_size';
 
 // All lengths are page points.
@@ -14,10 +15,6 @@ const CROP_SIZE = {w: 480, h: 76};
 // A chip with less room than this on its left precedes its handwriting.
 const MIN_WRITING_WIDTH = 140;
 const CROP_MIN_X = 64;
-
-function clampValue(value, min, max) {
-  return Math.max(min, Math.min(value, max));
-}
 
 function clampToPage({x, y, w, h}) {
   return {

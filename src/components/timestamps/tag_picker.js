@@ -7,33 +7,41 @@ import {createThemedStyles, TOUCH_TARGET} from '../theme/theme';
 import {ChipIcon} from './chip_icon';
 import {getTagName} from './chip_labels';
 
+function TagOption({tag, name, isSelected, onPress}) {
+  const styles = useStyles();
+  const color = isSelected ? 'onAccent' : 'secondaryText';
+  return (
+    <Touchable
+      role="radio"
+      aria-label={name}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={styles.target}>
+      <View style={[styles.pill, isSelected && styles.selectedPill]}>
+        {tag && <ChipIcon tag={tag} size={12} color={color} />}
+        <AppText variant="label" color={color}>
+          {name}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
 // Chooses one tag or null, which is shown as nullLabel.
 export function TagPicker({selectedTag, nullLabel, onSelect}) {
   const {t} = useTranslation();
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={t('timestamps.tag')} style={styles.row}>
-      {[null, ...CHIP_TAGS].map(tag => {
-        const name = tag ? getTagName(tag, t) : nullLabel;
-        const isSelected = tag === selectedTag;
-        const color = isSelected ? 'onAccent' : 'secondaryText';
-        return (
-          <Touchable
-            key={tag}
-            role="radio"
-            aria-label={name}
-            aria-checked={isSelected}
-            onPress={() => onSelect(tag)}
-            style={styles.target}>
-            <View style={[styles.pill, isSelected && styles.selectedPill]}>
-              {tag && <ChipIcon tag={tag} size={12} color={color} />}
-              <AppText variant="label" color={color}>
-                {name}
-              </AppText>
-            </View>
-          </Touchable>
-        );
-      })}
+      {[null, ...CHIP_TAGS].map(tag => (
+        <TagOption
+          key={tag}
+          tag={tag}
+          name={tag ? getTagName(tag, t) : nullLabel}
+          isSelected={tag === selectedTag}
+          onPress={() => onSelect(tag)}
+        />
+      ))}
     </View>
   );
 }

@@ -1,10 +1,10 @@
 import {useEffect} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {computed} from 'mobx';
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
 import {FADED_OPACITY, isItemFaded} from '../../rendering/page_content';
-import {MenuItemTouchable} from '../controls/menus';
+import {Touchable} from '../controls/touchable';
 import {useStore} from '../hooks/store_context';
 import {showSheet} from '../sheets/sheet';
 import {TOUCH_TARGET} from '../theme/theme';
@@ -12,7 +12,7 @@ import {getChipAccessibilityLabel} from './chip_labels';
 import {ChipPill} from './chip_pill';
 
 // The box is at least TOUCH_TARGET in both directions, centred on the chip.
-function getTargetBox(chip, scale) {
+function getTargetStyle(chip, scale) {
   const width = Math.max(chip.w * scale, TOUCH_TARGET);
   const height = Math.max(chip.h * scale, TOUCH_TARGET);
   return {
@@ -20,6 +20,7 @@ function getTargetBox(chip, scale) {
     top: (chip.y + chip.h / 2) * scale - height / 2,
     width,
     height,
+    transform: [{rotate: `${chip.rotation}deg`}],
   };
 }
 
@@ -27,6 +28,8 @@ function isChipFaded(chip, {video_id: videoId, fade_time_ms: timeMs}) {
   return timeMs !== null && isItemFaded(chip, {videoId, timeMs});
 }
 
+// The page's pointer input handles touches on a chip, so that a palm never seeks. The handlers here
+// serve screen readers.
 const TimestampChip = observer(function TimestampChip({
   editor,
   pageId,
@@ -35,7 +38,6 @@ const TimestampChip = observer(function TimestampChip({
 }) {
   const {t} = useTranslation();
   const {playback} = useStore();
-  const {left, top, width, height} = getTargetBox(chip, scale);
   // As a computed value, it renders the chip when it changes rather than at every tick.
   const isFaded = computed(() => isChipFaded(chip, playback)).get();
   const target = editor.editing_target;
@@ -49,48 +51,23 @@ const TimestampChip = observer(function TimestampChip({
     }
   }, [isEditRequested, editor, pageId, chip]);
 
-  function handlePress() {
-    // While the pen is down, a touch is the writing hand.
-    if (!editor.is_writing) {
-      playback.playFromItem(chip);
-    }
-  }
-
-  const actions = [
-    {
-      id: 'edit',
-      title: t('common.edit'),
-      icon: 'edit',
-      onSelect: () => showSheet('timestamp', {pageId, chip}),
-    },
-    {
-      id: 'delete',
-      title: t('common.delete'),
-      icon: 'delete',
-      isDestructive: true,
-      onSelect: () => playback.chips.deleteChip(pageId, chip.id),
-    },
-  ];
-
   return (
-    <View
+    <Touchable
+      aria-label={getChipAccessibilityLabel(chip.payload, t)}
+      accessibilityActions={[{name: 'edit', label: t('timestamps.edit')}]}
+      onAccessibilityAction={() => editor.beginElementEditing(pageId, chip.id)}
+      onPress={() => playback.playFromItem(chip)}
       style={[
-        styles.frame,
-        {left, top, transform: [{rotate: `${chip.rotation}deg`}]},
+        styles.target,
+        getTargetStyle(chip, scale),
         isFaded && styles.faded,
       ]}>
-      <MenuItemTouchable
-        actions={actions}
-        aria-label={getChipAccessibilityLabel(chip.payload, t)}
-        onPress={handlePress}
-        style={[styles.target, {width, height}]}>
-        <ChipPill
-          payload={chip.payload}
-          width={chip.w * scale}
-          height={chip.h * scale}
-        />
-      </MenuItemTouchable>
-    </View>
+      <ChipPill
+        payload={chip.payload}
+        width={chip.w * scale}
+        height={chip.h * scale}
+      />
+    </Touchable>
   );
 });
 
@@ -99,8 +76,9 @@ export const TimestampChips = observer(function TimestampChips({
   page,
   scale,
 }) {
+  const liftedIds = editor.lifted_item_ids;
   return page.items
-    .filter(item => item.kind === 'timestamp')
+    .filter(item => item.kind === 'timestamp' && !liftedIds.has(item.id))
     .map(chip => (
       <TimestampChip
         key={chip.id}
@@ -113,7 +91,10 @@ export const TimestampChips = observer(function TimestampChips({
 });
 
 const styles = StyleSheet.create({
-  frame: {position: 'absolute'},
+  target: {
+    position: 'absolute',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   faded: {opacity: FADED_OPACITY},
-  target: {alignItems: 'center', justifyContent: 'center'},
 });

@@ -4,6 +4,17 @@ import {parseChipLabel, parseChipTime} from '../../utils/chip_input';
 import {fitChipWidth, placeChip} from '../../utils/chip_layout';
 import {getSeekSeconds} from '../../utils/timestamps';
 
+// The last pen position, or null if the user has since left its page.
+function findPenPosition({last_pen_position, current_page, visible_areas}) {
+  const shownPageIds = [
+    current_page.id,
+    ...visible_areas.map(area => area.pageId),
+  ];
+  return shownPageIds.includes(last_pen_position?.page_id)
+    ? last_pen_position
+    : null;
+}
+
 // Inserts, changes and deletes the chips of the open note.
 export const ChipEditing = types.model('ChipEditing', {}).actions(self => {
   const {fonts, repositories} = getEnv(self);
@@ -26,7 +37,7 @@ export const ChipEditing = types.model('ChipEditing', {}).actions(self => {
 
     // Returns the new element, or null if the player is not ready.
     insertChip() {
-      const {player, timeline} = getParent(self);
+      const {player, timeline, page_following} = getParent(self);
       if (!player.is_ready) {
         return null;
       }
@@ -37,11 +48,11 @@ export const ChipEditing = types.model('ChipEditing', {}).actions(self => {
         label: '',
         tag: null,
       };
-      const page = editor.current_page;
-      const penPosition = editor.last_pen_position;
+      const penPosition = findPenPosition(editor);
+      const page = editor.getPage(penPosition?.page_id) ?? editor.current_page;
       const box = placeChip(
         measureChipSize(payload, fonts),
-        penPosition?.page_id === page.id ? penPosition : null,
+        penPosition,
         page.items,
       );
       const chip = editor.insertElement({
@@ -50,6 +61,7 @@ export const ChipEditing = types.model('ChipEditing', {}).actions(self => {
         pageId: page.id,
         ...box,
       });
+      page_following.revealPosition(page.id, chip.y + chip.h / 2);
       timeline.refreshTimeline();
       return chip;
     },

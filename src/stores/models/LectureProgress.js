@@ -1,5 +1,6 @@
 import {reaction} from 'mobx';
 import {addDisposer, getEnv, getParent, getRoot, types} from 'mobx-state-tree';
+import {readData} from '../repository_access';
 
 const SAVE_INTERVAL_SECONDS = 5;
 const COMPLETED_FRACTION = 0.95;
@@ -10,8 +11,10 @@ export const LectureProgress = types
   .views(self => ({
     // The row for the Continue card, or null.
     get last_lecture() {
-      const {data_revision: _revision, lock} = getRoot(self);
-      return getEnv(self).repositories.progress.findLastLecture(lock.canAccess);
+      const {lock} = getRoot(self);
+      return readData(self, ({progress}) =>
+        progress.findLastLecture(lock.canAccess),
+      );
     },
 
     // null while there is nothing to save. Following a chip into another lecture leaves that

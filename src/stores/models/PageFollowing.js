@@ -1,49 +1,61 @@
 import {reaction} from 'mobx';
 import {addDisposer, getParent, getRoot, types} from 'mobx-state-tree';
+import {PAGE_HEIGHT} from '../../ink/page_size';
 
-// In page points. Nearer ink is still on screen, and scrolling line by line would hinder reading.
-const MIN_SCROLL_DISTANCE = 160;
+// In page points: about one line of handwriting.
+const VISIBILITY_MARGIN = 32;
 
-// In review mode, scrolls to the ink that was being written at the current video time.
+// In review mode, keeps the ink that was being written at the current video time on screen.
 export const PageFollowing = types.model('PageFollowing', {}).actions(self => {
-  let followedSample = null;
   let suspendedInterval = null;
 
-  function followSample(sample) {
-    const timeMs = getParent(self).fade_time_ms;
-    const isSuspended =
-      suspendedInterval !== null &&
-      timeMs >= suspendedInterval.startMs &&
-      sample.time_ms <= suspendedInterval.endMs;
-    const {editor} = getRoot(self).workspace;
-    const isOnScreen =
-      followedSample?.page_id === sample.page_id &&
-      Math.abs(followedSample.y - sample.y) < MIN_SCROLL_DISTANCE;
-    if (!isSuspended && !isOnScreen) {
-      followedSample = sample;
-      editor.scrollToPage(sample.page_id, sample.y);
-    }
+  // null outside review mode, and undefined before the first ink.
+  function findCurrentSample() {
+    const {fade_time_ms, is_review_mode, player, timeline} = getParent(self);
+    return is_review_mode && player.is_ready
+      ? timeline.findLatestInkSample(fade_time_ms ?? 0)
+      : null;
   }
 
-  function findCurrentSample() {
-    const {fade_time_ms, timeline} = getParent(self);
-    return fade_time_ms === null
-      ? null
-      : timeline.findLatestInkSample(fade_time_ms);
+  function isSuspended(sample) {
+    return (
+      suspendedInterval !== null &&
+      getParent(self).fade_time_ms >= suspendedInterval.startMs &&
+      sample.time_ms <= suspendedInterval.endMs
+    );
+  }
+
+  // Entering review mode leaves the page where it is.
+  function handleSampleChange(sample, previousSample) {
+    if (sample && previousSample !== null && !isSuspended(sample)) {
+      self.revealPosition(sample.page_id, sample.y);
+    }
   }
 
   return {
     observePlayback() {
-      // Entering review mode leaves the page where it is.
-      const handleSampleChange = (sample, previousSample) =>
-        sample && previousSample !== null && followSample(sample);
       addDisposer(self, reaction(findCurrentSample, handleSampleChange));
     },
 
-    // Keeps what the user tapped on screen until ink written after endMs is reached.
+    // Scrolls only if pageY is off screen, because scrolling line by line would hinder reading.
+    revealPosition(pageId, pageY) {
+      const {editor} = getRoot(self).workspace;
+      const top = Math.max(pageY - VISIBILITY_MARGIN, 0);
+      const bottom = Math.min(pageY + VISIBILITY_MARGIN, PAGE_HEIGHT - 1);
+      const isVisible = editor.visible_areas.some(
+        ({pageId: visiblePageId, bounds}) =>
+          visiblePageId === pageId &&
+          bounds.y <= top &&
+          bottom <= bounds.y + bounds.h,
+      );
+      if (!isVisible) {
+        editor.scrollToPage(pageId, pageY);
+      }
+    },
+
+    // Keeps what the user tapped on screen until playback reaches ink written after endMs.
     suspendFollowing(startMs, endMs) {
       suspendedInterval = {startMs, endMs};
-      followedSample = null;
     },
     resumeFollowing() {
       suspendedInterval = null;
