@@ -14,6 +14,7 @@ import {LockStore} from './LockStore';
 import {PageImageStore} from './PageImageStore';
 import {PlaybackStore} from './PlaybackStore';
 import {SettingsStore} from './SettingsStore';
+import {ShareStore} from './ShareStore';
 import {SplitViewStore} from './SplitViewStore';
 import {ToolStore} from './ToolStore';
 import {WorkspaceStore} from './WorkspaceStore';
@@ -33,6 +34,7 @@ const CHILD_STORES = {
   page_images: PageImageStore,
   courses: CourseStore,
   imports: ImportStore,
+  shares: ShareStore,
   playback: PlaybackStore,
   pdf_export: ExportStore,
   account: AccountStore,

@@ -80,6 +80,7 @@ CREATE TABLE elements (
   video_time_ms INTEGER,
   PRIMARY KEY (page_id, id)
 );
+CREATE INDEX elements_by_image ON elements (json_extract(payload, '$.fileName')) WHERE kind = 'image';
 
 CREATE TABLE tombstones (
   id TEXT PRIMARY KEY,
@@ -97,6 +98,7 @@ CREATE TABLE videos (
   completed INTEGER NOT NULL DEFAULT 0,
   watched_at INTEGER
 );
+CREATE INDEX videos_by_refreshed_at ON videos (refreshed_at);
 
 -- notebook_id has no foreign key: when the notebook is gone, the user chooses another.
 CREATE TABLE courses (
@@ -127,4 +129,22 @@ CREATE TABLE pending_imports (
   error_code TEXT,
   created_at INTEGER NOT NULL
 );
+
+-- A restore can raise a note's version_vector without changing its content. While the note still
+-- has this version_vector, content_vector is the vector of the edit that produced its content.
+CREATE TABLE merged_notes (
+  note_id TEXT PRIMARY KEY REFERENCES notes (id) ON DELETE CASCADE,
+  version_vector TEXT NOT NULL,
+  content_vector TEXT NOT NULL
+);
+
+-- Keeps a restore from bringing a deleted course back. Importing it again gives a new imported_at.
+CREATE TABLE deleted_courses (
+  id TEXT NOT NULL,
+  imported_at INTEGER NOT NULL,
+  PRIMARY KEY (id, imported_at)
+);
+CREATE TRIGGER record_deleted_course AFTER DELETE ON courses BEGIN
+  INSERT OR IGNORE INTO deleted_courses VALUES (OLD.id, OLD.imported_at);
+END;
 `;

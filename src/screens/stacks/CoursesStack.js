@@ -1,6 +1,8 @@
-import {View} from 'react-native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useTranslation} from 'react-i18next';
+import {AddLinkButton} from '../../components/header/add_link_button';
+import {Course} from '../courses/Course';
+import {Courses} from '../courses/Courses';
 import {STACK_SCREEN_OPTIONS} from './stack_options';
 
 const Stack = createNativeStackNavigator();
@@ -11,9 +13,13 @@ export function CoursesStack() {
     <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
       <Stack.Screen
         name="Courses"
-        component={View}
-        options={{title: t('tabs.courses')}}
+        component={Courses}
+        options={{
+          title: t('tabs.courses'),
+          headerRight: () => <AddLinkButton />,
+        }}
       />
+      <Stack.Screen name="Course" component={Course} options={{title: ''}} />
     </Stack.Navigator>
   );
 }

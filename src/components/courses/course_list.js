@@ -1,0 +1,56 @@
+import {StyleSheet} from 'react-native';
+import {observer} from 'mobx-react';
+import {FlashList} from '@shopify/flash-list';
+import {useTranslation} from 'react-i18next';
+import {SafeAreaView} from 'react-native-safe-area-context';
+import {CourseCell} from '../cells/course_cell';
+import {ActionButton} from '../controls/action_button';
+import {EmptyState} from '../feedback/empty_state';
+import {useStore} from '../hooks/store_context';
+import {useLayoutSize} from '../hooks/use_layout_size';
+import {useImportLink} from './use_open_course';
+
+const MIN_COLUMN_WIDTH = 280;
+
+export const CourseList = observer(function CourseList() {
+  const {t} = useTranslation();
+  const {courses} = useStore();
+  const importLink = useImportLink();
+  const [{width}, handleLayout] = useLayoutSize();
+
+  if (courses.all_courses.length === 0) {
+    return (
+      <EmptyState
+        icon="courses"
+        title={t('courses.emptyTitle')}
+        message={t('courses.emptyMessage')}>
+        <ActionButton
+          icon="link"
+          label={t('courses.addLink')}
+          onPress={() => importLink()}
+        />
+      </EmptyState>
+    );
+  }
+  return (
+    <SafeAreaView
+      edges={['left', 'right']}
+      onLayout={handleLayout}
+      style={styles.screen}>
+      <FlashList
+        data={courses.all_courses}
+        numColumns={Math.max(1, Math.floor(width / MIN_COLUMN_WIDTH))}
+        keyExtractor={course => course.id}
+        renderItem={({item}) => <CourseCell course={item} />}
+        // A new course is first, and must not be inserted above the visible area.
+        maintainVisibleContentPosition={{disabled: true}}
+        contentContainerStyle={styles.content}
+      />
+    </SafeAreaView>
+  );
+});
+
+const styles = StyleSheet.create({
+  screen: {flex: 1},
+  content: {padding: 8},
+});

@@ -1,0 +1,5 @@
+import {CourseList} from '../../components/courses/course_list';
+
+export function Courses() {
+  return <CourseList />;
+}
