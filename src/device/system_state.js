@@ -27,8 +27,16 @@ export const clock = {
 };
 
 export const network = {
-  subscribe: listener =>
-    NetInfo.addEventListener(state => listener(isOnline(state))),
+  // NetInfo also notifies when only a detail changes, such as the signal strength.
+  subscribe(listener) {
+    let reportedIsOnline;
+    return NetInfo.addEventListener(state => {
+      if (isOnline(state) !== reportedIsOnline) {
+        reportedIsOnline = isOnline(state);
+        listener(reportedIsOnline);
+      }
+    });
+  },
 };
 
 export async function fetchIsOnline() {

@@ -1,0 +1,293 @@
+// Runs the patched react-native-youtube-iframe and its page script. The ios project dispatches
+// messages as the iOS WebView does, and the android project as the Android WebView does.
+import '../../test/device/native_modules';
+
+import {act, render, screen} from '@testing-library/react-native/pure';
+import {createRef, useState} from 'react';
+import {Linking} from 'react-native';
+
+import {VideoPlayer} from '../../src/device/views/video_player';
+import {loadedPages} from '../../test/device/web_view';
+import {Player, PlayerState} from '../../test/device/youtube_player';
+
+const playerRef = createRef();
+const callbacks = {
+  onReady: jest.fn(),
+  onEnded: jest.fn(),
+  onProgress: jest.fn(),
+  onError: jest.fn(),
+};
+let app;
+
+// Mirrors the player's reports into its props, as the app does.
+function ControlledPlayer(props) {
+  const [isPlaying, setIsPlaying] = useState(false);
+  const [playbackRate, setPlaybackRate] = useState(1);
+  app = {isPlaying, setIsPlaying, playbackRate, setPlaybackRate};
+  return (
+    <VideoPlayer
+      ref={playerRef}
+      videoId="abcdefghijk"
+      isPlaying={isPlaying}
+      playbackRate={playbackRate}
+      onPlayingChange={setIsPlaying}
+      onPlaybackRateChange={setPlaybackRate}
+      {...callbacks}
+      {...props}
+    />
+  );
+}
+
+// Advances in steps, so that React renders between the player's events.
+function advanceTime(durationMs = 50, stepMs = 5) {
+  for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += stepMs) {
+    act(() => jest.advanceTimersByTime(stepMs));
+  }
+}
+
+function loadIframeApi() {
+  const {window} = loadedPages.at(-1);
+  window.YT = {Player, PlayerState};
+  window.onYouTubeIframeAPIReady();
+  window.player.emitEvent('onReady');
+  advanceTime();
+  return window.player;
+}
+
+function renderReadyPlayer({isPlaying = false, ...props} = {}) {
+  render(<ControlledPlayer {...props} />);
+  const youtubePlayer = loadIframeApi();
+  act(() => app.setIsPlaying(isPlaying));
+  advanceTime();
+  return youtubePlayer;
+}
+
+function playFromTime(seconds) {
+  act(() => {
+    playerRef.current.seekTo(seconds);
+    app.setIsPlaying(true);
+  });
+  advanceTime();
+}
+
+function getWebViewProps() {
+  return screen.UNSAFE_getByType('WebView').props;
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+describe('loading', () => {
+  it('loads a local page whose origin is the application id', () => {
+    render(<ControlledPlayer />);
+
+    expect(getWebViewProps().source).toEqual({
+      html: expect.any(String),
+      baseUrl: 'https://app.scrawlback.notes/',
+    });
+  });
+
+  it('reports the duration when the player is ready', () => {
+    renderReadyPlayer();
+
+    expect(callbacks.onReady.mock.calls).toEqual([[{durationSec: 600}]]);
+  });
+
+  it('cues the video at startSeconds', () => {
+    const youtubePlayer = renderReadyPlayer({startSeconds: 90.5});
+
+    expect(youtubePlayer.options.playerVars.start).toBe(90);
+  });
+
+  it('applies the commands given before the player was ready', () => {
+    render(<ControlledPlayer />);
+    playFromTime(125);
+    act(() => app.setPlaybackRate(2));
+
+    expect(loadIframeApi()).toMatchObject({
+      state: PlayerState.PLAYING,
+      currentTime: 125,
+      playbackRate: 2,
+    });
+  });
+});
+
+describe('commands', () => {
+  it('plays', () => {
+    expect(renderReadyPlayer({isPlaying: true}).state).toBe(
+      PlayerState.PLAYING,
+    );
+  });
+
+  it('pauses', () => {
+    const youtubePlayer = renderReadyPlayer({isPlaying: true});
+
+    act(() => app.setIsPlaying(false));
+
+    expect(youtubePlayer.state).toBe(PlayerState.PAUSED);
+  });
+
+  it('changes speed', () => {
+    const youtubePlayer = renderReadyPlayer();
+
+    act(() => app.setPlaybackRate(1.5));
+
+    expect(youtubePlayer.playbackRate).toBe(1.5);
+  });
+
+  it('starts a cued video at the seek position', () => {
+    const youtubePlayer = renderReadyPlayer();
+
+    playFromTime(125);
+
+    expect(youtubePlayer).toMatchObject({
+      state: PlayerState.PLAYING,
+      currentTime: 125,
+    });
+  });
+
+  it.each(['PAUSED', 'ENDED'])(
+    'starts a video that %s inside the player at the seek position',
+    stateName => {
+      const youtubePlayer = renderReadyPlayer({isPlaying: true});
+      youtubePlayer.setState(PlayerState[stateName]);
+      advanceTime();
+
+      playFromTime(125);
+
+      expect(youtubePlayer).toMatchObject({
+        state: PlayerState.PLAYING,
+        currentTime: 125,
+      });
+    },
+  );
+
+  it('starts a paused video whose pause has not been reported yet', () => {
+    const youtubePlayer = renderReadyPlayer({isPlaying: true});
+    youtubePlayer.pauseVideo();
+
+    playFromTime(125);
+
+    expect(youtubePlayer.state).toBe(PlayerState.PLAYING);
+  });
+
+  it('stays paused when a pause crosses the report of the preceding play', () => {
+    const youtubePlayer = renderReadyPlayer();
+    const playVideo = jest.spyOn(youtubePlayer, 'playVideo');
+
+    act(() => app.setIsPlaying(true));
+    advanceTime(5);
+    act(() => app.setIsPlaying(false));
+    advanceTime(200);
+
+    expect(playVideo).toHaveBeenCalledTimes(1);
+    expect(app.isPlaying).toBe(false);
+  });
+});
+
+describe('reports', () => {
+  it('reports the time whenever it has changed', () => {
+    const youtubePlayer = renderReadyPlayer({isPlaying: true});
+
+    youtubePlayer.currentTime = 12.5;
+    advanceTime(1000);
+
+    expect(callbacks.onProgress.mock.calls).toEqual([[12.5]]);
+  });
+
+  it('reports no time while the video is only cued', () => {
+    renderReadyPlayer({startSeconds: 90});
+
+    advanceTime(1000);
+
+    expect(callbacks.onProgress).not.toHaveBeenCalled();
+  });
+
+  it('reports a speed chosen inside the player', () => {
+    renderReadyPlayer().setPlaybackRate(2);
+    advanceTime();
+
+    expect(app.playbackRate).toBe(2);
+  });
+
+  it('reports the end of the video', () => {
+    renderReadyPlayer({isPlaying: true}).setState(PlayerState.ENDED);
+    advanceTime();
+
+    expect(callbacks.onEnded).toHaveBeenCalledTimes(1);
+  });
+
+  it('opens only HTTPS links from the player', () => {
+    render(<ControlledPlayer />);
+
+    for (const targetUrl of ['tel:123', 'https://www.youtube.com/']) {
+      getWebViewProps().onOpenWindow({nativeEvent: {targetUrl}});
+    }
+
+    expect(Linking.openURL.mock.calls).toEqual([['https://www.youtube.com/']]);
+  });
+});
+
+describe('failures', () => {
+  it.each([
+    [100, 'unavailable'],
+    [150, 'unavailable'],
+    [5, 'load_failed'],
+    [153, 'load_failed'],
+  ])('reports the player error %i as %s', (errorCode, expectedReason) => {
+    renderReadyPlayer().emitEvent('onError', errorCode);
+    advanceTime();
+
+    expect(callbacks.onError.mock.calls).toEqual([[expectedReason]]);
+  });
+
+  it('loads no page for a videoId that is not a video id', () => {
+    render(<ControlledPlayer videoId="'+alert()+'" />);
+
+    expect(screen.toJSON()).toBeNull();
+    expect(callbacks.onError).toHaveBeenCalledWith('unavailable');
+  });
+
+  it('reports load_failed when the IFrame API script does not load', () => {
+    render(<ControlledPlayer />);
+
+    act(() => loadedPages.at(-1).scriptElement.onerror({type: 'error'}));
+
+    expect(callbacks.onError).toHaveBeenCalledWith('load_failed');
+  });
+
+  it('reports load_failed when the player is not ready after 20 s', () => {
+    render(<ControlledPlayer />);
+
+    advanceTime(20000, 1000);
+
+    expect(callbacks.onError).toHaveBeenCalledWith('load_failed');
+  });
+
+  it.each(['onContentProcessDidTerminate', 'onRenderProcessGone'])(
+    'resumes in a new WebView after %s',
+    eventName => {
+      const terminatedPlayer = renderReadyPlayer();
+      playFromTime(125);
+
+      act(() => getWebViewProps()[eventName]());
+      const youtubePlayer = loadIframeApi();
+
+      expect(youtubePlayer).not.toBe(terminatedPlayer);
+      expect(youtubePlayer).toMatchObject({
+        state: PlayerState.PLAYING,
+        options: {playerVars: {start: 125}},
+      });
+    },
+  );
+
+  it('reports load_failed instead of restarting a fourth time', () => {
+    render(<ControlledPlayer />);
+
+    for (let count = 0; count < 4; count++) {
+      act(() => getWebViewProps().onRenderProcessGone());
+    }
+
+    expect(callbacks.onError.mock.calls).toEqual([['load_failed']]);
+  });
+});
