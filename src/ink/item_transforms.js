@@ -49,19 +49,28 @@ function transformStroke(stroke, {scale = 1}, mapPoint) {
   return {...stroke, points, width: stroke.width * scale};
 }
 
-function transformElement(element, {scale = 1, rotation = 0}, mapPoint) {
-  const {x, y} = getCenter(element);
-  const center = mapPoint(x, y);
-  const w = element.w * scale;
-  const h = element.h * scale;
-  const {payload} = element;
+// box is {x, y, w, h, rotation}.
+export function transformBox(box, transform) {
+  const {scale = 1, rotation = 0} = transform;
+  const {x, y} = getCenter(box);
+  const center = createPointMapper(transform)(x, y);
+  const w = box.w * scale;
+  const h = box.h * scale;
   return {
-    ...element,
     x: center.x - w / 2,
     y: center.y - h / 2,
     w,
     h,
-    rotation: (((element.rotation + rotation) % 360) + 360) % 360,
+    rotation: (((box.rotation + rotation) % 360) + 360) % 360,
+  };
+}
+
+function transformElement(element, transform) {
+  const {scale = 1} = transform;
+  const {payload} = element;
+  return {
+    ...element,
+    ...transformBox(element, transform),
     payload: payload.fontSize
       ? {...payload, fontSize: payload.fontSize * scale}
       : payload,
@@ -74,7 +83,7 @@ export function transformItems(items, transform) {
   return items.map(item =>
     item.kind === 'stroke'
       ? transformStroke(item, transform, mapPoint)
-      : transformElement(item, transform, mapPoint),
+      : transformElement(item, transform),
   );
 }
 

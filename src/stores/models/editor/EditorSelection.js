@@ -6,6 +6,10 @@ import {
   getItemsBounds,
   moveItemsWithinPage,
 } from '../../../ink/item_transforms';
+import {
+  getSelectionFrame,
+  getSingleElement,
+} from '../../../ink/selection_geometry';
 
 const COPY_OFFSET = {dx: 20, dy: 20};
 const RECOLORABLE_KINDS = ['stroke', 'shape', 'text'];
@@ -48,6 +52,12 @@ export const EditorSelection = types
         ? findItemsByIds(page.items, self.selected_item_ids)
         : [];
       return items.length > 0 ? {page_id: page.id, items} : null;
+    },
+    get selection_frame() {
+      return self.selection && getSelectionFrame(self.selection.items);
+    },
+    get can_edit_selection() {
+      return Boolean(self.selection && getSingleElement(self.selection.items));
     },
     get lifted_item_ids() {
       return new Set(self.is_selection_lifted ? self.selected_item_ids : []);
@@ -96,6 +106,14 @@ export const EditorSelection = types
           before: items,
           after: transformedItems,
         });
+      },
+
+      // point is the tapped page point, if any.
+      editSelection(point) {
+        if (self.can_edit_selection) {
+          const {page_id, items} = self.selection;
+          self.beginElementEditing(page_id, items[0].id, point);
+        }
       },
 
       recolorSelection(color) {

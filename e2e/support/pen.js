@@ -1,0 +1,94 @@
+// A point is [x, y, pressure?] in page points, unless its name says otherwise.
+
+const PAGE_WIDTH = 768;
+
+export function getPageBox(page, pageIndex = 0) {
+  return page.getByTestId(`page-${pageIndex}`).boundingBox();
+}
+
+// Drags a stylus through points with the active tool.
+export async function drawStroke(page, points, {pageIndex = 0} = {}) {
+  // Waits for the screen's transition to end.
+  await page.getByTestId('page-viewport').hover({trial: true});
+  const box = await getPageBox(page, pageIndex);
+  const scale = box.width / PAGE_WIDTH;
+  const session = await page.context().newCDPSession(page);
+
+  function sendPenEvent(type, [x, y, force = 0.5]) {
+    return session.send('Input.dispatchMouseEvent', {
+      type,
+      x: box.x + x * scale,
+      y: box.y + y * scale,
+      pointerType: 'pen',
+      button: 'left',
+      buttons: type === 'mouseReleased' ? 0 : 1,
+      clickCount: 1,
+      force,
+    });
+  }
+
+  // Sent without waiting, so that a slow machine does not turn a tap into a long press.
+  await Promise.all([
+    sendPenEvent('mousePressed', points[0]),
+    ...points.slice(1).map(point => sendPenEvent('mouseMoved', point)),
+    sendPenEvent('mouseReleased', points.at(-1)),
+  ]);
+  await session.detach();
+}
+
+export function tapPage(page, point, options) {
+  return drawStroke(page, [point], options);
+}
+
+export function drawRectangle(page, {x, y, w, h}, options) {
+  return drawStroke(
+    page,
+    [
+      [x, y],
+      [x + w, y],
+      [x + w, y + h],
+      [x, y + h],
+      [x, y],
+    ],
+    options,
+  );
+}
+
+// Each finger is {from: [x, y], to: [x, y]} in screen points from the viewport's top left corner.
+// The fingers lift while moving if isFling, and otherwise after a pause.
+export async function dragFingers(page, fingers, {isFling = false} = {}) {
+  const stepCount = 10;
+  const box = await page.getByTestId('page-viewport').boundingBox();
+  const session = await page.context().newCDPSession(page);
+  const startSec = Date.now() / 1000;
+
+  function sendTouchEvent(type, step, delaySec = 0) {
+    const touchPoints = fingers.map(({from, to}, id) => ({
+      id,
+      x: box.x + from[0] + ((to[0] - from[0]) * step) / stepCount,
+      y: box.y + from[1] + ((to[1] - from[1]) * step) / stepCount,
+    }));
+    return session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: type === 'touchEnd' ? [] : touchPoints,
+      timestamp: startSec + step / 60 + delaySec,
+    });
+  }
+
+  await sendTouchEvent('touchStart', 0);
+  for (let step = 1; step <= stepCount; step++) {
+    await sendTouchEvent('touchMove', step);
+  }
+  await sendTouchEvent('touchEnd', stepCount, isFling ? 0 : 0.2);
+  await session.detach();
+}
+
+export function countStoredStrokes(page) {
+  return page.evaluate(
+    () =>
+      window.previewServices.database.getFirstSync(
+        'SELECT count(*) AS row_count FROM strokes',
+        [],
+      ).row_count,
+  );
+}

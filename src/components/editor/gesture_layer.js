@@ -1,0 +1,31 @@
+import {LiveStrokeRenderer} from '../../rendering/live_stroke_renderer';
+import {drawDashedPolyline, drawEraserCursor} from './outlines';
+
+// Shows a tool's gesture on PagePainter's live layer.
+export class GestureLayer {
+  constructor(gesture, pixelScale) {
+    this.gesture = gesture;
+    this.page = gesture.page;
+    this.strokeRenderer =
+      gesture.recorder && new LiveStrokeRenderer(gesture.recorder, pixelScale);
+  }
+
+  getHiddenIds() {
+    return this.gesture.erasedIds;
+  }
+
+  drawLayer(canvas, scale) {
+    const {gesture} = this;
+    if (gesture.toolName === 'eraser') {
+      drawEraserCursor(canvas, gesture.point, gesture.radius, scale);
+    } else if (gesture.toolName === 'lasso') {
+      drawDashedPolyline(canvas, gesture.points, scale);
+    } else {
+      this.strokeRenderer.drawStroke(canvas);
+    }
+  }
+
+  dispose() {
+    this.strokeRenderer?.dispose();
+  }
+}

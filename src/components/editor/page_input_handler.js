@@ -1,0 +1,207 @@
+import {
+  InputStateMachine,
+  LONG_PRESS_DURATION_MS,
+} from '../../ink/input_state_machine';
+import {findItemAtPoint} from '../../ink/intersections';
+import {EraserGesture} from '../../ink/tools/eraser_gesture';
+import {LassoGesture} from '../../ink/tools/lasso_gesture';
+import {PenGesture} from '../../ink/tools/pen_gesture';
+import {toPagePoint} from '../../ink/viewport_geometry';
+import {GestureLayer} from './gesture_layer';
+
+// How far a tap may miss an item, in screen points. Ink tools get less, because a dot or a comma
+// is often written right beside a chip.
+const TAP_TOLERANCE = 14;
+const INK_TAP_TOLERANCE = 1;
+
+function isChip(item) {
+  return item.kind === 'timestamp';
+}
+
+// Carries out the decisions of InputStateMachine.
+export class PageInputHandler {
+  constructor({editor, camera, painter, tools, playback}) {
+    this.editor = editor;
+    this.camera = camera;
+    this.painter = painter;
+    this.tools = tools;
+    this.playback = playback;
+    this.stateMachine = new InputStateMachine(this);
+    this.gesture = null;
+    this.longPressTimer = null;
+  }
+
+  handlePointerInput(event) {
+    if (event.phase === 'down') {
+      if (event.pointerType === 'pen' || event.pointerType === 'eraser') {
+        this.tools.recordStylusUse();
+      }
+      clearTimeout(this.longPressTimer);
+      this.longPressTimer = setTimeout(
+        () => this.stateMachine.handleLongPressTimeout(),
+        LONG_PRESS_DURATION_MS,
+      );
+    }
+    this.stateMachine.handlePointerInput(event);
+  }
+
+  interruptGesture() {
+    clearTimeout(this.longPressTimer);
+    this.stateMachine.interruptGesture();
+  }
+
+  canDraw(pointerType) {
+    return (
+      !this.playback.is_review_mode &&
+      !this.editor.is_selection_lifted &&
+      (pointerType !== 'touch' || this.tools.can_finger_draw)
+    );
+  }
+
+  createGesture(tool, page) {
+    const {scale} = this.camera.view;
+    if (tool === 'eraser') {
+      return new EraserGesture(page, scale);
+    }
+    if (tool === 'lasso') {
+      return new LassoGesture(page, scale);
+    }
+    const {color, width} = this.tools[tool];
+    return new PenGesture(
+      page,
+      {tool, color, width},
+      this.playback.getVideoTime(),
+    );
+  }
+
+  addSamples(samples) {
+    const pageIndex = this.editor.pages.indexOf(this.gesture.page);
+    const {view} = this.camera;
+    for (const sample of samples) {
+      this.gesture.addPoint(
+        toPagePoint(view, pageIndex, sample),
+        sample.pressure,
+      );
+    }
+  }
+
+  beginDrawing(pointerType, sample) {
+    const tool = pointerType === 'eraser' ? 'eraser' : this.tools.active_tool;
+    const page = this.editor.pages[this.camera.findPageIndex(sample.y)];
+    this.gesture = this.createGesture(tool, page);
+    this.addSamples([sample]);
+    this.painter.setLiveLayer(
+      new GestureLayer(this.gesture, this.painter.getPixelScale()),
+    );
+  }
+
+  continueDrawing(samples, hasMoved) {
+    const {editor, gesture, painter} = this;
+    const {erasedIds} = gesture;
+    this.addSamples(samples);
+    painter.drawLiveLayer();
+    if (gesture.erasedIds !== erasedIds) {
+      painter.requestFrame();
+    }
+    if (hasMoved && gesture instanceof PenGesture && !editor.is_writing) {
+      editor.setWriting(true);
+    }
+  }
+
+  finishDrawing() {
+    this.dismissFocus();
+    this.gesture.commitGesture(this.editor);
+    this.cancelDrawing();
+  }
+
+  cancelDrawing() {
+    this.gesture = null;
+    this.painter.setLiveLayer(null);
+    this.editor.setWriting(false);
+  }
+
+  // Ends the selection and element editing. Returns whether there was either.
+  dismissFocus() {
+    const {editor} = this;
+    const hasFocus = Boolean(editor.selection || editor.editing_target);
+    if (hasFocus) {
+      editor.clearSelection();
+      editor.endElementEditing();
+    }
+    return hasFocus;
+  }
+
+  // Returns the page at screenPoint and its topmost item there that satisfies isCandidate, or null.
+  findTarget(screenPoint, tolerance, isCandidate = () => true) {
+    const {view} = this.camera;
+    const pageIndex = this.camera.findPageIndex(screenPoint.y);
+    const page = this.editor.pages[pageIndex];
+    const point = toPagePoint(view, pageIndex, screenPoint);
+    const items = page.items.filter(isCandidate);
+    // A direct hit wins over a higher item that is only nearby.
+    const item =
+      findItemAtPoint(items, point, tolerance / 4 / view.scale) ??
+      findItemAtPoint(items, point, tolerance / view.scale);
+    return {page, item};
+  }
+
+  findChip(point, pointerType) {
+    const isStylusInk =
+      this.gesture instanceof PenGesture && pointerType !== 'touch';
+    return this.findTarget(
+      point,
+      isStylusInk ? INK_TAP_TOLERANCE : TAP_TOLERANCE,
+      isChip,
+    );
+  }
+
+  selectTarget({page, item}) {
+    this.editor.endElementEditing();
+    this.editor.selectItems(page.id, item ? [item.id] : []);
+  }
+
+  handleTap(point, pointerType) {
+    const {playback} = this;
+    const chip = this.findChip(point, pointerType).item;
+    if (chip) {
+      const {videoId, seconds} = chip.payload;
+      playback.playFrom({videoId, seconds});
+    } else if (playback.is_review_mode) {
+      const {item} = this.findTarget(point, TAP_TOLERANCE);
+      if (item) {
+        playback.playFromItem(item);
+      }
+    } else if (this.tools.active_tool === 'lasso' && pointerType !== 'eraser') {
+      this.selectTarget(this.findTarget(point, TAP_TOLERANCE));
+    } else {
+      return this.dismissFocus();
+    }
+    return true;
+  }
+
+  handleLongPress(point, pointerType) {
+    const target = this.findChip(point, pointerType);
+    const isUsed = Boolean(target.item) && !this.playback.is_review_mode;
+    if (isUsed) {
+      this.selectTarget(target);
+    }
+    return isUsed;
+  }
+
+  // The hand that drags a selection with the stylus slides over the page.
+  moveViewport(movement) {
+    if (!this.editor.is_selection_lifted) {
+      this.camera.moveByGesture(movement);
+    }
+  }
+
+  releaseViewport(velocity) {
+    if (this.camera.isMoving) {
+      this.camera.releaseGesture(velocity);
+    }
+  }
+
+  stopViewport() {
+    return this.camera.stopMomentum();
+  }
+}

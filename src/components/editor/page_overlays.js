@@ -1,0 +1,68 @@
+import {StyleSheet, View} from 'react-native';
+import {observer} from 'mobx-react';
+import Animated, {useAnimatedStyle} from 'react-native-reanimated';
+import {PAGE_HEIGHT, PAGE_WIDTH} from '../../ink/page_size';
+import {getPageTop} from '../../ink/viewport_geometry';
+
+// Laid out at layoutScale, and scaled by a transform during a pinch.
+function PageOverlay({camera, pageIndex, layoutScale, children}) {
+  const {left, top, scale} = camera.sharedView;
+  const pageTop = getPageTop(pageIndex);
+  const positionStyle = useAnimatedStyle(() => ({
+    transform: [
+      {translateX: -left.get() * scale.get()},
+      {translateY: (pageTop - top.get()) * scale.get()},
+      {scale: scale.get() / layoutScale},
+    ],
+  }));
+  const size = {
+    width: PAGE_WIDTH * layoutScale,
+    height: PAGE_HEIGHT * layoutScale,
+  };
+  return (
+    <Animated.View
+      testID={`page-${pageIndex}`}
+      style={[styles.page, size, positionStyle]}>
+      {children}
+    </Animated.View>
+  );
+}
+
+// The overlays lie under the pointer input, so that a palm cannot press a chip and a stroke can
+// start on one. They are raised while an element is edited, because its text input needs touches.
+export const PageOverlays = observer(function PageOverlays({
+  editor,
+  camera,
+  renderPageOverlay,
+}) {
+  const {firstPageIndex, lastPageIndex, restingScale} = camera;
+  return (
+    <View
+      collapsable={false}
+      style={[styles.layer, editor.editing_target && styles.raisedLayer]}>
+      {editor.pages
+        .slice(firstPageIndex, lastPageIndex + 1)
+        .map((page, offset) => (
+          <PageOverlay
+            key={page.id}
+            camera={camera}
+            pageIndex={firstPageIndex + offset}
+            layoutScale={restingScale}>
+            {renderPageOverlay({page, scale: restingScale})}
+          </PageOverlay>
+        ))}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  layer: {position: 'absolute', inset: 0, pointerEvents: 'box-none'},
+  raisedLayer: {zIndex: 1},
+  page: {
+    position: 'absolute',
+    left: 0,
+    top: 0,
+    transformOrigin: 'left top',
+    pointerEvents: 'box-none',
+  },
+});

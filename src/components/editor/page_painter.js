@@ -1,0 +1,208 @@
+import {PixelRatio} from 'react-native';
+import {reaction} from 'mobx';
+import {inflateBounds} from '../../ink/item_bounds';
+import {PAGE_BOUNDS} from '../../ink/page_size';
+import {getPageTop, listPageAreas} from '../../ink/viewport_geometry';
+import {getBackground} from '../../rendering/backgrounds';
+import {FrameRecorder} from '../../rendering/frame_recorder';
+import {getPaint, toSkiaRect} from '../../rendering/skia_objects';
+import {TileCache} from '../../rendering/tile_cache';
+import {LIGHT_COLORS} from '../theme/palette';
+import {drawSelectionOutline} from './outlines';
+import {OVERSCAN} from './viewport_camera';
+
+const TILE_BUDGET_MS = 6;
+// While zooming out, tiles are redrawn smaller at this ratio, or their number would keep growing.
+const MIN_TILE_SCALE_RATIO = 0.75;
+// Momentum runs on the UI thread and can outrun drawing, so this many more pages show their paper.
+const EXTRA_PAPER_COUNT = 2;
+
+// Draws the canvas into the shared values {pagesPicture, livePicture, originTop}, without React.
+// Both pictures are relative to originTop, because Skia's 32-bit coordinates are too coarse for
+// the last pages of a long note.
+export class PagePainter {
+  constructor({editor, camera, services, playback, sharedFrame}) {
+    this.editor = editor;
+    this.camera = camera;
+    this.playback = playback;
+    this.sharedFrame = sharedFrame;
+    this.tiles = new TileCache(services, {
+      onInvalidate: () => this.requestFrame(),
+    });
+    this.pagesRecorder = new FrameRecorder();
+    this.liveRecorder = new FrameRecorder();
+    // The gesture in progress: {page, drawLayer(canvas, scale), getHiddenIds(), dispose?()}.
+    this.liveLayer = null;
+    this.isLivePictureEmpty = true;
+    this.tileScale = this.getPixelScale();
+    this.originTop = 0;
+    this.drawnView = null;
+    this.frameRequestId = null;
+  }
+
+  // Draws now and after every change. Returns a function that stops and frees all pixels.
+  startPainting() {
+    const {editor, camera} = this;
+    const stopReaction = reaction(
+      () => [
+        camera.view,
+        editor.selection,
+        this.listDrawnPages().map(page => this.getContent(page)),
+      ],
+      () => this.requestFrame(),
+      {fireImmediately: true},
+    );
+    return () => {
+      stopReaction();
+      cancelAnimationFrame(this.frameRequestId);
+      this.frameRequestId = null;
+      this.tiles.dispose();
+      this.pagesRecorder.dispose();
+      this.liveRecorder.dispose();
+    };
+  }
+
+  // Swaps the live layer and redraws what it covered in one tick, so nothing flickers.
+  setLiveLayer(layer) {
+    const previousLayer = this.liveLayer;
+    this.liveLayer = layer;
+    if (previousLayer || layer?.getHiddenIds()) {
+      this.drawPages({isUrgent: true});
+    }
+    this.drawLiveLayer();
+    previousLayer?.dispose?.();
+  }
+
+  requestFrame() {
+    this.frameRequestId ??= requestAnimationFrame(() => {
+      this.frameRequestId = null;
+      this.drawPages({isUrgent: false});
+      this.drawLiveLayer();
+    });
+  }
+
+  getPixelScale() {
+    return this.camera.view.scale * PixelRatio.get();
+  }
+
+  listDrawnPages() {
+    return this.editor.pages.slice(
+      this.camera.firstPageIndex,
+      this.camera.lastPageIndex + 1,
+    );
+  }
+
+  getContent(page) {
+    const {editor, liveLayer, playback} = this;
+    const timeMs = playback.fade_time_ms;
+    const gestureIds =
+      liveLayer?.page === page ? liveLayer.getHiddenIds() : null;
+    return {
+      background: page.background,
+      items: page.items,
+      hiddenIds: gestureIds ?? editor.editing_element_ids,
+      fade: timeMs === null ? null : {videoId: playback.video_id, timeMs},
+    };
+  }
+
+  listAreas(overscan) {
+    const {pages} = this.editor;
+    return listPageAreas(this.camera.view, pages.length, overscan).map(
+      area => ({
+        ...area,
+        pageId: pages[area.pageIndex].id,
+      }),
+    );
+  }
+
+  // An urgent frame completes the visible tiles. Others share the work out over several frames.
+  drawPages({isUrgent}) {
+    const {camera, tiles} = this;
+    const pages = this.listDrawnPages();
+    tiles.retainPages(camera.nearbyPageIds);
+    pages.forEach(page => tiles.setPage(page.id, this.getContent(page)));
+    if (
+      !camera.isMoving ||
+      this.getPixelScale() < this.tileScale * MIN_TILE_SCALE_RATIO
+    ) {
+      this.tileScale = this.getPixelScale();
+    }
+
+    const visibleAreas = this.listAreas(0);
+    const drawnAreas = this.listAreas(OVERSCAN);
+    const {drawnTileCount, isComplete} = isUrgent
+      ? tiles.updateTiles(visibleAreas, this.tileScale, Infinity)
+      : tiles.updateTiles(
+          [...visibleAreas, ...drawnAreas],
+          this.tileScale,
+          TILE_BUDGET_MS,
+        );
+    if (drawnTileCount > 0 || camera.view !== this.drawnView) {
+      this.recordPages(drawnAreas);
+    }
+    if (isUrgent || !isComplete) {
+      this.requestFrame();
+    }
+  }
+
+  drawOnPage(canvas, pageIndex, drawContent) {
+    canvas.save();
+    canvas.translate(0, getPageTop(pageIndex) - this.originTop);
+    drawContent();
+    canvas.restore();
+  }
+
+  drawPaper(canvas) {
+    const {firstPageIndex, lastPageIndex, view} = this.camera;
+    const startIndex = Math.max(firstPageIndex - EXTRA_PAPER_COUNT, 0);
+    const edgeRect = toSkiaRect(inflateBounds(PAGE_BOUNDS, 0.75 / view.scale));
+    this.editor.pages
+      .slice(startIndex, lastPageIndex + EXTRA_PAPER_COUNT + 1)
+      .forEach((page, offset) =>
+        this.drawOnPage(canvas, startIndex + offset, () => {
+          const color = getBackground(page.background).paperColor;
+          canvas.drawRect(edgeRect, getPaint({color: LIGHT_COLORS.shadow}));
+          canvas.drawRect(toSkiaRect(PAGE_BOUNDS), getPaint({color}));
+        }),
+      );
+  }
+
+  recordPages(areas) {
+    this.drawnView = this.camera.view;
+    this.originTop = getPageTop(this.camera.firstPageIndex);
+    const picture = this.pagesRecorder.recordFrame(canvas => {
+      this.drawPaper(canvas);
+      areas.forEach(({pageId, pageIndex, bounds}) =>
+        this.drawOnPage(canvas, pageIndex, () =>
+          this.tiles.drawPage(canvas, pageId, bounds),
+        ),
+      );
+    });
+    this.sharedFrame.originTop.set(this.originTop);
+    this.sharedFrame.pagesPicture.set(picture);
+  }
+
+  drawLiveLayer() {
+    const {editor, liveLayer} = this;
+    const {scale} = this.camera.view;
+    const selection = editor.is_selection_lifted ? null : editor.selection;
+    const isEmpty = !liveLayer && !selection;
+    if (isEmpty && this.isLivePictureEmpty) {
+      return;
+    }
+    this.isLivePictureEmpty = isEmpty;
+    const picture = this.liveRecorder.recordFrame(canvas => {
+      if (selection) {
+        this.drawOnPage(canvas, editor.getPageIndex(selection.page_id), () =>
+          drawSelectionOutline(canvas, editor.selection_frame, scale),
+        );
+      }
+      if (liveLayer) {
+        this.drawOnPage(canvas, editor.pages.indexOf(liveLayer.page), () =>
+          liveLayer.drawLayer(canvas, scale),
+        );
+      }
+    });
+    this.sharedFrame.livePicture.set(picture);
+  }
+}

@@ -1,0 +1,74 @@
+import {useEffect, useRef} from 'react';
+import {Gesture} from 'react-native-gesture-handler';
+import {useServices} from '../hooks/store_context';
+import {createSelectionDrag} from './selection_drag';
+
+// In screen points. Gesture Handler's default is too coarse for nudging a word.
+const MIN_DRAG_DISTANCE = 3;
+
+// Returns the pan gesture that drags the selection in mode, from the page point `start`.
+export function useSelectionPan({mode, editor, viewport, start}) {
+  const services = useServices();
+  const dragRef = useRef(null);
+  const {camera, painter, input} = viewport;
+
+  function updateDrag({translationX, translationY}) {
+    const {scale} = camera.view;
+    const end = {
+      x: start.x + translationX / scale,
+      y: start.y + translationY / scale,
+    };
+    dragRef.current.updateDrag({start, end});
+  }
+
+  function handleStart(event) {
+    // A palm that lands on the selection must not take over from the pen.
+    if (input.gesture || editor.is_selection_lifted || !editor.selection) {
+      return;
+    }
+    input.interruptGesture();
+    dragRef.current = createSelectionDrag(
+      mode,
+      editor,
+      services,
+      painter.getPixelScale(),
+    );
+    updateDrag(event);
+    editor.setSelectionLifted(true);
+    painter.setLiveLayer(dragRef.current);
+  }
+
+  function handleUpdate(event) {
+    if (dragRef.current) {
+      updateDrag(event);
+      painter.drawLiveLayer();
+    }
+  }
+
+  function handleEnd(event, isSuccessful) {
+    if (dragRef.current && isSuccessful && editor.is_selection_lifted) {
+      updateDrag(event);
+      editor.transformSelection(dragRef.current.getResultItems());
+    }
+    endDrag(dragRef, editor, painter);
+  }
+
+  // Undo can remove the selection, and this gesture with it, in the middle of a drag.
+  useEffect(() => () => endDrag(dragRef, editor, painter), [editor, painter]);
+
+  return Gesture.Pan()
+    .withTestId(`selection-${mode}`)
+    .runOnJS(true)
+    .minDistance(MIN_DRAG_DISTANCE)
+    .onStart(handleStart)
+    .onUpdate(handleUpdate)
+    .onEnd(handleEnd);
+}
+
+function endDrag(dragRef, editor, painter) {
+  if (dragRef.current) {
+    dragRef.current = null;
+    editor.setSelectionLifted(false);
+    painter.setLiveLayer(null);
+  }
+}

@@ -1,0 +1,201 @@
+import {getDistance, parseSamples, PointerTrack} from './pointer_track';
+
+export const LONG_PRESS_DURATION_MS = 500;
+// A touch that lands this soon after the stylus lifts is the writing hand settling.
+const PALM_GUARD_MS = 250;
+const NO_VELOCITY = {x: 0, y: 0};
+
+// The midpoint of one or two tracks, and the distance between them.
+function measureTracks(tracks) {
+  const first = tracks[0].lastSample;
+  const last = tracks.at(-1).lastSample;
+  return {
+    center: {x: (first.x + last.x) / 2, y: (first.y + last.y) / 2},
+    span: getDistance(first, last),
+  };
+}
+
+// Decides between drawing, tapping, scrolling and zooming for every pointer on the page.
+//
+//   idle        no active pointer
+//   drawing     one pointer drives the current tool
+//   pressing    one or two pointers are down and have not moved yet
+//   navigating  one or two pointers scroll and zoom
+//
+// A pointer that is not active, such as a palm, is ignored until it lifts. All points are in screen
+// points. The handler has these methods:
+//
+//   canDraw(pointerType)
+//   beginDrawing(pointerType, sample), continueDrawing(samples, hasMoved), finishDrawing(), cancelDrawing()
+//   handleTap(point, pointerType), handleLongPress(point, pointerType): return whether they used it
+//   moveViewport({from, to, zoomFactor}), releaseViewport(velocity)
+//   stopViewport(): ends momentum, and returns whether there was any
+export class InputStateMachine {
+  constructor(handler) {
+    this.handler = handler;
+    this.state = 'idle';
+    // The active pointers by id.
+    this.tracks = new Map();
+    this.canTap = false;
+    this.lastMeasurement = null;
+    this.stylusUpTimeMs = -Infinity;
+  }
+
+  handlePointerInput({pointerId, pointerType, phase, samples: values}) {
+    const samples = parseSamples(values);
+    if (phase === 'down') {
+      this.handleDown(pointerId, new PointerTrack(pointerType, samples.at(-1)));
+      return;
+    }
+    const track = this.tracks.get(pointerId);
+    if (!track) {
+      return;
+    }
+    if (phase === 'move') {
+      this.handleMove(track, samples);
+      return;
+    }
+    if (phase === 'up') {
+      // A lifting stylus reports no pressure, which would shrink a dot to almost nothing.
+      const {pressure} = track.lastSample;
+      this.handleMove(
+        track,
+        samples.map(sample => ({...sample, pressure})),
+      );
+    }
+    this.handleEnd(pointerId, phase === 'cancel');
+  }
+
+  // Call it LONG_PRESS_DURATION_MS after the latest pointer went down.
+  handleLongPressTimeout() {
+    const [track] = this.listTracks();
+    if (
+      track &&
+      this.isStationary(track) &&
+      this.handler.handleLongPress(track.firstSample, track.pointerType)
+    ) {
+      this.endGesture({keepsDrawing: false});
+    }
+  }
+
+  // Ends the gesture when its pointers may never report again. A stroke in progress is kept.
+  interruptGesture() {
+    this.endGesture({keepsDrawing: true});
+  }
+
+  listTracks() {
+    return [...this.tracks.values()];
+  }
+
+  isStationary(track) {
+    return this.canTap && !track.hasMoved;
+  }
+
+  handleDown(pointerId, track) {
+    if (this.tracks.has(pointerId)) {
+      this.interruptGesture();
+    }
+    const hasActiveStylus = this.listTracks().some(other => !other.isTouch);
+    if (!track.isTouch) {
+      // Any touch that is already down is the palm.
+      this.endGesture({keepsDrawing: hasActiveStylus});
+      this.beginGesture(pointerId, track);
+      return;
+    }
+    const isPalm =
+      hasActiveStylus ||
+      track.firstSample.timeMs - this.stylusUpTimeMs < PALM_GUARD_MS;
+    if (!isPalm && this.tracks.size === 0) {
+      this.beginGesture(pointerId, track);
+    } else if (!isPalm && this.tracks.size === 1) {
+      this.addSecondFinger(pointerId, track);
+    }
+  }
+
+  beginGesture(pointerId, track) {
+    this.canTap = !this.handler.stopViewport();
+    this.tracks.set(pointerId, track);
+    this.lastMeasurement = measureTracks([track]);
+    if (this.handler.canDraw(track.pointerType)) {
+      this.state = 'drawing';
+      this.handler.beginDrawing(track.pointerType, track.firstSample);
+    } else {
+      this.state = 'pressing';
+    }
+  }
+
+  addSecondFinger(pointerId, track) {
+    if (this.state === 'drawing') {
+      this.handler.cancelDrawing();
+      this.state = 'pressing';
+    }
+    this.canTap = false;
+    this.tracks.set(pointerId, track);
+    this.lastMeasurement = measureTracks(this.listTracks());
+  }
+
+  handleMove(track, samples) {
+    samples.forEach(sample => track.addSample(sample));
+    if (this.state === 'drawing') {
+      this.handler.continueDrawing(samples, track.hasMoved);
+      return;
+    }
+    const previous = this.lastMeasurement;
+    const current = measureTracks(this.listTracks());
+    this.lastMeasurement = current;
+    if (track.isDragging) {
+      this.state = 'navigating';
+    }
+    if (this.state === 'navigating') {
+      this.handler.moveViewport({
+        from: previous.center,
+        to: current.center,
+        zoomFactor:
+          previous.span > 0 && current.span > 0
+            ? current.span / previous.span
+            : 1,
+      });
+    }
+  }
+
+  handleEnd(pointerId, isCancelled) {
+    const track = this.tracks.get(pointerId);
+    if (this.tracks.size > 1) {
+      this.tracks.delete(pointerId);
+      this.lastMeasurement = measureTracks(this.listTracks());
+      return;
+    }
+    if (!track.isTouch && this.state === 'drawing') {
+      this.stylusUpTimeMs = track.lastSample.timeMs;
+    }
+    if (isCancelled) {
+      // The system cancels a touch that it takes for a palm. A cancelled stylus was still writing.
+      this.endGesture({keepsDrawing: !track.isTouch});
+      return;
+    }
+    const isTap =
+      this.isStationary(track) &&
+      track.getDurationMs() < LONG_PRESS_DURATION_MS;
+    const isTapUsed =
+      isTap && this.handler.handleTap(track.firstSample, track.pointerType);
+    // A finger that only rested, or only stopped the scrolling, leaves no dot.
+    const isRestingTouch = track.isTouch && !track.hasMoved && !isTap;
+    this.endGesture({
+      keepsDrawing: !isTapUsed && !isRestingTouch,
+      velocity: track.getVelocity(),
+    });
+  }
+
+  endGesture({keepsDrawing, velocity = NO_VELOCITY}) {
+    const {state, handler} = this;
+    this.state = 'idle';
+    this.tracks.clear();
+    if (state === 'navigating') {
+      handler.releaseViewport(velocity);
+    } else if (state === 'drawing' && keepsDrawing) {
+      handler.finishDrawing();
+    } else if (state === 'drawing') {
+      handler.cancelDrawing();
+    }
+  }
+}
