@@ -33,6 +33,10 @@ export const PlaybackStore = types
     get is_other_lecture() {
       return self.video_id !== self.note_video_id;
     },
+    get next_video() {
+      const {courses} = getRoot(self);
+      return self.note_video_id && courses.getNextVideo(self.note_video_id);
+    },
     // True also while writing has paused the video, which then resumes by itself.
     get is_play_requested() {
       return self.player.is_playing || self.writing_pause.is_active;
@@ -179,6 +183,9 @@ export const PlaybackStore = types
     toggleReviewMode() {
       self.is_review_mode = !self.is_review_mode;
       self.timeline.refreshTimeline();
+    },
+    exitReviewMode() {
+      self.is_review_mode = false;
     },
 
     openInYouTube() {

@@ -4,45 +4,40 @@ import {useTranslation} from 'react-i18next';
 import {AppText} from '../controls/app_text';
 import {Touchable} from '../controls/touchable';
 import {useStore} from '../hooks/store_context';
-import {createThemedStyles} from '../theme/theme';
+import {createThemedStyles, TOUCH_TARGET} from '../theme/theme';
+import {LectureTitle} from './lecture_title';
 import {CONTROL_ROW_HEIGHT, PlayButton} from './player_controls';
 import {CONTROL_FONT_SCALE_LIMIT} from './time_text';
 
-function BarText(textProps) {
-  return (
-    <AppText
-      variant="label"
-      numberOfLines={1}
-      maxFontSizeMultiplier={CONTROL_FONT_SCALE_LIMIT}
-      {...textProps}
-    />
-  );
-}
-
-// Names the lecture that a chip led to, and leads back to the note's own.
+// Names the lecture that a chip led to. Its button returns to the note's own lecture, or closes
+// the player if the note has none.
 export const OtherLectureBar = observer(function OtherLectureBar({
   hasPlayButton,
 }) {
   const {t} = useTranslation();
   const {playback} = useStore();
   const styles = useStyles();
-  const {title} = playback.player;
+  const label = playback.note_video_id
+    ? t('playback.backToLecture')
+    : t('playback.closeVideo');
   return (
     <View style={styles.bar}>
       {hasPlayButton && <PlayButton />}
-      <View style={styles.titles}>
-        <BarText variant="caption" color="secondaryText">
-          {t('playback.otherLecture')}
-        </BarText>
-        {title !== null && <BarText>{title}</BarText>}
-      </View>
+      <LectureTitle
+        caption={t('playback.otherLecture')}
+        title={playback.player.title}
+      />
       <Touchable
-        aria-label={t('playback.backToLecture')}
+        aria-label={label}
         onPress={() => playback.loadNoteVideo()}
         style={styles.backButton}>
-        <BarText color="accent" numberOfLines={2}>
-          {t('playback.backToLecture')}
-        </BarText>
+        <AppText
+          variant="label"
+          color="accent"
+          numberOfLines={2}
+          maxFontSizeMultiplier={CONTROL_FONT_SCALE_LIMIT}>
+          {label}
+        </AppText>
       </Touchable>
     </View>
   );
@@ -56,8 +51,8 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     backgroundColor: colors.accentSurface,
   },
-  titles: {flex: 1, paddingHorizontal: 8},
   backButton: {
+    minWidth: TOUCH_TARGET,
     maxWidth: '45%',
     height: CONTROL_ROW_HEIGHT,
     paddingHorizontal: 8,

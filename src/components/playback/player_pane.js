@@ -5,8 +5,13 @@ import {AppText} from '../controls/app_text';
 import {useStore} from '../hooks/store_context';
 import {createThemedStyles} from '../theme/theme';
 import {NoteTimestamps} from '../timestamps/note_timestamps';
+import {NextLecture} from './next_lecture';
 import {OtherLectureBar} from './other_lecture_bar';
-import {CONTROL_ROW_HEIGHT, PlayerControls} from './player_controls';
+import {
+  CONTROL_ROW_HEIGHT,
+  PlayButton,
+  PlayerControls,
+} from './player_controls';
 import {PlayerFailure} from './player_failure';
 import {VideoView} from './video_view';
 
@@ -32,9 +37,46 @@ function computePaneLayout(layout, width, height) {
   return {
     playerHeight,
     isStacked: availableHeight >= playerHeight,
-    hasList: availableHeight >= playerHeight + MIN_LIST_HEIGHT,
+    hasList: width > 0 && availableHeight >= playerHeight + MIN_LIST_HEIGHT,
   };
 }
+
+// There is no room for a second bar, so the way back or onward replaces the controls.
+const CompactControls = observer(function CompactControls({isStacked}) {
+  const {playback} = useStore();
+  const styles = useStyles();
+  if (playback.is_other_lecture) {
+    return <OtherLectureBar hasPlayButton />;
+  }
+  if (playback.player.has_ended && playback.next_video) {
+    return (
+      <View style={styles.endBar}>
+        <PlayButton />
+        <NextLecture style={styles.endBarLecture} />
+      </View>
+    );
+  }
+  return <PlayerControls isStacked={isStacked} hasListButton />;
+});
+
+const ControlsWithList = observer(function ControlsWithList() {
+  const {t} = useTranslation();
+  const {playback} = useStore();
+  const styles = useStyles();
+  return (
+    <>
+      {playback.is_other_lecture && <OtherLectureBar />}
+      <PlayerControls isStacked />
+      <View style={[styles.section, styles.list]}>
+        <AppText role="heading" variant="heading" style={styles.listTitle}>
+          {t('timestamps.title')}
+        </AppText>
+        <NoteTimestamps />
+      </View>
+      <NextLecture style={[styles.section, styles.nextLecture]} />
+    </>
+  );
+});
 
 // The video with its controls and, where there is room, the note's timestamps. The video keeps its
 // position in the tree in every layout, so rotating or collapsing does not reload it.
@@ -43,10 +85,9 @@ export const PlayerPane = observer(function PlayerPane({
   width,
   height,
 }) {
-  const {t} = useTranslation();
   const {playback} = useStore();
   const styles = useStyles();
-  const {player, is_other_lecture: isOtherLecture} = playback;
+  const {player} = playback;
   const {playerHeight, isStacked, hasList} = computePaneLayout(
     layout,
     width,
@@ -72,17 +113,10 @@ export const PlayerPane = observer(function PlayerPane({
           />
         )}
       </View>
-      {isOtherLecture && <OtherLectureBar hasPlayButton={!hasList} />}
-      {(hasList || !isOtherLecture) && (
-        <PlayerControls isStacked={isStacked} hasListButton={!hasList} />
-      )}
-      {hasList && width > 0 && (
-        <View style={styles.list}>
-          <AppText role="heading" variant="heading" style={styles.listTitle}>
-            {t('timestamps.title')}
-          </AppText>
-          <NoteTimestamps />
-        </View>
+      {hasList ? (
+        <ControlsWithList />
+      ) : (
+        <CompactControls isStacked={isStacked} />
       )}
     </View>
   );
@@ -91,11 +125,13 @@ export const PlayerPane = observer(function PlayerPane({
 const useStyles = createThemedStyles(colors => ({
   pane: {overflow: 'hidden', backgroundColor: colors.background},
   videoFrame: {overflow: 'hidden', backgroundColor: colors.media},
-  list: {
-    flex: 1,
-    marginTop: 4,
+  endBar: {paddingStart: 8, flexDirection: 'row', alignItems: 'center'},
+  endBarLecture: {flex: 1},
+  section: {
     borderTopWidth: StyleSheet.hairlineWidth,
     borderColor: colors.divider,
   },
+  nextLecture: {paddingVertical: 4},
+  list: {flex: 1, marginTop: 4},
   listTitle: {paddingHorizontal: 16, paddingTop: 12},
 }));

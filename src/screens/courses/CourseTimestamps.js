@@ -1,0 +1,48 @@
+import {StyleSheet} from 'react-native';
+import {observer} from 'mobx-react';
+import {useTranslation} from 'react-i18next';
+import {SafeAreaView} from 'react-native-safe-area-context';
+import {EmptyState} from '../../components/feedback/empty_state';
+import {useStore} from '../../components/hooks/store_context';
+import {useOpenNote} from '../../components/library/use_open_note';
+import {READABLE_WIDTH} from '../../components/theme/theme';
+import {TimestampList} from '../../components/timestamps/timestamp_list';
+
+export const CourseTimestamps = observer(function CourseTimestamps({route}) {
+  const {t} = useTranslation();
+  const chips = useStore().playback.listCourseChips(route.params.courseId);
+  const openNote = useOpenNote();
+
+  function openChip({note_id, page_id, y, payload: {videoId, seconds}}) {
+    openNote({
+      noteId: note_id,
+      pageId: page_id,
+      pageY: y,
+      playFrom: {videoId, seconds},
+    });
+  }
+
+  if (chips.length === 0) {
+    return (
+      <EmptyState
+        icon="timestamp"
+        title={t('timestamps.emptyTitle')}
+        message={t('timestamps.emptyMessage')}
+      />
+    );
+  }
+  return (
+    <SafeAreaView edges={['left', 'right']} style={styles.column}>
+      <TimestampList chips={chips} onSelect={openChip} />
+    </SafeAreaView>
+  );
+});
+
+const styles = StyleSheet.create({
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: READABLE_WIDTH,
+    alignSelf: 'center',
+  },
+});
