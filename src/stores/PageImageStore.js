@@ -41,6 +41,7 @@ export const PageImageStore = types
   .actions(self => {
     const {files, fonts, repositories} = getEnv(self);
     let lastTask = Promise.resolve();
+    let cleanupTimer = null;
 
     // Tasks run one at a time, and none starts during a stroke.
     function enqueueTask(task, signal) {
@@ -92,14 +93,21 @@ export const PageImageStore = types
       return path;
     }
 
+    function scheduleCleanup() {
+      clearTimeout(cleanupTimer);
+      cleanupTimer = setTimeout(
+        () => self.deleteImagesOfDeletedPages().catch(console.error),
+        CLEANUP_DELAY_MS,
+      );
+    }
+
     return {
       initializeStore() {
-        const disposeReaction = reaction(
-          () => getRoot(self).data_revision,
-          () => self.deleteImagesOfDeletedPages().catch(console.error),
-          {delay: CLEANUP_DELAY_MS},
+        addDisposer(
+          self,
+          reaction(() => getRoot(self).data_revision, scheduleCleanup),
         );
-        addDisposer(self, disposeReaction);
+        addDisposer(self, () => clearTimeout(cleanupTimer));
       },
 
       // Resolves to null if the page is gone, its notebook is locked, or signal aborts the render.

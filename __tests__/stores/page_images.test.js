@@ -1,0 +1,109 @@
+import {addLine, openTestEditor} from '../../test/editor';
+import {countDarkPixels, decodeBitmap} from '../../test/pixels';
+import {yieldToEventLoop} from '../../src/rendering/time_slicing';
+
+function loadImageUri({store, pageId}, options) {
+  return store.page_images.loadImageUri({pageId, widthPx: 768, ...options});
+}
+
+async function loadBitmap(app, options) {
+  const path = (await loadImageUri(app, options)).replace('file:///', '');
+  return decodeBitmap(await app.services.files.readBytes(path));
+}
+
+function listCachedPaths({services}) {
+  return [...services.files.bytesByPath.keys()].filter(path =>
+    path.startsWith('cache/page_images/'),
+  );
+}
+
+describe('page images', () => {
+  it("draws the page's ink in its thumbnail", async () => {
+    const app = await openTestEditor();
+    addLine(app.editor, 100);
+
+    const bitmap = await loadBitmap(app);
+
+    expect(countDarkPixels(bitmap, {x: 100, y: 100, w: 100, h: 1})).toBe(100);
+  });
+
+  it('crops to a region', async () => {
+    const app = await openTestEditor();
+    addLine(app.editor, 100);
+
+    const region = {x: 100, y: 90, w: 128, h: 32};
+    const bitmap = await loadBitmap(app, {region, widthPx: 128});
+
+    expect(bitmap).toMatchObject({width: 128, height: 32});
+    expect(countDarkPixels(bitmap, {x: 0, y: 10, w: 100, h: 1})).toBe(100);
+  });
+
+  it('reads the strokes once for concurrent and later requests', async () => {
+    const app = await openTestEditor();
+    const listItems = jest.spyOn(app.repositories.items, 'listItems');
+
+    await Promise.all([loadImageUri(app), loadImageUri(app)]);
+    await loadImageUri(app);
+
+    expect(listItems).toHaveBeenCalledTimes(1);
+  });
+
+  it('replaces the cached file after an edit', async () => {
+    const app = await openTestEditor();
+    await loadImageUri(app);
+    addLine(app.editor, 100);
+
+    const bitmap = await loadBitmap(app);
+
+    expect(countDarkPixels(bitmap, {x: 100, y: 100, w: 100, h: 1})).toBe(100);
+    expect(listCachedPaths(app)).toHaveLength(1);
+  });
+
+  it('removes only the files of a deleted page', async () => {
+    const app = await openTestEditor();
+    const keptPage = app.editor.addPage();
+    await loadImageUri(app);
+    await loadImageUri(app, {pageId: keptPage.id});
+    app.editor.deletePage(app.pageId);
+
+    await app.store.page_images.deleteImagesOfDeletedPages();
+
+    expect(listCachedPaths(app)).toEqual([
+      expect.stringContaining(keptPage.id),
+    ]);
+  });
+
+  it('withholds a cached image once its notebook is locked', async () => {
+    const app = await openTestEditor();
+    await loadImageUri(app);
+
+    await app.store.lock.addLock(app.notebookId);
+
+    expect(await loadImageUri(app)).toBeNull();
+  });
+
+  it('renders nothing for a cancelled request', async () => {
+    const app = await openTestEditor();
+    const controller = new AbortController();
+
+    const request = loadImageUri(app, {signal: controller.signal});
+    controller.abort();
+    await request;
+
+    expect(listCachedPaths(app)).toEqual([]);
+  });
+
+  it('waits for the pen to lift before rendering', async () => {
+    const app = await openTestEditor();
+    const listItems = jest.spyOn(app.repositories.items, 'listItems');
+    app.editor.setWriting(true);
+
+    const request = loadImageUri(app);
+    await yieldToEventLoop();
+    await yieldToEventLoop();
+    expect(listItems).not.toHaveBeenCalled();
+    app.editor.setWriting(false);
+
+    expect(await request).toMatch(/\.png$/);
+  });
+});

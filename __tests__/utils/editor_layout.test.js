@@ -1,0 +1,81 @@
+import fc from 'fast-check';
+import {computeEditorLayout} from '../../src/utils/editor_layout';
+
+function computeLayout(
+  width,
+  height,
+  {keyboardOverlap = 0, preferredSize} = {},
+) {
+  return computeEditorLayout({
+    size: {width, height},
+    keyboardOverlap,
+    controlsHeight: 44,
+    hasVideo: true,
+    getPreferredSize: () => preferredSize,
+  });
+}
+
+describe('computeEditorLayout', () => {
+  it.each([
+    [390, 844, 'top', 'bottom', false],
+    [844, 390, 'side', 'header', false],
+    [820, 1180, 'top', 'top', true],
+    [1180, 820, 'side', 'top', true],
+  ])(
+    'at %i × %i puts the player at the %s and the toolbar at the %s',
+    (width, height, playerLayout, toolbarPlacement, hasInsertTools) => {
+      expect(computeLayout(width, height)).toMatchObject({
+        toolbarPlacement,
+        hasInsertTools,
+        split: {playerLayout, hasRoomForPlayer: true},
+      });
+    },
+  );
+
+  it('never makes the player smaller than 200 points', () => {
+    const length = fc.integer({min: 300, max: 1600});
+    fc.assert(
+      fc.property(
+        length,
+        length,
+        fc.integer(),
+        (width, height, preferredSize) => {
+          const {split} = computeLayout(width, height, {preferredSize});
+          expect(split.playerSize).toBeGreaterThanOrEqual(200);
+        },
+      ),
+      {seed: 1},
+    );
+  });
+
+  it('leaves room for the page beside the largest player', () => {
+    const {split} = computeLayout(1180, 820, {preferredSize: 5000});
+
+    expect(split.playerSize).toBe(820);
+  });
+
+  it("trades the header for the player above a phone's keyboard", () => {
+    expect(computeLayout(390, 763, {keyboardOverlap: 302})).toMatchObject({
+      hasHeader: false,
+      split: {playerSize: 200, hasRoomForPlayer: true},
+    });
+  });
+
+  it.each([
+    [375, 647, 260],
+    [750, 369, 190],
+  ])(
+    'has no room for the player at %i × %i with a keyboard',
+    (width, height, keyboardOverlap) => {
+      const {split} = computeLayout(width, height, {keyboardOverlap});
+
+      expect(split.hasRoomForPlayer).toBe(false);
+    },
+  );
+
+  it('keeps the player on top when the keyboard opens on an upright tablet', () => {
+    const {split} = computeLayout(820, 1136, {keyboardOverlap: 400});
+
+    expect(split.playerLayout).toBe('top');
+  });
+});

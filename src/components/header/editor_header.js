@@ -1,0 +1,100 @@
+import {StyleSheet, View} from 'react-native';
+import {observer} from 'mobx-react';
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {HEADER_HEIGHT} from '../../utils/editor_layout';
+import {AppText} from '../controls/app_text';
+import {IconButton} from '../controls/icon_button';
+import {MenuButton} from '../controls/menus';
+import {useStore} from '../hooks/store_context';
+import {useNoteActions} from '../library/use_note_actions';
+import {showSheet} from '../sheets/sheet';
+import {usePlayerSizeActions} from '../split_view/use_player_size_actions';
+import {createThemedStyles} from '../theme/theme';
+import {ReviewModeButton} from '../timestamps/review_mode_button';
+
+const NOTE_ACTION_IDS = ['rename', 'linkLecture', 'exportPdf'];
+
+const EditorMenu = observer(function EditorMenu({editor, split}) {
+  const {t} = useTranslation();
+  const {playback} = useStore();
+  const getNoteActions = useNoteActions();
+  const playerActions = Object.values(usePlayerSizeActions(split));
+  const {note_id: id, title, video_id} = editor;
+  const actions = [
+    ...getNoteActions({id, title, video_id}).filter(action =>
+      NOTE_ACTION_IDS.includes(action.id),
+    ),
+    {
+      id: 'timestamps',
+      title: t('timestamps.title'),
+      icon: 'list',
+      onSelect: () => showSheet('noteTimestamps'),
+    },
+    ...(playback.video_id ? playerActions : []),
+  ];
+  return <MenuButton actions={actions} />;
+});
+
+// children are the tools that share the header's row.
+export const EditorHeader = observer(function EditorHeader({
+  editor,
+  split,
+  isPagePanelOpen,
+  onTogglePagePanel,
+  children,
+}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const styles = useStyles();
+  return (
+    <View style={styles.header}>
+      <IconButton
+        icon="back"
+        label={t('common.back')}
+        onPress={() => navigation.goBack()}
+      />
+      <AppText
+        role="heading"
+        variant="heading"
+        numberOfLines={1}
+        maxFontSizeMultiplier={2}
+        style={styles.title}>
+        {editor.title}
+      </AppText>
+      {children}
+      <IconButton
+        icon="undo"
+        label={t('common.undo')}
+        disabled={!editor.can_undo}
+        onPress={() => editor.undoEdit()}
+      />
+      <IconButton
+        icon="redo"
+        label={t('toolbar.redo')}
+        disabled={!editor.can_redo}
+        onPress={() => editor.redoEdit()}
+      />
+      <ReviewModeButton />
+      <IconButton
+        icon="pages"
+        label={t('pagePanel.title')}
+        isSelected={isPagePanelOpen}
+        onPress={onTogglePagePanel}
+      />
+      <EditorMenu editor={editor} split={split} />
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles(colors => ({
+  header: {
+    height: HEADER_HEIGHT,
+    paddingHorizontal: 4,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.divider,
+  },
+  title: {flexGrow: 1, flexShrink: 1},
+}));

@@ -1,0 +1,59 @@
+import {useEffect} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {observer} from 'mobx-react';
+import {useLocale} from '@react-navigation/native';
+import {useStore} from '../hooks/store_context';
+import {getPlayerPaneHeight, PlayerPane} from '../playback/player_pane';
+import {createThemedStyles} from '../theme/theme';
+import {SplitDivider} from './split_divider';
+
+// The player and children, the page column. Every layout has the same element tree, so that
+// rotating or resizing remounts neither.
+export const SplitView = observer(function SplitView({split, children}) {
+  const {playback, settings} = useStore();
+  const {direction} = useLocale();
+  const styles = useStyles();
+  const hasVideo = Boolean(playback.video_id);
+  const mustCollapse = hasVideo && !split.hasRoomForPlayer;
+
+  useEffect(() => {
+    if (mustCollapse && !playback.is_collapsed) {
+      playback.setCollapsed(true);
+      return () => playback.setCollapsed(false);
+    }
+  }, [playback, mustCollapse]);
+
+  const isSide = split.playerLayout === 'side';
+  const playerSize = playback.is_collapsed ? 0 : split.playerSize;
+  const startSide = direction === 'rtl' ? 'right' : 'left';
+  const rowStyle =
+    settings.player_side === startSide ? styles.row : styles.reversedRow;
+
+  return (
+    <View style={[styles.fill, isSide && rowStyle]}>
+      {hasVideo && (
+        <>
+          <PlayerPane
+            layout={split.playerLayout}
+            width={isSide ? playerSize : split.width}
+            height={isSide ? split.height : getPlayerPaneHeight(playerSize)}
+          />
+          <SplitDivider split={split} />
+          <View style={styles.separator} />
+        </>
+      )}
+      <View style={styles.fill}>{children}</View>
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles(colors => ({
+  fill: {flex: 1},
+  row: {flexDirection: 'row'},
+  reversedRow: {flexDirection: 'row-reverse'},
+  separator: {
+    minWidth: StyleSheet.hairlineWidth,
+    minHeight: StyleSheet.hairlineWidth,
+    backgroundColor: colors.divider,
+  },
+}));
