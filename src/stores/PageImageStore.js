@@ -14,9 +14,10 @@ function getPageDirectory(pageId) {
   return `${CACHE_DIRECTORY}/${pageId}`;
 }
 
-function getCachePath(page, {widthPx, region}) {
+function getCachePath(page, {widthPx, region, hidesChips}) {
   const regionParts = [region.x, region.y, region.w, region.h].map(Math.round);
-  const name = [page.revision, widthPx, ...regionParts].join('_');
+  const variant = hidesChips ? 'ink' : 'all';
+  const name = [page.revision, variant, widthPx, ...regionParts].join('_');
   return `${getPageDirectory(page.id)}/${name}.png`;
 }
 
@@ -84,7 +85,7 @@ export const PageImageStore = types
       const items = repositories.items.listItems(page.id);
       const bytes = await renderPagePng(
         {files, fonts},
-        {background: page.background, items},
+        {background: page.background, items, hidesChips: request.hidesChips},
         {widthPx: request.widthPx, bounds: request.region},
       );
       const path = getCachePath(page, request);
@@ -111,11 +112,22 @@ export const PageImageStore = types
       },
 
       // Resolves to null if the page is gone, its notebook is locked, or signal aborts the render.
-      async loadImageUri({pageId, region = PAGE_BOUNDS, widthPx, signal}) {
+      async loadImageUri({
+        pageId,
+        region = PAGE_BOUNDS,
+        widthPx,
+        hidesChips,
+        signal,
+      }) {
         if (!self.canShowPage(pageId)) {
           return null;
         }
-        const request = {pageId, region, widthPx: roundWidth(widthPx)};
+        const request = {
+          pageId,
+          region,
+          hidesChips,
+          widthPx: roundWidth(widthPx),
+        };
         const path =
           (await findCachedPath(request)) ??
           (await enqueueTask(

@@ -7,7 +7,7 @@ import {useStore} from '../hooks/store_context';
 import {createThemedStyles} from '../theme/theme';
 
 // The image of the previous revision stays until the next one is ready.
-function CachedImage({pageId, revision, region, width}) {
+function CachedImage({pageId, revision, region, width, hidesChips}) {
   const {page_images: pageImages} = useStore();
   const [{uri, hasFailed}, setResult] = useState({});
   const widthPx = PixelRatio.getPixelSizeForLayoutSize(width);
@@ -17,12 +17,12 @@ function CachedImage({pageId, revision, region, width}) {
     const controller = new AbortController();
     const {signal} = controller;
     pageImages
-      .loadImageUri({pageId, region: {x, y, w, h}, widthPx, signal})
+      .loadImageUri({pageId, region: {x, y, w, h}, widthPx, hidesChips, signal})
       .then(loadedUri => ({uri: loadedUri}))
       .catch(() => ({hasFailed: true}))
       .then(result => !signal.aborted && setResult(result));
     return () => controller.abort();
-  }, [pageImages, pageId, revision, x, y, w, h, widthPx]);
+  }, [pageImages, pageId, revision, x, y, w, h, widthPx, hidesChips]);
 
   if (hasFailed) {
     return <Icon name="note" color="outline" />;
@@ -43,6 +43,7 @@ export const PageImage = observer(function PageImage({
   revision,
   region = PAGE_BOUNDS,
   width,
+  hidesChips,
   style,
 }) {
   const {page_images: pageImages} = useStore();
@@ -58,6 +59,7 @@ export const PageImage = observer(function PageImage({
           revision={revision}
           region={region}
           width={width}
+          hidesChips={hidesChips}
         />
       )}
     </View>
