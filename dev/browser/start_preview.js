@@ -13,7 +13,18 @@ function Preview({services}) {
   );
 }
 
+// Unlike a phone, a browser scrolls a clipping view to reveal a focused field.
+function resetClippedScroll({target}) {
+  if (
+    target instanceof HTMLDivElement &&
+    getComputedStyle(target).overflow === 'hidden'
+  ) {
+    target.scrollTo(0, 0);
+  }
+}
+
 export async function startPreview() {
+  document.addEventListener('scroll', resetClippedScroll, {capture: true});
   const services = await createPreviewServices();
   connectPreviewTools(services);
   AppRegistry.registerComponent('main', () => Preview);
