@@ -26,7 +26,11 @@ execFileSync(
   },
 );
 
-const api = await createDevApi({DATABASE_URL: process.env.DATABASE_URL});
+const api = await createDevApi({
+  DATABASE_URL: process.env.DATABASE_URL,
+  // Answers 404, so that no journey contacts an outside host.
+  OEMBED_URL: `http://localhost:${port}/oembed`,
+});
 const previewServer = buildPreviewServer(
   await api.app.listen({host: '127.0.0.1'}),
 );

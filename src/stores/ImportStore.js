@@ -22,7 +22,7 @@ export const ImportStore = types
   .model('ImportStore', {
     draft: types.maybeNull(ImportDraft),
     // {title, loadedCount, totalCount} of the running import.
-    progress: types.maybeNull(types.frozen()),
+    progress: types.frozen(null),
   })
   .actions(self => {
     const root = getRoot(self);
@@ -116,7 +116,10 @@ export const ImportStore = types
         addDisposer(self, () => clearTimeout(retryTimeoutId));
         addDisposer(
           self,
-          reaction(() => root.device.is_online, self.processQueue),
+          reaction(
+            () => root.device.is_online,
+            isOnline => isOnline && self.processQueue(),
+          ),
         );
         // A failed write, as on a full disk, must not stop the launch.
         root.feedback.runReportingErrors(courses.requeueInterruptedImports);

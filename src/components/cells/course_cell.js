@@ -93,6 +93,6 @@ const useStyles = createThemedStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
   },
-  pendingTitle: {flex: 1},
+  pendingTitle: {flex: 1, minWidth: 0},
   status: {paddingHorizontal: 16, paddingBottom: 16},
 }));

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {AddLinkButton} from '../../components/header/add_link_button';
 import {Course} from '../courses/Course';
 import {Courses} from '../courses/Courses';
+import {CourseTimestamps} from '../courses/CourseTimestamps';
 import {STACK_SCREEN_OPTIONS} from './stack_options';
 
 const Stack = createNativeStackNavigator();
@@ -20,6 +21,11 @@ export function CoursesStack() {
         }}
       />
       <Stack.Screen name="Course" component={Course} options={{title: ''}} />
+      <Stack.Screen
+        name="CourseTimestamps"
+        component={CourseTimestamps}
+        options={{title: t('timestamps.title')}}
+      />
     </Stack.Navigator>
   );
 }

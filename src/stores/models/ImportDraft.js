@@ -11,10 +11,10 @@ export const ImportDraft = types
     // Matters only for a link that names both a video and a playlist.
     scope: types.optional(types.enumeration(['video', 'playlist']), 'playlist'),
     chosen_notebook_id: types.maybeNull(types.string),
-    first_page: types.maybeNull(types.frozen()),
+    first_page: types.frozen(null),
     error_code: types.maybeNull(types.string),
     is_queued: false,
-    summary_lines: types.maybeNull(types.frozen()),
+    summary_lines: types.frozen(null),
   })
   .views(self => ({
     get parsed_link() {
