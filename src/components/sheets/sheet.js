@@ -10,10 +10,24 @@ import {IconButton} from '../controls/icon_button';
 import {useStore} from '../hooks/store_context';
 import {createThemedStyles} from '../theme/theme';
 
-// Resolves to the value given to closeSheet, or to undefined when the sheet is dismissed.
-export async function showSheet(sheetId, payload) {
-  const result = await SheetManager.show(sheetId, {payload, context: 'global'});
-  return result?.sheetResult;
+const resolversBySheetId = new Map();
+
+// Resolves to the value given to closeSheet, or to undefined when the sheet is dismissed. Only the
+// latest call for a sheetId resolves, so a double tap does not act on the result twice.
+export function showSheet(sheetId, payload) {
+  return new Promise(resolve => {
+    function handleClose(result) {
+      if (resolversBySheetId.get(sheetId) === resolve) {
+        resolve(result?.sheetResult);
+      }
+    }
+    resolversBySheetId.set(sheetId, resolve);
+    SheetManager.show(sheetId, {
+      payload,
+      context: 'global',
+      onClose: handleClose,
+    });
+  });
 }
 
 // Returns closeSheet(result). The result is wrapped because the library drops falsy values.
