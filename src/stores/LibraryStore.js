@@ -1,13 +1,16 @@
 import {getEnv, getRoot, types} from 'mobx-state-tree';
+import {listRecoveryCopyIds} from '../database/recovery_copies';
 import {AppError} from '../utils/app_error';
 import {parseName} from '../utils/names';
 import {FolderTree} from './models/FolderTree';
+import {LibrarySearch} from './models/LibrarySearch';
 import {RecentlyDeleted} from './models/RecentlyDeleted';
 import {persistStore} from './persistence';
 import {readData, writeData} from './repository_access';
 
 export const MAX_NOTEBOOK_TITLE_LENGTH = 80;
 const MAX_NOTE_TITLE_LENGTH = 200;
+const IMAGE_DIRECTORY = 'documents/images';
 
 // The keys of the palette's COVER_COLORS, in the order that new notebooks get them.
 export const COVER_COLOR_NAMES = [
@@ -27,6 +30,7 @@ export const LibraryStore = types
   .model('LibraryStore', {
     folder_tree: types.optional(FolderTree, {}),
     recently_deleted: types.optional(RecentlyDeleted, {}),
+    search: types.optional(LibrarySearch, {}),
   })
   .views(self => ({
     get notebooks() {
@@ -50,6 +54,9 @@ export const LibraryStore = types
       return note?.deleted_at === null && self.getNotebook(note.notebook_id)
         ? note
         : undefined;
+    },
+    getFirstPage(noteId) {
+      return readData(self, ({notes}) => notes.getFirstPage(noteId));
     },
     countNotes(notebookId) {
       return readData(self, ({notes}) => notes.countNotes(notebookId));
@@ -89,12 +96,35 @@ export const LibraryStore = types
       writeData(self, ({notes}) => notes.updateNote(noteId, changes));
     }
 
+    // Runs only during launch, before a clipboard, an undo history, an insert or a restore can
+    // depend on a file that the database does not reference. A recovery copy can, so it waits for
+    // a launch without one.
+    async function deleteUnreferencedImages() {
+      const {files, repositories} = getEnv(self);
+      if ((await listRecoveryCopyIds(files)).length > 0) {
+        return;
+      }
+      const fileNames = repositories.deletedItems.filterUnreferencedImages(
+        await files.listFiles(IMAGE_DIRECTORY),
+      );
+      await Promise.all(
+        fileNames.map(name => files.deletePath(`${IMAGE_DIRECTORY}/${name}`)),
+      );
+    }
+
+    async function freeStorage() {
+      self.recently_deleted.purgeExpiredItems();
+      await deleteUnreferencedImages();
+    }
+
     return {
       async initializeStore() {
         await Promise.all([
           persistStore(self.folder_tree, 'folder_tree'),
           persistStore(self.recently_deleted, 'recently_deleted'),
         ]);
+        // A failure must not prevent the launch; the next launch tries again.
+        await freeStorage().catch(console.error);
       },
 
       // Returns the new notebook's id.

@@ -1,11 +1,129 @@
-// Latin, Greek and Cyrillic accents. Thai and Indic marks are vowels, so they stay.
-const ACCENT_PATTERN = /[\u0300-\u036f]/g;
+// Thai and Indic marks are vowels and tones that distinguish words, so they are not ignored.
+const IGNORED_PATTERN = new RegExp(
+  [
+    '[\\u0300-\\u036f]', // Latin, Greek and Cyrillic accents
+    '[\\u0610-\\u061a\\u0640\\u064b-\\u065f\\u0670\\u06d6-\\u06ed]', // Arabic diacritics and tatweel
+    '[\\u0000\\u00ad\\u200b-\\u200f\\ufe0f]', // Invisible characters
+  ].join('|'),
+  'g',
+);
 
-export function normalizeSearchText(text) {
+// Characters that Unicode does not decompose, with what people type in their place.
+const REPLACEMENTS = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  ı: 'i',
+  đ: 'd',
+  ð: 'd',
+  ħ: 'h',
+  þ: 'th',
+  ς: 'σ',
+  '‘': "'",
+  '’': "'",
+  ʼ: "'",
+  '“': '"',
+  '”': '"',
+  '„': '"',
+  '‐': '-',
+  '–': '-',
+  '—': '-',
+  '−': '-',
+  '\u0671': '\u0627', // Alef wasla to alef
+  '\u0649': '\u064a', // Alef maksura to yeh
+  '\u0629': '\u0647', // Teh marbuta to heh
+};
+const REPLACED_PATTERN = new RegExp(
+  `[${Object.keys(REPLACEMENTS).join('')}]`,
+  'g',
+);
+
+// A character with its combining marks, which must stay in one text span.
+const CLUSTER_PATTERN = /.\p{M}*/gu;
+const SNIPPET_LEAD_LENGTH = 24;
+const SNIPPET_LENGTH = 200;
+
+// Recomposing keeps a Hangul syllable or a kana from matching a part of another one.
+function foldText(text) {
   return text
     .normalize('NFKD')
-    .replace(ACCENT_PATTERN, '')
     .toLowerCase()
-    .replace(/\s+/g, ' ')
-    .trim();
+    .replace(IGNORED_PATTERN, '')
+    .replace(REPLACED_PATTERN, character => REPLACEMENTS[character])
+    .normalize('NFC');
+}
+
+function collapseSpaces(text) {
+  return text.replace(/\s+/g, ' ').trim();
+}
+
+// elements.search_text stores the result, so changing it needs a migration.
+export function normalizeSearchText(text) {
+  return collapseSpaces(foldText(text));
+}
+
+// Returns the distinct normalized words of query.
+export function parseSearchWords(query) {
+  return [...new Set(normalizeSearchText(query).split(' '))].filter(Boolean);
+}
+
+// Returns, for each cluster, whether it is part of an occurrence of one of words.
+function findMatchingClusters(clusters, words) {
+  const foldedByCluster = new Map(
+    [...new Set(clusters)].map(cluster => [cluster, foldText(cluster)]),
+  );
+  const clusterIndexes = [];
+  let foldedText = '';
+  clusters.forEach((cluster, clusterIndex) => {
+    foldedText += foldedByCluster.get(cluster);
+    while (clusterIndexes.length < foldedText.length) {
+      clusterIndexes.push(clusterIndex);
+    }
+  });
+
+  const matchFlags = clusters.map(() => false);
+  for (const word of words) {
+    let start = foldedText.indexOf(word);
+    while (start !== -1) {
+      const end = start + word.length;
+      matchFlags.fill(true, clusterIndexes[start], clusterIndexes[end - 1] + 1);
+      start = foldedText.indexOf(word, end);
+    }
+  }
+  return matchFlags;
+}
+
+// Starts shortly before the match, at a word boundary if there is one.
+function getSnippetStart(clusters, matchIndex) {
+  const start = matchIndex - SNIPPET_LEAD_LENGTH;
+  return start <= 0
+    ? 0
+    : start + clusters.slice(start, matchIndex).indexOf(' ') + 1;
+}
+
+// Returns the part of text around the first of words, as [{text, isMatch}] in the original spelling.
+export function createSnippet(text, words) {
+  const clusters =
+    collapseSpaces(text).normalize('NFC').match(CLUSTER_PATTERN) ?? [];
+  const matchFlags = findMatchingClusters(clusters, words);
+  const start = getSnippetStart(clusters, matchFlags.indexOf(true));
+
+  const spans = start > 0 ? [{text: '…', isMatch: false}] : [];
+  clusters.slice(start, start + SNIPPET_LENGTH).forEach((cluster, offset) => {
+    const isMatch = matchFlags[start + offset];
+    const lastSpan = spans[spans.length - 1];
+    if (lastSpan?.isMatch === isMatch) {
+      lastSpan.text += cluster;
+    } else {
+      spans.push({text: cluster, isMatch});
+    }
+  });
+  return spans;
+}
+
+// Returns the typed text of an element's payload.
+export function getElementText({text, label, cells}) {
+  return text ?? label ?? cells?.flat().filter(Boolean).join(' · ') ?? '';
 }

@@ -1,12 +1,12 @@
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {PAGE_HEIGHT, PAGE_WIDTH} from '../../ink/page_size';
 import {AppText} from '../controls/app_text';
 import {Icon} from '../controls/icon';
 import {MenuButton, MenuItemTouchable} from '../controls/menus';
 import {useDateFormat} from '../hooks/use_date_format';
+import {NoteThumbnail} from '../library/note_thumbnail';
 import {useNoteActions} from '../library/use_note_actions';
-import {PageImage} from '../pages/page_image';
 import {CORNER_RADIUS, createThemedStyles} from '../theme/theme';
 
 export function NoteCardCell({note, width, onPress}) {
@@ -26,13 +26,7 @@ export function NoteCardCell({note, width, onPress}) {
           .filter(Boolean)
           .join(', ')}
         onPress={onPress}>
-        <View style={[styles.page, {width, height: pageHeight}]}>
-          <PageImage
-            pageId={note.first_page_id}
-            revision={note.first_page_revision}
-            width={width}
-          />
-        </View>
+        <NoteThumbnail noteId={note.id} width={width} style={styles.page} />
         <View style={styles.caption}>
           <AppText variant="label" numberOfLines={2}>
             {note.title}
@@ -66,14 +60,7 @@ export function NoteCardCell({note, width, onPress}) {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  page: {
-    overflow: 'hidden',
-    borderRadius: CORNER_RADIUS,
-    borderWidth: StyleSheet.hairlineWidth,
-    borderColor: colors.divider,
-    backgroundColor: colors.paper,
-    boxShadow: `0 1px 4px ${colors.shadow}`,
-  },
+  page: {borderRadius: CORNER_RADIUS, boxShadow: `0 1px 4px ${colors.shadow}`},
   caption: {paddingTop: 12, paddingEnd: 36, gap: 2},
   lecture: {flexDirection: 'row', alignItems: 'center', gap: 4},
   lectureTitle: {flexShrink: 1},

@@ -5,6 +5,7 @@ import {useLayoutSize} from '../hooks/use_layout_size';
 const MIN_COLUMN_WIDTH = 168;
 const MIN_COLUMN_COUNT = 2;
 const LARGE_FONT_SCALE = 1.5;
+const EMPTY_STATE_HEIGHT_FRACTION = 0.7;
 // Half of the gap between cards, and half of the margin around the grid.
 const CELL_PADDING = 8;
 
@@ -19,8 +20,8 @@ function getColumnCount(gridWidth, fontScale) {
 }
 
 // A grid of notebooks or notes. renderCard(record, cardWidth) returns one card.
-export function CardGrid({records, renderCard, header}) {
-  const [{width}, handleLayout] = useLayoutSize();
+export function CardGrid({records, renderCard, header, emptyState}) {
+  const [{width, height}, handleLayout] = useLayoutSize();
   const {fontScale} = useWindowDimensions();
   const gridWidth = width - 2 * CELL_PADDING;
   const columnCount = getColumnCount(gridWidth, fontScale);
@@ -36,6 +37,11 @@ export function CardGrid({records, renderCard, header}) {
         )}
         ListHeaderComponent={header}
         ListHeaderComponentStyle={styles.header}
+        ListEmptyComponent={
+          <View style={{minHeight: height * EMPTY_STATE_HEIGHT_FRACTION}}>
+            {emptyState}
+          </View>
+        }
         // Otherwise a card that is added at the start appears above the viewport.
         maintainVisibleContentPosition={{disabled: true}}
         keyboardDismissMode="on-drag"

@@ -6,6 +6,7 @@ import {COVER_COLORS} from '../theme/palette';
 import {useColors} from '../theme/theme';
 
 export const COVER_ASPECT_RATIO = 150 / 200;
+export const ROW_PICTURE_WIDTH = 36;
 
 // Path data in a 150 × 200 box, with the spine on the left.
 const BACK_BOARD =
@@ -68,5 +69,5 @@ export function SmallCover({colorName}) {
 
 const styles = StyleSheet.create({
   mirrored: {transform: [{scaleX: -1}]},
-  smallCover: {width: 36, aspectRatio: COVER_ASPECT_RATIO},
+  smallCover: {width: ROW_PICTURE_WIDTH, aspectRatio: COVER_ASPECT_RATIO},
 });

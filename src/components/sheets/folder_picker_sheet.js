@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {ChoiceCell} from '../cells/choice_cell';
 import {useStore} from '../hooks/store_context';
 import {SheetList} from '../library/sheet_list';
+import {useFolderNames} from '../library/use_folder_names';
 import {Sheet, useCloseSheet} from './sheet';
 
 const ROW_HEIGHT = 52;
@@ -14,11 +15,12 @@ export const FolderPickerSheet = observer(function FolderPickerSheet({
 }) {
   const {t} = useTranslation();
   const {folders} = useStore().library.folder_tree;
+  const {rootFolder} = useFolderNames();
   const closeSheet = useCloseSheet();
   return (
     <Sheet title={t('library.moveTo')} isScrollable={false}>
       <SheetList
-        data={[{id: null, name: t('library.rootFolder'), level: 0}, ...folders]}
+        data={[rootFolder, ...folders]}
         rowHeight={ROW_HEIGHT}
         renderItem={({item}) => (
           <ChoiceCell

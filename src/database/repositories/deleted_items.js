@@ -1,6 +1,5 @@
 import {runInTransaction} from '../transactions';
 import {createVersionedTable} from '../versioned_table';
-import {FIRST_PAGE_ID_QUERY} from './notes';
 
 // A deleted item is identified by {kind, id}, where kind is 'note' or 'notebook'.
 export function createDeletedItemRepository(context) {
@@ -23,13 +22,11 @@ export function createDeletedItemRepository(context) {
     // Last deleted first.
     listDeletedItems() {
       return database.getAllSync(
-        `SELECT 'notebook' AS kind, id, id AS notebook_id, title, deleted_at, cover_color,
-           NULL AS page_id, NULL AS page_revision
+        `SELECT 'notebook' AS kind, id, id AS notebook_id, title, deleted_at, cover_color
          FROM notebooks WHERE deleted_at IS NOT NULL
          UNION ALL
-         SELECT 'note', notes.id, notebook_id, title, deleted_at, NULL, pages.id, pages.revision
-         FROM notes JOIN pages ON pages.id = (${FIRST_PAGE_ID_QUERY})
-         WHERE deleted_at IS NOT NULL
+         SELECT 'note', id, notebook_id, title, deleted_at, NULL
+         FROM notes WHERE deleted_at IS NOT NULL
          ORDER BY deleted_at DESC`,
         [],
       );

@@ -1,10 +1,6 @@
 import {runInTransaction} from '../transactions';
 import {createVersionedTable} from '../versioned_table';
 
-// A subquery for statements that select from notes.
-export const FIRST_PAGE_ID_QUERY =
-  'SELECT id FROM pages WHERE note_id = notes.id ORDER BY position LIMIT 1';
-
 export function createNoteRepository(context, pages) {
   const {database, clock, createUuid} = context;
   const table = createVersionedTable(context, 'notes');
@@ -44,18 +40,23 @@ export function createNoteRepository(context, pages) {
       ]);
     },
 
-    // Last modified first, each with its lecture's title and its first page.
+    // Last modified first, each with its lecture's title.
     listNotes(notebookId) {
       return database.getAllSync(
         `SELECT notes.id, notes.notebook_id, notes.video_id, notes.title, notes.updated_at,
-           videos.title AS video_title,
-           pages.id AS first_page_id, pages.revision AS first_page_revision
+           videos.title AS video_title
          FROM notes
          LEFT JOIN videos ON videos.provider_video_id = notes.video_id
-         JOIN pages ON pages.id = (${FIRST_PAGE_ID_QUERY})
          WHERE notes.notebook_id = ? AND notes.deleted_at IS NULL
          ORDER BY notes.updated_at DESC, notes.rowid DESC`,
         [notebookId],
+      );
+    },
+
+    getFirstPage(noteId) {
+      return database.getFirstSync(
+        'SELECT id, revision FROM pages WHERE note_id = ? ORDER BY position LIMIT 1',
+        [noteId],
       );
     },
 

@@ -2,6 +2,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useTranslation} from 'react-i18next';
 import {Library} from '../library/Library';
 import {Notebook} from '../library/Notebook';
+import {RecentlyDeleted} from '../library/RecentlyDeleted';
 import {STACK_SCREEN_OPTIONS} from './stack_options';
 
 const Stack = createNativeStackNavigator();
@@ -16,6 +17,11 @@ export function LibraryStack() {
         options={{title: t('tabs.library')}}
       />
       <Stack.Screen name="Notebook" component={Notebook} />
+      <Stack.Screen
+        name="RecentlyDeleted"
+        component={RecentlyDeleted}
+        options={{title: t('recentlyDeleted.title')}}
+      />
     </Stack.Navigator>
   );
 }

@@ -3,7 +3,7 @@ import {AppError} from '../../utils/app_error';
 import {parseName} from '../../utils/names';
 import {readData, writeData} from '../repository_access';
 
-export const MAX_FOLDER_LEVEL = 5;
+const MAX_FOLDER_LEVEL = 5;
 const MAX_FOLDER_NAME_LENGTH = 60;
 
 function flattenTree(folders) {
@@ -42,7 +42,9 @@ function assertLevelAllowed(level) {
 export const FolderTree = types
   .model('FolderTree', {
     last_selected_id: types.maybeNull(types.string),
-    collapsed_ids: types.array(types.string),
+    expanded_ids: types.array(types.string),
+    // Applies to the narrow layout, where the tree is above the notebooks.
+    is_panel_expanded: true,
   })
   .views(self => ({
     // In depth-first order. A folder's path holds its ancestors' ids, then its own.
@@ -74,11 +76,14 @@ export const FolderTree = types
       return self.getFolder(folderId)?.path ?? [];
     },
     isExpanded(folderId) {
-      return !self.collapsed_ids.includes(folderId);
+      return self.expanded_ids.includes(folderId);
     },
     // The folder and its descendants.
     listSubtree(folderId) {
       return self.folders.filter(({path}) => path.includes(folderId));
+    },
+    assertCanAddFolder(parentId) {
+      assertLevelAllowed(self.getPath(parentId).length + 1);
     },
     isEmpty(folderId) {
       return (
@@ -89,7 +94,8 @@ export const FolderTree = types
   }))
   .actions(self => {
     function expandPath(path) {
-      self.collapsed_ids = self.collapsed_ids.filter(id => !path.includes(id));
+      self.expanded_ids = [...new Set([...self.expanded_ids, ...path])];
+      self.is_panel_expanded = true;
     }
 
     return {
@@ -97,19 +103,22 @@ export const FolderTree = types
         self.last_selected_id = folderId;
       },
 
+      togglePanel() {
+        self.is_panel_expanded = !self.is_panel_expanded;
+      },
+
       toggleExpanded(folderId) {
         if (self.isExpanded(folderId)) {
-          self.collapsed_ids.push(folderId);
+          self.expanded_ids.remove(folderId);
         } else {
-          self.collapsed_ids.remove(folderId);
+          self.expanded_ids.push(folderId);
         }
       },
 
       // Returns the new folder's id.
       createFolder({name, parentId = null}) {
-        const parentPath = self.getPath(parentId);
-        assertLevelAllowed(parentPath.length + 1);
-        expandPath(parentPath);
+        self.assertCanAddFolder(parentId);
+        expandPath(self.getPath(parentId));
         return writeData(self, ({folders}) =>
           folders.createFolder({
             name: parseName(name, MAX_FOLDER_NAME_LENGTH),
