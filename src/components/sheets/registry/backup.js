@@ -1,1 +1,3 @@
-export default {};
+import {RestoreOfferSheet} from '../restore_offer_sheet';
+
+export default {restoreOffer: RestoreOfferSheet};

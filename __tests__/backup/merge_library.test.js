@@ -1,0 +1,233 @@
+import {createFakeCloud} from '../../dev/fakes/cloud_storage';
+import {
+  addCourse,
+  addNote,
+  addStroke,
+  createDevice,
+  dumpTables,
+  exchangeBackups,
+  listNoteContents,
+  transferBackup,
+} from '../../test/backup_devices';
+import {TEST_VIDEO} from '../../test/repositories';
+
+let deviceA;
+let deviceB;
+
+beforeEach(async () => {
+  const cloud = createFakeCloud();
+  deviceA = await createDevice(cloud);
+  deviceB = await createDevice(cloud);
+});
+
+async function addSharedNote() {
+  const ids = addNote(deviceA);
+  await transferBackup(deviceA, deviceB);
+  return ids;
+}
+
+// Creates folders that nest in the order of names, on both devices. Resolves to their ids.
+async function addSharedFolders(...names) {
+  const ids = [];
+  for (const name of names) {
+    ids.push(
+      deviceA.repositories.folders.createFolder({name, parent_id: ids.at(-1)}),
+    );
+  }
+  await transferBackup(deviceA, deviceB);
+  return ids;
+}
+
+function listFolderPaths(device) {
+  const folders = device.repositories.folders.listFolders();
+  function getPath(folderId) {
+    const {name, parent_id} = folders.find(({id}) => id === folderId);
+    return parent_id ? `${getPath(parent_id)}/${name}` : name;
+  }
+  return folders.map(({id}) => getPath(id)).sort();
+}
+
+describe.each([
+  ['deleted', (deletedItems, item) => deletedItems.markDeleted(item)],
+  ['purged', (deletedItems, item) => deletedItems.purgeItems([item])],
+])('a notebook %s on A', (_title, removeItem) => {
+  let noteId;
+  let notebookId;
+
+  function removeNotebook() {
+    removeItem(deviceA.repositories.deletedItems, {
+      kind: 'notebook',
+      id: notebookId,
+    });
+  }
+
+  beforeEach(async () => {
+    ({noteId, notebookId} = await addSharedNote());
+    removeNotebook();
+  });
+
+  it('is deleted on both devices', async () => {
+    await exchangeBackups(deviceA, deviceB);
+
+    expect([deviceA, deviceB].map(listNoteContents)).toEqual([[], []]);
+  });
+
+  it('returns to A with a note that B edited meanwhile', async () => {
+    addStroke(deviceB, noteId, 'b');
+
+    await transferBackup(deviceB, deviceA);
+
+    expect(listNoteContents(deviceA)).toEqual(['b first']);
+  });
+
+  it('stays on B, which edited one of its notes meanwhile', async () => {
+    addStroke(deviceB, noteId, 'b');
+
+    await transferBackup(deviceA, deviceB);
+
+    expect(listNoteContents(deviceB)).toEqual(['b first']);
+  });
+
+  it('stays on B while one of its notes is in use', async () => {
+    await transferBackup(deviceA, {...deviceB, isNoteInUse: () => true});
+
+    expect(listNoteContents(deviceB)).toEqual(['first']);
+  });
+
+  it("stays deleted when A removes it again after seeing B's edit", async () => {
+    addStroke(deviceB, noteId, 'b');
+    await exchangeBackups(deviceA, deviceB);
+    removeNotebook();
+
+    await exchangeBackups(deviceA, deviceB);
+
+    expect([deviceA, deviceB].map(listNoteContents)).toEqual([[], []]);
+  });
+});
+
+describe('a lock', () => {
+  let notebookId;
+
+  beforeEach(async () => {
+    ({notebookId} = addNote(deviceA));
+    deviceA.repositories.notebooks.setLocked(notebookId, true);
+    await transferBackup(deviceA, deviceB);
+    deviceB.repositories.notebooks.setLocked(notebookId, false);
+  });
+
+  function isLocked({repositories}) {
+    return repositories.notebooks.getNotebook(notebookId).locked;
+  }
+
+  it('is removed by a later unlock', async () => {
+    await exchangeBackups(deviceA, deviceB);
+
+    expect([deviceA, deviceB].map(isLocked)).toEqual([false, false]);
+  });
+
+  it('wins over a concurrent unlock', async () => {
+    deviceA.repositories.notebooks.updateNotebook(notebookId, {title: 'Diary'});
+
+    await exchangeBackups(deviceA, deviceB);
+
+    expect([deviceA, deviceB].map(isLocked)).toEqual([true, true]);
+  });
+});
+
+describe('the folder tree', () => {
+  it('has no cycle after two folders moved into each other', async () => {
+    const [firstId] = await addSharedFolders('x');
+    const [secondId] = await addSharedFolders('y');
+    deviceA.repositories.folders.updateFolder(firstId, {parent_id: secondId});
+    deviceB.repositories.folders.updateFolder(secondId, {parent_id: firstId});
+
+    await exchangeBackups(deviceA, deviceB);
+
+    expect([
+      ['x', 'x/y'],
+      ['y', 'y/x'],
+    ]).toContainEqual(listFolderPaths(deviceA));
+    expect(dumpTables(deviceB)).toEqual(dumpTables(deviceA));
+  });
+
+  it('moves a folder that would be on level 6 to the top', async () => {
+    const upperIds = await addSharedFolders('1', '2', '3', '4');
+    const [movedId] = await addSharedFolders('5');
+    deviceA.repositories.folders.updateFolder(movedId, {
+      parent_id: upperIds.at(-1),
+    });
+    deviceB.repositories.folders.createFolder({name: '6', parent_id: movedId});
+
+    await transferBackup(deviceB, deviceA);
+
+    expect(listFolderPaths(deviceA).slice(-2)).toEqual(['1/2/3/4/5', '6']);
+  });
+
+  it('moves what B put in a folder that A deleted to the top', async () => {
+    const [folderId] = await addSharedFolders('old');
+    deviceA.repositories.folders.purgeFolder(folderId);
+    const {folders, notebooks} = deviceB.repositories;
+    folders.createFolder({name: 'new', parent_id: folderId});
+    const notebookId = notebooks.createNotebook({
+      title: 'New',
+      folder_id: folderId,
+    });
+
+    await transferBackup(deviceA, deviceB);
+
+    expect(listFolderPaths(deviceB)).toEqual(['new']);
+    expect(notebooks.getNotebook(notebookId).folder_id).toBeNull();
+  });
+});
+
+describe('a course', () => {
+  let courseId;
+
+  beforeEach(async () => {
+    courseId = addCourse(deviceA);
+    await transferBackup(deviceA, deviceB);
+  });
+
+  function countCourses({repositories}) {
+    return repositories.courses.listCourses().length;
+  }
+
+  it('is deleted on both devices when A deleted it', async () => {
+    deviceA.repositories.courses.deleteCourse(courseId);
+
+    await exchangeBackups(deviceA, deviceB);
+
+    expect([deviceA, deviceB].map(countCourses)).toEqual([0, 0]);
+  });
+
+  it('stays when A imported it again after deleting it', async () => {
+    deviceA.repositories.courses.deleteCourse(courseId);
+    deviceA.clock.advanceTime(1000);
+    addCourse(deviceA);
+
+    await exchangeBackups(deviceA, deviceB);
+
+    expect([deviceA, deviceB].map(countCourses)).toEqual([1, 1]);
+  });
+
+  it('keeps the furthest progress of a lecture', async () => {
+    const progress = {
+      video_id: TEST_VIDEO.provider_video_id,
+      duration_sec: null,
+      completed: false,
+    };
+    deviceA.repositories.progress.saveProgress({
+      ...progress,
+      position_sec: 600,
+    });
+    deviceB.repositories.progress.saveProgress({...progress, position_sec: 30});
+
+    await exchangeBackups(deviceA, deviceB);
+
+    for (const {repositories} of [deviceA, deviceB]) {
+      expect(repositories.videos.getVideo(progress.video_id).position_sec).toBe(
+        600,
+      );
+    }
+  });
+});

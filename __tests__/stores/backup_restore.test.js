@@ -1,0 +1,248 @@
+import {createFakeCloud} from '../../dev/fakes/cloud_storage';
+import {backUpToCloud} from '../../src/backup/cloud_backup';
+import {AppError} from '../../src/utils/app_error';
+import {
+  addNote,
+  addNotes,
+  addStroke,
+  createDevice,
+  createRestoredDevice,
+  findNotePath,
+  flipCloudByte,
+  launchDevice,
+  listCloudPaths,
+  listNoteContents,
+  listVisibleNotes,
+  waitForBackupTasks,
+} from '../../test/backup_devices';
+import {createStroke} from '../../test/item_factories';
+import {terminateStore} from '../../test/store';
+
+const OFFLINE_ERROR = new AppError('cloud_unreachable', 'Offline');
+
+let cloud;
+let oldDevice;
+let newDevice;
+let noteId;
+let notebookId;
+let pageId;
+
+beforeEach(async () => {
+  cloud = createFakeCloud();
+  oldDevice = await createDevice(cloud);
+  oldDevice.settings = {settings: {player_side: 'right'}};
+  ({noteId, notebookId, pageId} = addNote(oldDevice));
+  await backUpToCloud(oldDevice);
+  newDevice = await createDevice(cloud);
+});
+
+function listNewDevicePaths() {
+  return listCloudPaths(cloud, newDevice.installationId);
+}
+
+async function launchAndRestore() {
+  const store = await launchDevice(newDevice);
+  await store.backup.restoreFromCloud();
+  await waitForBackupTasks(store);
+  return store;
+}
+
+describe('the first launch', () => {
+  it('offers nothing when the account has no backup', async () => {
+    cloud.bytesByPath.clear();
+
+    const {backup} = await launchDevice(newDevice);
+
+    expect(backup.offer_kind).toBeNull();
+  });
+
+  it('uploads nothing before the user answers the offer', async () => {
+    const {backup} = await launchDevice(newDevice);
+    addNote(newDevice);
+
+    await backup.requestBackup();
+
+    expect(backup.offer_kind).toBe('restore');
+    expect(listNewDevicePaths()).toEqual([]);
+  });
+
+  it('treats a failed lookup as unknown, and offers the restore once one succeeds', async () => {
+    const listFiles = jest
+      .spyOn(newDevice.cloudStorage, 'listFiles')
+      .mockRejectedValue(OFFLINE_ERROR);
+    const store = await launchDevice(newDevice);
+    addNote(newDevice);
+    await store.backup.requestBackup();
+    terminateStore(store);
+    listFiles.mockRestore();
+
+    const {backup} = await launchDevice(newDevice);
+
+    expect(backup.offer_kind).toBe('restore');
+    expect(listNewDevicePaths()).toEqual([]);
+  });
+
+  it('offers again after a restore that was interrupted', async () => {
+    const store = await launchDevice(newDevice);
+    const {readFile} = newDevice.cloudStorage;
+    jest
+      .spyOn(newDevice.cloudStorage, 'readFile')
+      .mockImplementationOnce(readFile)
+      .mockRejectedValueOnce(OFFLINE_ERROR);
+    await expect(store.backup.restoreFromCloud()).rejects.toBe(OFFLINE_ERROR);
+    terminateStore(store);
+
+    const {backup} = await launchDevice(newDevice);
+
+    expect(backup.offer_kind).toBe('restore');
+  });
+
+  it('does not offer again after a refusal', async () => {
+    const store = await launchDevice(newDevice);
+    store.backup.declineOffer();
+    terminateStore(store);
+
+    const {backup} = await launchDevice(newDevice);
+
+    expect(backup.offer_kind).toBeNull();
+  });
+
+  it('never uploads an empty library', async () => {
+    const {backup} = await launchDevice(newDevice);
+    backup.declineOffer();
+
+    await backup.requestBackup();
+
+    expect(listNewDevicePaths()).toEqual([]);
+  });
+
+  it('keeps all 20 notes restorable after a reinstall that declined and backed up', async () => {
+    addNotes(oldDevice, 19);
+    await backUpToCloud(oldDevice);
+    const {backup} = await launchDevice(newDevice);
+    backup.declineOffer();
+    newDevice.repositories.notebooks.createNotebook({title: 'Fresh start'});
+
+    await backup.requestBackup();
+
+    expect(listNewDevicePaths()).toHaveLength(1);
+    expect(listVisibleNotes(await createRestoredDevice(cloud))).toHaveLength(
+      20,
+    );
+  });
+});
+
+describe('settings', () => {
+  it('travel from one device to a new one', async () => {
+    const oldStore = await launchDevice(oldDevice);
+    oldStore.settings.updateSettings({default_background: 'dotGrid'});
+    oldStore.tools.updateToolStyle('pen', {width: 7});
+    await oldStore.backup.requestBackup();
+
+    const {settings, tools} = await launchAndRestore();
+
+    expect([settings.default_background, tools.pen.width]).toEqual([
+      'dotGrid',
+      7,
+    ]);
+  });
+
+  it('stay as they are on a device that has notes', async () => {
+    addNote(newDevice);
+
+    const {settings} = await launchAndRestore();
+
+    expect(settings.player_side).toBe('left');
+  });
+});
+
+describe('a restore with a newer version of a note', () => {
+  let store;
+
+  beforeEach(async () => {
+    store = await launchAndRestore();
+    addStroke(oldDevice, noteId, 'new');
+    await backUpToCloud(oldDevice);
+  });
+
+  it('leaves the note unchanged while it is open, and says so', async () => {
+    store.workspace.openNote({noteId});
+
+    await store.backup.restoreFromCloud();
+
+    expect(listNoteContents(newDevice)).toEqual(['first']);
+    expect(store.feedback.dialogs[0].message).toMatch(/open.*\n• Week 1/);
+  });
+
+  it('loses no edit that was only in a recovery copy', async () => {
+    const editor = store.workspace.openNote({noteId});
+    const runSync = jest
+      .spyOn(newDevice.database, 'runSync')
+      .mockImplementation(sql => {
+        if (sql.includes('strokes')) {
+          throw new Error('database or disk is full');
+        }
+      });
+    const stroke = createStroke([[1, 1]], {id: 'unsaved'});
+    editor.applyEdit(pageId, {op: 'add', before: [], after: [stroke]});
+    store.workspace.closeNote();
+    runSync.mockRestore();
+    await store.backup.restoreFromCloud();
+    terminateStore(store);
+
+    await launchAndRestore();
+
+    expect(listNoteContents(newDevice)).toEqual(['first new', 'first unsaved']);
+  });
+});
+
+describe('the report of a corrupt note', () => {
+  it('names the note', async () => {
+    flipCloudByte(cloud, await findNotePath(oldDevice, noteId));
+
+    const {feedback} = await launchAndRestore();
+
+    expect(feedback.dialogs[0].message).toMatch(/damaged.*\n• Week 1$/);
+  });
+
+  it('names only the notebook of a locked note', async () => {
+    oldDevice.repositories.notebooks.setLocked(notebookId, true);
+    await backUpToCloud(oldDevice);
+    flipCloudByte(cloud, await findNotePath(oldDevice, noteId));
+
+    const {feedback} = await launchAndRestore();
+
+    expect(feedback.dialogs[0].message).toMatch(/\n• A note in Algebra$/);
+  });
+});
+
+describe('a backup file with a locked notebook', () => {
+  let oldStore;
+
+  beforeEach(async () => {
+    oldDevice.repositories.notebooks.setLocked(notebookId, true);
+    oldStore = await launchDevice(oldDevice);
+  });
+
+  it('is not written when authentication is cancelled', async () => {
+    oldDevice.biometrics.result = 'cancelled';
+
+    await oldStore.backup.exportToFile();
+
+    expect(oldDevice.shareOut.sharedFiles).toEqual([]);
+    expect(oldDevice.files.bytesByPath.size).toBe(0);
+  });
+
+  it('moves the notebook, still locked, to a device with another cloud', async () => {
+    await oldStore.backup.exportToFile();
+    const device = await createDevice();
+    device.documentPicker.chooseFile = () =>
+      oldDevice.shareOut.sharedFiles[0].bytes;
+    const {backup, lock} = await launchDevice(device);
+
+    await backup.importFromFile();
+
+    expect(listNoteContents(device)).toEqual(['first']);
+    expect(lock.canAccess(notebookId)).toBe(false);
+  });
+});

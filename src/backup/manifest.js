@@ -1,0 +1,151 @@
+import {z} from 'zod';
+import {AppError} from '../utils/app_error';
+import {
+  buildManifestPath,
+  compressLines,
+  FORMAT_VERSION,
+  ID_SCHEMA,
+  IMAGE_PATH_PATTERN,
+  NOTE_PATH_PATTERN,
+  readCompressedFile,
+} from './file_format';
+
+const FLAG = z.literal([0, 1]);
+const TIME = z.number().min(0).max(8e15);
+const VECTOR = z.record(ID_SCHEMA, z.int().positive());
+const RECORD = z.object({id: ID_SCHEMA, version_vector: VECTOR});
+
+const FOLDER = RECORD.extend({
+  parent_id: ID_SCHEMA.nullable(),
+  name: z.string(),
+  created_at: TIME,
+});
+
+const NOTEBOOK = RECORD.extend({
+  folder_id: ID_SCHEMA.nullable(),
+  title: z.string(),
+  cover_color: z.string(),
+  locked: FLAG,
+  created_at: TIME,
+  updated_at: TIME,
+  deleted_at: TIME.nullable(),
+});
+
+const NOTE = RECORD.extend({
+  notebook_id: ID_SCHEMA,
+  video_id: z.string().nullable(),
+  title: z.string(),
+  default_background: z.string(),
+  last_page_id: z.string().nullable(),
+  created_at: TIME,
+  updated_at: TIME,
+  opened_at: TIME.nullable(),
+  deleted_at: TIME.nullable(),
+  content_vector: VECTOR,
+  file: z.object({
+    path: z.string().regex(NOTE_PATH_PATTERN),
+    size: z.int(),
+    image_paths: z.array(z.string().regex(IMAGE_PATH_PATTERN)),
+  }),
+});
+
+const TOMBSTONE = RECORD.extend({
+  table_name: z.enum(['folders', 'notebooks', 'notes']),
+});
+
+const VIDEO = z.object({
+  provider_video_id: ID_SCHEMA,
+  title: z.string(),
+  duration_sec: z.number().nullable(),
+  available: FLAG,
+  refreshed_at: TIME,
+  position_sec: z.number(),
+  completed: FLAG,
+  watched_at: TIME.nullable(),
+});
+
+const COURSE = z.object({
+  id: z.string(),
+  source_kind: z.string(),
+  source_id: z.string(),
+  title: z.string(),
+  notebook_id: z.string().nullable(),
+  import_state: z.literal('done'),
+  imported_at: TIME,
+  refreshed_at: TIME,
+  video_ids: z.array(z.string()),
+});
+
+function hasValidReferences({notebooks, notes, videos, courses}) {
+  const notebookIds = new Set(notebooks.map(notebook => notebook.id));
+  const videoIds = new Set(videos.map(video => video.provider_video_id));
+  return (
+    notes.every(note => notebookIds.has(note.notebook_id)) &&
+    courses.every(course => course.video_ids.every(id => videoIds.has(id)))
+  );
+}
+
+// Parsing drops unknown keys, so the keys of a row are safe to use as SQL column names.
+const MANIFEST = z
+  .object({
+    format_version: z.literal(FORMAT_VERSION),
+    created_at: TIME,
+    device_name: z.string(),
+    content_hash: z.string(),
+    settings: z.record(z.string(), z.record(z.string(), z.unknown())),
+    folders: z.array(FOLDER),
+    notebooks: z.array(NOTEBOOK),
+    notes: z.array(NOTE),
+    tombstones: z.array(TOMBSTONE),
+    videos: z.array(VIDEO),
+    courses: z.array(COURSE),
+    deleted_courses: z.array(z.object({id: z.string(), imported_at: TIME})),
+    image_sizes: z.record(z.string().regex(IMAGE_PATH_PATTERN), z.int()),
+  })
+  .refine(hasValidReferences);
+
+function parseManifest([line]) {
+  const manifest = JSON.parse(line);
+  if (manifest.format_version > FORMAT_VERSION) {
+    throw new AppError(
+      'backup_too_new',
+      `format_version ${manifest.format_version} is newer than ${FORMAT_VERSION}`,
+    );
+  }
+  return MANIFEST.parse(manifest);
+}
+
+export function readManifest(context, directory, path) {
+  return readCompressedFile(context, directory, path, parseManifest);
+}
+
+// Resolves to the manifest's path.
+export async function writeManifest(
+  context,
+  directory,
+  manifest,
+  sequenceNumber,
+) {
+  const bytes = await compressLines(context, [JSON.stringify(manifest)]);
+  const hash = await context.crypto.computeSha256(bytes);
+  const path = buildManifestPath(sequenceNumber, hash);
+  await directory.writeFile(path, bytes);
+  return path;
+}
+
+export function listReferencedPaths(manifest) {
+  return [
+    ...manifest.notes.map(note => note.file.path),
+    ...Object.keys(manifest.image_sizes),
+  ];
+}
+
+// The notes that are outside Recently Deleted.
+export function listLiveNotes({notebooks, notes}) {
+  const liveNotebookIds = new Set(
+    notebooks.filter(notebook => !notebook.deleted_at).map(({id}) => id),
+  );
+  return notes.filter(
+    note => !note.deleted_at && liveNotebookIds.has(note.notebook_id),
+  );
+}

@@ -1,0 +1,112 @@
+import {strToU8} from 'fflate';
+import {FORMAT_VERSION, IMAGE_PATH_PATTERN} from './file_format';
+import {getLocalImagePath} from './images';
+import {encodeNoteFile, readStoredNote} from './note_file';
+import {areVectorsEqual} from './versions';
+
+// A directory is {sizesByPath, readFile(path), writeFile(path, bytes)}: one installation's part of
+// the cloud, or an archive.
+
+async function writeFileIfAbsent(directory, path, bytes) {
+  if (directory.sizesByPath.get(path) !== bytes.length) {
+    await directory.writeFile(path, bytes);
+  }
+}
+
+// Resolves to the note's manifest entry, or to undefined if the note has been purged.
+async function writeNote(context, directory, noteId) {
+  const {note, pages} = await readStoredNote(context, noteId);
+  if (!note) {
+    return undefined;
+  }
+  const {path, bytes, imagePaths} = await encodeNoteFile(context, pages);
+  await writeFileIfAbsent(directory, path, bytes);
+  const image_paths = imagePaths.filter(name => IMAGE_PATH_PATTERN.test(name));
+  return {...note, file: {path, size: bytes.length, image_paths}};
+}
+
+function isEntryCurrent(entry, note, directory) {
+  return (
+    entry !== undefined &&
+    areVectorsEqual(entry.content_vector, note.content_vector) &&
+    directory.sizesByPath.get(entry.file.path) === entry.file.size
+  );
+}
+
+// Resolves to the library, with a file for each note. entriesById holds the entries written so far.
+async function writeLibrary(context, directory, entriesById) {
+  await context.yieldControl();
+  const library = context.repositories.snapshots.readLibrary();
+  const notebookIds = new Set(library.notebooks.map(({id}) => id));
+  const notes = [];
+  for (const note of library.notes) {
+    const previousEntry = entriesById.get(note.id);
+    if (isEntryCurrent(previousEntry, note, directory)) {
+      notes.push({...note, file: previousEntry.file});
+      continue;
+    }
+    context.onProgress(notes.length / library.notes.length);
+    await context.yieldControl();
+    const entry = await writeNote(context, directory, note.id);
+    entriesById.set(note.id, entry);
+    if (!notebookIds.has(entry?.notebook_id)) {
+      // The note was purged, or moved to a new notebook, after library was read.
+      return writeLibrary(context, directory, entriesById);
+    }
+    notes.push(entry);
+  }
+  return {...library, notes};
+}
+
+// Resolves to the size of each image that directory now holds, by path. An image whose local file
+// is missing does not stop the backup of its note.
+async function writeImages(context, directory, notes, previousSizes) {
+  const {files, yieldControl} = context;
+  const imageSizes = {};
+  for (const path of new Set(notes.flatMap(note => note.file.image_paths))) {
+    const isCurrent =
+      path in previousSizes &&
+      directory.sizesByPath.get(path) === previousSizes[path];
+    if (!isCurrent && (await files.hasFile(getLocalImagePath(path)))) {
+      await yieldControl();
+      const bytes = await files.readBytes(getLocalImagePath(path));
+      await writeFileIfAbsent(directory, path, bytes);
+    }
+    if (directory.sizesByPath.has(path)) {
+      imageSizes[path] = directory.sizesByPath.get(path);
+    }
+  }
+  return imageSizes;
+}
+
+// Writes the note and image files that directory lacks, with one in memory at a time. Resolves to
+// their manifest, which the caller writes last. Notes that previousManifest has are not read.
+export async function writeSnapshotFiles(context, directory, previousManifest) {
+  const {repositories, crypto, clock, deviceName, settings} = context;
+  const library = await writeLibrary(
+    context,
+    directory,
+    new Map(previousManifest?.notes.map(entry => [entry.id, entry])),
+  );
+  const image_sizes = await writeImages(
+    context,
+    directory,
+    library.notes,
+    previousManifest?.image_sizes ?? {},
+  );
+  await context.yieldControl();
+  const content = {
+    device_name: deviceName,
+    settings,
+    ...library,
+    ...repositories.snapshots.readCourseData(),
+    image_sizes,
+  };
+  await context.yieldControl();
+  return {
+    format_version: FORMAT_VERSION,
+    created_at: clock.getWallTimeMs(),
+    content_hash: await crypto.computeSha256(strToU8(JSON.stringify(content))),
+    ...content,
+  };
+}

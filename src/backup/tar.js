@@ -1,0 +1,82 @@
+import {strFromU8, strToU8} from 'fflate';
+
+// The part of the POSIX ustar format that a flat list of regular files needs.
+export const BLOCK_BYTES = 512;
+
+// Each field's [offset, length] in a header block.
+const FIELDS = {
+  name: [0, 100],
+  mode: [100, 8],
+  size: [124, 12],
+  modificationTime: [136, 12],
+  checksum: [148, 8],
+  type: [156, 1],
+  magic: [257, 6],
+  version: [263, 2],
+  prefix: [345, 155],
+};
+const MAGIC = 'ustar';
+const REGULAR_FILE_TYPE = '0';
+
+function readField(header, fieldName) {
+  const [offset, length] = FIELDS[fieldName];
+  const text = strFromU8(header.subarray(offset, offset + length), true);
+  return text.split('\0')[0].trim();
+}
+
+function writeField(header, fieldName, text) {
+  header.set(strToU8(text, true), FIELDS[fieldName][0]);
+}
+
+function writeOctalField(header, fieldName, value) {
+  const digitCount = FIELDS[fieldName][1] - 1;
+  const digits = value.toString(8).padStart(digitCount, '0');
+  writeField(header, fieldName, `${digits}\0`);
+}
+
+// The sum of the header's bytes, with spaces in the checksum field.
+function computeChecksum(header) {
+  const blankedHeader = header.slice(0, BLOCK_BYTES);
+  writeField(blankedHeader, 'checksum', ' '.repeat(FIELDS.checksum[1]));
+  return blankedHeader.reduce((sum, byte) => sum + byte, 0);
+}
+
+// The bytes that a file of `size` bytes takes, with its header and padding.
+export function getEntryLength(size) {
+  return BLOCK_BYTES * (1 + Math.ceil(size / BLOCK_BYTES));
+}
+
+export function encodeTarEntry(path, bytes, modifiedAtMs) {
+  const entry = new Uint8Array(getEntryLength(bytes.length));
+  writeField(entry, 'name', path);
+  writeOctalField(entry, 'mode', 0o644);
+  writeOctalField(entry, 'size', bytes.length);
+  writeOctalField(entry, 'modificationTime', Math.floor(modifiedAtMs / 1000));
+  writeField(entry, 'type', REGULAR_FILE_TYPE);
+  writeField(entry, 'magic', MAGIC);
+  writeField(entry, 'version', '00');
+  writeOctalField(entry, 'checksum', computeChecksum(entry));
+  entry.set(bytes, BLOCK_BYTES);
+  return entry;
+}
+
+export function encodeTarEnd() {
+  return new Uint8Array(2 * BLOCK_BYTES);
+}
+
+export function isTarEnd(block) {
+  return block.length === BLOCK_BYTES && block.every(byte => byte === 0);
+}
+
+// Returns {path, size}, or null unless block is the header of a regular file.
+export function parseTarHeader(block) {
+  const size = parseInt(readField(block, 'size'), 8);
+  const isValid =
+    block.length === BLOCK_BYTES &&
+    readField(block, 'magic') === MAGIC &&
+    readField(block, 'type') === REGULAR_FILE_TYPE &&
+    parseInt(readField(block, 'checksum'), 8) === computeChecksum(block) &&
+    size >= 0;
+  const pathParts = [readField(block, 'prefix'), readField(block, 'name')];
+  return isValid ? {path: pathParts.filter(Boolean).join('/'), size} : null;
+}
