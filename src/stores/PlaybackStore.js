@@ -21,7 +21,7 @@ export const PlaybackStore = types
     is_review_mode: false,
     is_collapsed: false,
   })
-  .volatile(() => ({scrub_seconds: null}))
+  .volatile(() => ({scrub_seconds: null, has_shown_review_hint: false}))
   .views(self => ({
     // The loaded video: the note's, or another lecture after one of its chips was tapped.
     get video_id() {
@@ -44,7 +44,7 @@ export const PlaybackStore = types
     get displayed_seconds() {
       return self.scrub_seconds ?? self.player.whole_seconds;
     },
-    // Ink written later than this is faded. Nothing is before the lecture has started.
+    // Ink written later than this is faded. null outside review mode and at a standstill at 0:00.
     get fade_time_ms() {
       if (!self.is_review_mode || !self.player.is_ready) {
         return null;
@@ -113,7 +113,7 @@ export const PlaybackStore = types
       self.writing_pause.cancelResume();
       self.page_following.resumeFollowing();
       self.player.loadVideo(videoId);
-      self.timeline.reloadTimeline();
+      self.timeline.resetTimeline();
     },
     retryFailedLoad() {
       if (self.player.failure === 'load_failed') {
@@ -183,6 +183,12 @@ export const PlaybackStore = types
     toggleReviewMode() {
       self.is_review_mode = !self.is_review_mode;
       self.timeline.refreshTimeline();
+      if (self.video_id && !self.has_shown_review_hint) {
+        self.has_shown_review_hint = true;
+        getRoot(self).feedback.showToast(
+          getEnv(self).i18n.t('playback.reviewHint'),
+        );
+      }
     },
     exitReviewMode() {
       self.is_review_mode = false;

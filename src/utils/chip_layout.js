@@ -11,10 +11,12 @@ const PAGE_MARGIN = 8;
 const PEN_GAP = 12;
 // Keeps one chip's touch target off the next chip when the page is fitted to a phone.
 const CHIP_GAP = 30;
-const CROP_SIZE = {w: 480, h: 76};
+// The chip's line and the line below it.
+const CROP_SIZE = {w: 500, h: 82};
+const CROP_HEIGHT_ABOVE_CHIP = 28;
 // A chip with less room than this on its left precedes its handwriting.
-const MIN_WRITING_WIDTH = 140;
-const CROP_MIN_X = 64;
+const MIN_WRITING_WIDTH = 80;
+const CROP_MIN_X = 24;
 
 function clampToPage({x, y, w, h}) {
   return {
@@ -87,6 +89,6 @@ export function getChipCropRegion(chip) {
     chip.x < MIN_WRITING_WIDTH
       ? chip.x + chip.w
       : Math.max(chip.x - CROP_SIZE.w, CROP_MIN_X);
-  const y = chip.y + (chip.h - CROP_SIZE.h) / 2;
+  const y = chip.y + chip.h / 2 - CROP_HEIGHT_ABOVE_CHIP;
   return clampToPage({x, y, ...CROP_SIZE});
 }

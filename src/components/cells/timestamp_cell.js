@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {getChipCropRegion} from '../../utils/chip_layout';
 import {formatTimestamp} from '../../utils/timestamps';
 import {AppText} from '../controls/app_text';
+import {MenuItemTouchable} from '../controls/menus';
 import {Touchable} from '../controls/touchable';
 import {PageImage} from '../pages/page_image';
 import {CORNER_RADIUS, createThemedStyles} from '../theme/theme';
@@ -13,18 +14,20 @@ const TIME_COLUMN_WIDTH = 88;
 const INSET = 8;
 const PILL_HEIGHT = 26;
 
-// A chip's time and label, with a crop of the handwriting next to it. width is the list's.
-export function TimestampCell({chip, width, isCurrent, onPress}) {
+// A chip's time and label, with a crop of the handwriting next to it. width is the list's. With
+// actions, the row has a long-press menu.
+export function TimestampCell({chip, width, isCurrent, ...touchableProps}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {seconds, tag, label} = chip.payload;
+  const Container = touchableProps.actions ? MenuItemTouchable : Touchable;
   const region = getChipCropRegion(chip);
   const availableWidth = width - TIME_COLUMN_WIDTH - 4 * INSET;
   return (
-    <Touchable
+    <Container
       aria-label={describeChip(formatTimestamp(seconds), chip.payload, t)}
-      onPress={onPress}
-      style={[styles.row, isCurrent && styles.currentRow]}>
+      style={[styles.row, isCurrent && styles.currentRow]}
+      {...touchableProps}>
       <View style={styles.timeColumn}>
         <ChipPill payload={{seconds, tag}} height={PILL_HEIGHT} />
       </View>
@@ -43,7 +46,7 @@ export function TimestampCell({chip, width, isCurrent, onPress}) {
           style={styles.crop}
         />
       </View>
-    </Touchable>
+    </Container>
   );
 }
 

@@ -16,7 +16,7 @@ import {PlayerFailure} from './player_failure';
 import {VideoView} from './video_view';
 
 // YouTube's minimum width and height.
-export const MIN_PLAYER_SIZE = 200;
+const MIN_PLAYER_SIZE = 200;
 const VIDEO_ASPECT_RATIO = 16 / 9;
 const MIN_LIST_HEIGHT = 240;
 

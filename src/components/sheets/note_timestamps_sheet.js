@@ -14,7 +14,7 @@ export function NoteTimestampsSheet() {
   return (
     <Sheet title={t('timestamps.title')} isScrollable={false}>
       <View style={styles.content}>
-        <NoteTimestamps onSelect={closeSheet} />
+        <NoteTimestamps onLeave={closeSheet} />
         <NextLecture onSelect={closeSheet} style={styles.nextLecture} />
       </View>
     </Sheet>

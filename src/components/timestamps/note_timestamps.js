@@ -3,21 +3,27 @@ import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../controls/app_text';
 import {Icon} from '../controls/icon';
+import {LoadingState} from '../feedback/loading_state';
 import {useStore} from '../hooks/store_context';
 import {TimestampList} from './timestamp_list';
+import {useChipActions} from './use_chip_actions';
 
-// The chips of the open note. onSelect is called after a row has started the video.
-export const NoteTimestamps = observer(function NoteTimestamps({onSelect}) {
+// The chips of the open note. onLeave is called when a row leads away from the list.
+export const NoteTimestamps = observer(function NoteTimestamps({onLeave}) {
   const {t} = useTranslation();
-  const {playback, workspace} = useStore();
+  const {playback} = useStore();
   const {timeline} = playback;
+  const getChipActions = useChipActions(onLeave);
 
   function handleSelect(chip) {
-    workspace.editor.scrollToPage(chip.page_id, chip.y);
+    playback.page_following.revealPosition(chip.page_id, chip.y);
     playback.playFrom(chip.payload);
-    onSelect?.();
+    onLeave?.();
   }
 
+  if (!timeline.is_loaded) {
+    return <LoadingState />;
+  }
   if (timeline.chips.length === 0) {
     return (
       <ScrollView
@@ -35,6 +41,7 @@ export const NoteTimestamps = observer(function NoteTimestamps({onSelect}) {
       chips={timeline.chips}
       currentChip={timeline.current_chip}
       untitledVideoId={playback.note_video_id}
+      getActions={getChipActions}
       onSelect={handleSelect}
     />
   );

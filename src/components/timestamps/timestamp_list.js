@@ -21,7 +21,13 @@ function buildRows(chips, untitledVideoId) {
 }
 
 // chips are ordered by lecture and time.
-export function TimestampList({chips, currentChip, untitledVideoId, onSelect}) {
+export function TimestampList({
+  chips,
+  currentChip,
+  untitledVideoId,
+  getActions,
+  onSelect,
+}) {
   const {t} = useTranslation();
   const [tag, setTag] = useState(null);
   const [{width}, handleLayout] = useLayoutSize();
@@ -43,6 +49,7 @@ export function TimestampList({chips, currentChip, untitledVideoId, onSelect}) {
         chip={row.chip}
         width={width}
         isCurrent={row.chip === currentChip}
+        actions={getActions?.(row.chip)}
         onPress={() => onSelect(row.chip)}
       />
     );

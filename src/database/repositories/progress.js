@@ -25,7 +25,7 @@ export function createProgressRepository({database, clock}) {
         .map(notebook => notebook.id)
         .filter(notebookId => !canAccess(notebookId));
       return database.getFirstSync(
-        `SELECT notes.id AS note_id, notes.video_id, notebooks.title AS notebook_title,
+        `SELECT notes.id AS note_id, notes.video_id,
            videos.title, videos.position_sec, videos.duration_sec, videos.completed
          FROM notes
          CROSS JOIN notebooks ON notebooks.id = notes.notebook_id

@@ -6,10 +6,23 @@ import {forEachInTimeSlices} from '../../rendering/time_slicing';
 export const TIMELINE_REFRESH_DELAY_MS = 600;
 const MAX_INTERVAL_GAP_MS = 20000;
 
+// By lecture, the note's own first, and then by time.
+function sortChips(chips, noteVideoId) {
+  const videoIds = [
+    ...new Set([noteVideoId, ...chips.map(chip => chip.payload.videoId)]),
+  ];
+  return chips.sort(
+    ({payload: first}, {payload: second}) =>
+      videoIds.indexOf(first.videoId) - videoIds.indexOf(second.videoId) ||
+      first.seconds - second.seconds,
+  );
+}
+
 // The chips of the open note, and when in the loaded video its ink was written.
 export const NoteTimeline = types
   .model('NoteTimeline', {})
   .volatile(() => ({
+    is_loaded: false,
     chips: [],
     // {time_ms, page_id, y} in ascending time.
     ink_samples: [],
@@ -62,39 +75,41 @@ export const NoteTimeline = types
       return summariesByPageId.get(id);
     }
 
-    function listPageRevisions() {
-      const pages = getRoot(self).workspace.editor?.pages ?? [];
-      return pages.map(({id, revision}) => ({id, revision}));
+    function scheduleRefresh(delayMs) {
+      cancelRefresh();
+      refreshTimeoutId = setTimeout(self.refreshTimeline, delayMs);
     }
 
-    function scheduleRefresh(pageRevisions) {
-      clearTimeout(refreshTimeoutId);
-      if (pageRevisions) {
-        refreshTimeoutId = setTimeout(
-          self.refreshTimeline,
-          TIMELINE_REFRESH_DELAY_MS,
-        );
+    function handleEditorChange({editor, isWriting}, previousState) {
+      if (isWriting) {
+        cancelRefresh();
+      } else if (editor && editor === previousState.editor) {
+        scheduleRefresh(TIMELINE_REFRESH_DELAY_MS);
       }
     }
 
     return {
       observeEditor() {
         const {workspace} = getRoot(self);
-        addDisposer(
-          self,
-          reaction(
-            () => workspace.editor?.is_writing === false && listPageRevisions(),
-            scheduleRefresh,
-          ),
-        );
+        const readState = () => ({
+          editor: workspace.editor,
+          isWriting: workspace.editor?.is_writing,
+          saveCount: workspace.editor?.save_count,
+        });
+        addDisposer(self, reaction(readState, handleEditorChange));
         addDisposer(self, cancelRefresh);
       },
 
-      // For another note or another video.
-      reloadTimeline() {
+      // For another note or another video. Opening a note does not wait for its timeline.
+      resetTimeline() {
+        cancelRefresh();
         summariesByPageId.clear();
-        self.setSummaries([]);
-        return self.refreshTimeline();
+        self.chips = [];
+        self.ink_samples = [];
+        self.is_loaded = false;
+        if (getParent(self).video_id) {
+          scheduleRefresh(0);
+        }
       },
 
       // Reads only the pages that changed, a few milliseconds at a time.
@@ -103,31 +118,28 @@ export const NoteTimeline = types
         const refreshId = refreshCount;
         const videoId = getParent(self).video_id;
         const summaries = [];
-        await forEachInTimeSlices(listPageRevisions(), page => {
-          if (refreshId === refreshCount) {
-            summaries.push(readPageSummary(page, videoId));
-          }
-        });
+        await forEachInTimeSlices(
+          getRoot(self).workspace.editor.pages,
+          page => {
+            if (refreshId === refreshCount) {
+              summaries.push(readPageSummary(page, videoId));
+            }
+          },
+        );
         if (refreshId === refreshCount) {
           self.setSummaries(summaries);
         }
       },
 
       setSummaries(summaries) {
-        const noteVideoId = getRoot(self).workspace.editor?.video_id;
-        // Chips of the note's own lecture come first.
-        const getLectureKey = ({payload}) =>
-          payload.videoId === noteVideoId ? '' : payload.videoId;
-        self.chips = summaries
-          .flatMap(summary => summary.chips)
-          .sort(
-            (first, second) =>
-              getLectureKey(first).localeCompare(getLectureKey(second)) ||
-              first.payload.seconds - second.payload.seconds,
-          );
+        self.chips = sortChips(
+          summaries.flatMap(summary => summary.chips),
+          getParent(self).note_video_id,
+        );
         self.ink_samples = summaries
           .flatMap(summary => summary.inkSamples)
           .sort((first, second) => first.time_ms - second.time_ms);
+        self.is_loaded = true;
       },
     };
   });

@@ -1,4 +1,4 @@
-import {reaction} from 'mobx';
+import {comparer, reaction} from 'mobx';
 import {addDisposer, getParent, getRoot, types} from 'mobx-state-tree';
 import {PAGE_HEIGHT} from '../../ink/page_size';
 
@@ -34,7 +34,12 @@ export const PageFollowing = types.model('PageFollowing', {}).actions(self => {
 
   return {
     observePlayback() {
-      addDisposer(self, reaction(findCurrentSample, handleSampleChange));
+      addDisposer(
+        self,
+        reaction(findCurrentSample, handleSampleChange, {
+          equals: comparer.structural,
+        }),
+      );
     },
 
     // Scrolls only if pageY is off screen, because scrolling line by line would hinder reading.

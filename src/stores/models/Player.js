@@ -105,8 +105,13 @@ export const Player = types
         }
       },
       handleProgress(seconds) {
-        if (self.is_ready && !isStaleProgress(seconds)) {
-          self.position_seconds = seconds;
+        if (!self.is_ready || isStaleProgress(seconds)) {
+          return;
+        }
+        self.position_seconds = seconds;
+        // A live stream outgrows the duration that it reported.
+        if (self.duration_sec !== null && seconds > self.duration_sec + 1) {
+          self.duration_sec = Math.ceil(seconds);
         }
       },
       handleEnded() {

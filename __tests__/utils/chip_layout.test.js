@@ -1,0 +1,89 @@
+import fc from 'fast-check';
+import {getItemBounds, intersectsBounds} from '../../src/ink/item_bounds';
+import {PAGE_HEIGHT, PAGE_WIDTH} from '../../src/ink/page_size';
+import {
+  fitChipWidth,
+  getChipCropRegion,
+  placeChip,
+} from '../../src/utils/chip_layout';
+import {createElement, createStroke} from '../../test/item_factories';
+
+const SIZE = {w: 80, h: 32};
+const penPositions = fc.record({
+  x: fc.integer({min: 0, max: PAGE_WIDTH}),
+  y: fc.integer({min: 0, max: PAGE_HEIGHT}),
+});
+
+function isInsidePage({x, y, w, h}) {
+  return x >= 0 && y >= 0 && x + w <= PAGE_WIDTH && y + h <= PAGE_HEIGHT;
+}
+
+describe('placeChip', () => {
+  it('stays inside the page for any pen position', () => {
+    fc.assert(
+      fc.property(penPositions, penPosition => {
+        expect(isInsidePage(placeChip(SIZE, penPosition, []))).toBe(true);
+      }),
+      {seed: 1},
+    );
+  });
+
+  it('keeps twelve chips inserted in a row from covering each other', () => {
+    fc.assert(
+      fc.property(fc.option(penPositions), penPosition => {
+        const chips = [];
+        while (chips.length < 12) {
+          const box = placeChip(SIZE, penPosition, chips);
+          expect(chips.filter(chip => intersectsBounds(chip, box))).toEqual([]);
+          chips.push(createElement('timestamp', box));
+        }
+      }),
+      {seed: 1, numRuns: 15},
+    );
+  });
+
+  it.each([
+    ['right to left', 500, 400],
+    ['up to the right edge', 600, 760],
+  ])('does not cover a word written %s', (_, startX, endX) => {
+    const word = createStroke([
+      [startX, 200],
+      [endX, 200],
+    ]);
+
+    const box = placeChip(SIZE, {x: endX, y: 200}, [word]);
+
+    expect(intersectsBounds(box, getItemBounds(word))).toBe(false);
+  });
+});
+
+describe('fitChipWidth', () => {
+  it('keeps the scale of a resized chip', () => {
+    expect(fitChipWidth({x: 10, h: 64}, {w: 150, h: 32})).toEqual({
+      x: 10,
+      w: 300,
+    });
+  });
+
+  it('moves a chip that would grow past the right edge', () => {
+    expect(fitChipWidth({x: 680, h: 32}, {w: 200, h: 32}).x).toBe(
+      PAGE_WIDTH - 200,
+    );
+  });
+});
+
+describe('getChipCropRegion', () => {
+  it('ends at a chip that follows a long line', () => {
+    const region = getChipCropRegion({x: 660, y: 300, ...SIZE});
+
+    expect(region.x + region.w).toBe(660);
+  });
+
+  it('starts after a chip in the left margin', () => {
+    expect(getChipCropRegion({x: 10, y: 300, ...SIZE}).x).toBe(90);
+  });
+
+  it('includes a short word that precedes the chip', () => {
+    expect(getChipCropRegion({x: 130, y: 300, ...SIZE}).x).toBeLessThan(80);
+  });
+});
