@@ -11,6 +11,12 @@ export function applySettings(root, settings) {
   }
 }
 
+// Whether the note is open or has changes that the database lacks.
+function isNoteInUse({editor, note_storages}, noteId) {
+  const saveState = note_storages.get(noteId)?.save_state ?? 'saved';
+  return editor?.note_id === noteId || saveState !== 'saved';
+}
+
 // The first argument of the functions in src/backup.
 export function createTaskContext(root, onProgress = () => {}) {
   const environment = getEnv(root);
@@ -24,8 +30,6 @@ export function createTaskContext(root, onProgress = () => {}) {
     onProgress,
     yieldControl: createYieldControl(root),
     formatCopyTitle: title => environment.i18n.t('backup.copyTitle', {title}),
-    isNoteInUse: noteId =>
-      root.workspace.editor?.note_id === noteId ||
-      root.workspace.listRecoveryNoteIds().includes(noteId),
+    isNoteInUse: noteId => isNoteInUse(root.workspace, noteId),
   };
 }
