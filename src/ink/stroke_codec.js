@@ -5,9 +5,9 @@ const POSITION_STEPS = 16;
 const PRESSURE_STEPS = 64;
 const CHANNEL_STEPS = [POSITION_STEPS, POSITION_STEPS, PRESSURE_STEPS];
 
-// The value that a coordinate has after encoding and decoding.
+// The value that a coordinate has after encoding and decoding. Adding 0 turns -0 into 0.
 export function quantizePosition(coordinate) {
-  return Math.round(coordinate * POSITION_STEPS) / POSITION_STEPS;
+  return Math.round(coordinate * POSITION_STEPS) / POSITION_STEPS + 0;
 }
 
 // The value that a pressure has after encoding and decoding.

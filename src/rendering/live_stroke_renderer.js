@@ -48,7 +48,7 @@ export class LiveStrokeRenderer {
       const layerBounds = inflateBounds(bounds, 1 / this.scale);
       beginLayer(canvas, getPaint(this.style), layerBounds);
     }
-    this.tiles.forEach(tile => tile.drawImage(canvas));
+    this.tiles.forEach(tile => tile.drawImage(canvas, {isOpaque: false}));
     const paint = needsLayer ? this.getOpaquePaint() : getPaint(this.style);
     canvas.drawPath(path, paint);
     canvas.restoreToCount(saveCount);

@@ -13,16 +13,24 @@ const TILE_RECT = {x: 0, y: 0, width: TILE_SIZE_PX, height: TILE_SIZE_PX};
 
 let workspace;
 
+// Anti-aliased edges would show as seams between tiles.
+function createTilePaint(blendMode) {
+  const paint = Skia.Paint();
+  paint.setBlendMode(blendMode);
+  paint.setAntiAlias(false);
+  return paint;
+}
+
 // All tiles are drawn on one CPU surface and keep only a snapshot of it.
 function getWorkspace() {
   if (!workspace) {
     const surface = Skia.Surface.Make(TILE_SIZE_PX, TILE_SIZE_PX);
-    const copyPaint = Skia.Paint();
-    copyPaint.setBlendMode(BlendMode.Src);
-    // Anti-aliased edges would show as seams between tiles.
-    const tilePaint = Skia.Paint();
-    tilePaint.setAntiAlias(false);
-    workspace = {surface, canvas: surface.getCanvas(), copyPaint, tilePaint};
+    workspace = {
+      surface,
+      canvas: surface.getCanvas(),
+      copyPaint: createTilePaint(BlendMode.Src),
+      blendPaint: createTilePaint(BlendMode.SrcOver),
+    };
   }
   return workspace;
 }
@@ -83,14 +91,15 @@ export class Tile {
     this.image = surface.makeImageSnapshot();
   }
 
-  drawImage(canvas) {
+  drawImage(canvas, {isOpaque}) {
+    const {copyPaint, blendPaint} = getWorkspace();
     canvas.drawImageRectOptions(
       this.image,
       TILE_RECT,
       toSkiaRect(this.bounds),
       FilterMode.Linear,
       MipmapMode.None,
-      getWorkspace().tilePaint,
+      isOpaque ? copyPaint : blendPaint,
     );
   }
 

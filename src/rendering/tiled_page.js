@@ -154,7 +154,7 @@ export class TiledPage {
     if (drawnTiles.length < tiles.length) {
       this.drawFallback(canvas, bounds, scale);
     }
-    drawnTiles.forEach(tile => tile.drawImage(canvas));
+    drawnTiles.forEach(tile => tile.drawImage(canvas, {isOpaque: true}));
     canvas.restore();
   }
 
@@ -169,7 +169,7 @@ export class TiledPage {
           intersectsBounds(tile.bounds, bounds),
       )
       .sort((first, second) => first.scale - second.scale)
-      .forEach(tile => tile.drawImage(canvas));
+      .forEach(tile => tile.drawImage(canvas, {isOpaque: true}));
   }
 
   removeTile(tile) {
