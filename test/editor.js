@@ -50,3 +50,35 @@ export function addLine(editor, y = 100) {
   editor.addStroke(editor.current_page.id, stroke);
   return editor.current_page.items.at(-1);
 }
+
+// Points that no simplification removes, and that need more than one new database page.
+export function createZigzagPoints(pointCount = 4000) {
+  return Array.from({length: pointCount}, (_, index) => [
+    100 + index / 8,
+    400 + (index % 2) * 100 + ((index * index) % 97),
+  ]);
+}
+
+// Makes SQLite report a full disk for any write that needs another database page.
+export function fillDatabase({database}) {
+  const {page_count} = database.getFirstSync('PRAGMA page_count', []);
+  database.execSync(`PRAGMA max_page_count = ${page_count}`);
+}
+
+export function freeDatabaseSpace({database}) {
+  database.execSync('PRAGMA max_page_count = 1000000');
+}
+
+export function failFileWrites({files}) {
+  return jest
+    .spyOn(files, 'writeBytes')
+    .mockRejectedValue(new Error('No space left on device'));
+}
+
+// gesture is a tool's gesture, and points is [[x, y, pressure?], ...] in page points.
+export function performGesture(editor, gesture, points) {
+  points.forEach(([x, y, pressure = 0.5]) =>
+    gesture.addPoint({x, y}, pressure),
+  );
+  gesture.commitGesture(editor);
+}

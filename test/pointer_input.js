@@ -46,11 +46,13 @@ export function pressPointer(point, {pointerType = 'pen', pageIndex = 0} = {}) {
     });
   }
 
-  timeMs += GESTURE_INTERVAL_MS;
   sendPoints('down', [point]);
   return {
     movePointer: (...points) => sendPoints('move', points),
-    liftPointer: (phase = 'up') => sendPoints(phase, [lastPoint]),
+    liftPointer(phase = 'up') {
+      sendPoints(phase, [lastPoint]);
+      timeMs += GESTURE_INTERVAL_MS;
+    },
   };
 }
 
@@ -80,16 +82,28 @@ export function drawRectangle({x, y, w, h}, options) {
   );
 }
 
+// Spreads two fingers around center by zoomFactor while moving them down by dy.
+export function pinchPage({center: [x, y], zoomFactor, dy = 0}) {
+  const offsets = [-100, 100];
+  const fingers = offsets.map(offset =>
+    pressPointer([x + offset, y], {pointerType: 'touch'}),
+  );
+  fingers.forEach((finger, index) =>
+    finger.movePointer([x + offsets[index] * zoomFactor, y + dy]),
+  );
+  fingers.forEach(finger => finger.liftPointer());
+}
+
 // mode is 'move', 'resize' or 'rotate', and dx and dy are in page points.
 export async function dragSelection(mode, {dx, dy}) {
   const {scale} = getViewport().camera.view;
-  const translation = {translationX: dx * scale, translationY: dy * scale};
+  const endPoint = {absoluteX: dx * scale, absoluteY: dy * scale};
   await act(async () =>
     fireGestureHandler(getByGestureTestId(`selection-${mode}`), [
-      {state: State.BEGAN, translationX: 0, translationY: 0},
-      {state: State.ACTIVE, translationX: 0, translationY: 0},
-      {state: State.ACTIVE, ...translation},
-      {state: State.END, ...translation},
+      {state: State.BEGAN, absoluteX: 0, absoluteY: 0},
+      {state: State.ACTIVE, absoluteX: 0, absoluteY: 0},
+      {state: State.ACTIVE, ...endPoint},
+      {state: State.END, ...endPoint},
     ]),
   );
 }

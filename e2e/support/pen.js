@@ -1,9 +1,20 @@
-// A point is [x, y, pressure?] in page points, unless its name says otherwise.
+// A point is [x, y, pressure?] in page points.
 
 const PAGE_WIDTH = 768;
+// The app takes a touch that lands right after a pen stroke for the palm.
+const PALM_GUARD_WAIT_MS = 400;
 
 export function getPageBox(page, pageIndex = 0) {
   return page.getByTestId(`page-${pageIndex}`).boundingBox();
+}
+
+function toScreenPoint(pageBox, [x, y]) {
+  const scale = pageBox.width / PAGE_WIDTH;
+  return {x: pageBox.x + x * scale, y: pageBox.y + y * scale};
+}
+
+export async function getScreenPoint(page, point) {
+  return toScreenPoint(await getPageBox(page), point);
 }
 
 // Drags a stylus through points with the active tool.
@@ -11,14 +22,12 @@ export async function drawStroke(page, points, {pageIndex = 0} = {}) {
   // Waits for the screen's transition to end.
   await page.getByTestId('page-viewport').hover({trial: true});
   const box = await getPageBox(page, pageIndex);
-  const scale = box.width / PAGE_WIDTH;
   const session = await page.context().newCDPSession(page);
 
   function sendPenEvent(type, [x, y, force = 0.5]) {
     return session.send('Input.dispatchMouseEvent', {
       type,
-      x: box.x + x * scale,
-      y: box.y + y * scale,
+      ...toScreenPoint(box, [x, y]),
       pointerType: 'pen',
       button: 'left',
       buttons: type === 'mouseReleased' ? 0 : 1,
@@ -58,6 +67,7 @@ export function drawRectangle(page, {x, y, w, h}, options) {
 // The fingers lift while moving if isFling, and otherwise after a pause.
 export async function dragFingers(page, fingers, {isFling = false} = {}) {
   const stepCount = 10;
+  await page.waitForTimeout(PALM_GUARD_WAIT_MS);
   const box = await page.getByTestId('page-viewport').boundingBox();
   const session = await page.context().newCDPSession(page);
   const startSec = Date.now() / 1000;

@@ -34,9 +34,3 @@ export function recordRedo({undoEdits, redoEdits}) {
     redoEdits: redoEdits.slice(0, -1),
   };
 }
-
-export function listHistoryItems({undoEdits, redoEdits}) {
-  return [...undoEdits, ...redoEdits].flatMap(edit =>
-    edit.before.concat(edit.after),
-  );
-}

@@ -3,6 +3,7 @@ import {getDistance, parseSamples, PointerTrack} from './pointer_track';
 export const LONG_PRESS_DURATION_MS = 500;
 // A touch that lands this soon after the stylus lifts is the writing hand settling.
 const PALM_GUARD_MS = 250;
+const RESTING_DURATION_MS = 1000;
 const NO_VELOCITY = {x: 0, y: 0};
 
 // The midpoint of one or two tracks, and the distance between them.
@@ -105,9 +106,23 @@ export class InputStateMachine {
     const isPalm =
       hasActiveStylus ||
       track.firstSample.timeMs - this.stylusUpTimeMs < PALM_GUARD_MS;
-    if (!isPalm && this.tracks.size === 0) {
+    if (!isPalm) {
+      this.addFinger(pointerId, track);
+    }
+  }
+
+  addFinger(pointerId, track) {
+    // A touch that has long been still is the palm, and must not pinch with the new finger.
+    const hasOnlyRestingTouches = this.listTracks().every(
+      other =>
+        !other.isDragging &&
+        track.firstSample.timeMs - other.firstSample.timeMs >
+          RESTING_DURATION_MS,
+    );
+    if (hasOnlyRestingTouches) {
+      this.endGesture({keepsDrawing: false});
       this.beginGesture(pointerId, track);
-    } else if (!isPalm && this.tracks.size === 1) {
+    } else if (this.tracks.size === 1) {
       this.addSecondFinger(pointerId, track);
     }
   }

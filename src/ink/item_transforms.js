@@ -42,9 +42,8 @@ function transformStroke(stroke, {scale = 1}, mapPoint) {
   const points = stroke.points.slice();
   for (let index = 0; index < points.length; index += POINT_STRIDE) {
     const {x, y} = mapPoint(points[index], points[index + 1]);
-    // Adding 0 turns -0, which the codec cannot store, into 0.
-    points[index] = quantizePosition(x) + 0;
-    points[index + 1] = quantizePosition(y) + 0;
+    points[index] = quantizePosition(x);
+    points[index + 1] = quantizePosition(y);
   }
   return {...stroke, points, width: stroke.width * scale};
 }

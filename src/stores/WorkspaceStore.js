@@ -25,25 +25,6 @@ export const WorkspaceStore = types
         ? clipboard.items
         : [];
     },
-
-    // The notes with changes that the database does not hold. A restore must not replace them.
-    listRecoveryNoteIds() {
-      return [...self.note_storages.values()]
-        .filter(storage => storage.save_state !== 'saved')
-        .map(storage => storage.note_id);
-    },
-
-    // The image files that are needed although no stored element may refer to them.
-    listUnsavedImageFileNames() {
-      const storages = [...self.note_storages.values()];
-      return [
-        ...(self.clipboard?.items ?? []),
-        ...(self.editor?.listHistoryItems() ?? []),
-        ...storages.flatMap(storage => storage.listUnsavedItems()),
-      ]
-        .filter(item => item.kind === 'image')
-        .map(item => item.payload.fileName);
-    },
   }))
   .actions(self => {
     const {repositories, files, i18n} = getEnv(self);

@@ -103,6 +103,9 @@ export class PageInputHandler {
     if (gesture.erasedIds !== erasedIds) {
       painter.requestFrame();
     }
+    if (hasMoved && editor.selection) {
+      editor.clearSelection();
+    }
     if (hasMoved && gesture instanceof PenGesture && !editor.is_writing) {
       editor.setWriting(true);
     }
@@ -110,11 +113,17 @@ export class PageInputHandler {
 
   finishDrawing() {
     this.dismissFocus();
-    this.gesture.commitGesture(this.editor);
-    this.cancelDrawing();
+    if (this.editor.pages.includes(this.gesture.page)) {
+      this.gesture.commitGesture(this.editor);
+    }
+    this.removeGesture();
   }
 
   cancelDrawing() {
+    this.removeGesture();
+  }
+
+  removeGesture() {
     this.gesture = null;
     this.painter.setLiveLayer(null);
     this.editor.setWriting(false);
@@ -164,8 +173,7 @@ export class PageInputHandler {
     const {playback} = this;
     const chip = this.findChip(point, pointerType).item;
     if (chip) {
-      const {videoId, seconds} = chip.payload;
-      playback.playFrom({videoId, seconds});
+      playback.playFromItem(chip);
     } else if (playback.is_review_mode) {
       const {item} = this.findTarget(point, TAP_TOLERANCE);
       if (item) {

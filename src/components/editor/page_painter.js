@@ -56,6 +56,7 @@ export class PagePainter {
       stopReaction();
       cancelAnimationFrame(this.frameRequestId);
       this.frameRequestId = null;
+      this.isLivePictureEmpty = false;
       this.tiles.dispose();
       this.pagesRecorder.dispose();
       this.liveRecorder.dispose();

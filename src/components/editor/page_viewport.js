@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {useServices} from '../hooks/store_context';
 import {useLayoutSize} from '../hooks/use_layout_size';
+import {LeftToRight} from '../playback/left_to_right';
 import {createThemedStyles} from '../theme/theme';
 import {AccessiblePages} from './accessible_pages';
 import {AddPageFooter} from './add_page_footer';
@@ -9,9 +10,6 @@ import {PageOverlays} from './page_overlays';
 import {SelectionControls} from './selection_controls';
 import {useViewport} from './use_viewport';
 import {ViewportStatus} from './viewport_status';
-
-// Pages are never mirrored for right-to-left languages.
-const LEFT_TO_RIGHT_STYLE = {flex: 1, direction: 'ltr'};
 
 function NoteViewport({editor, renderPageOverlay}) {
   const {PointerInput} = useServices().views;
@@ -25,7 +23,7 @@ function NoteViewport({editor, renderPageOverlay}) {
       testID="page-viewport"
       style={styles.viewport}
       onLayout={handleLayout}>
-      <View style={LEFT_TO_RIGHT_STYLE}>
+      <LeftToRight style={StyleSheet.absoluteFill}>
         <AccessiblePages editor={editor} camera={camera}>
           <PageCanvas camera={camera} painter={painter} />
         </AccessiblePages>
@@ -40,7 +38,7 @@ function NoteViewport({editor, renderPageOverlay}) {
         />
         <AddPageFooter editor={editor} camera={camera} />
         <SelectionControls editor={editor} viewport={viewport} />
-      </View>
+      </LeftToRight>
       <ViewportStatus editor={editor} camera={camera} />
     </View>
   );

@@ -1,13 +1,13 @@
 import {useState} from 'react';
-import {View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
 import {clampValue} from '../../ink/item_transforms';
 import {TOOL_COLORS} from '../../stores/ToolStore';
 import {IconButton} from '../controls/icon_button';
-import {Touchable} from '../controls/touchable';
 import {useStore} from '../hooks/store_context';
-import {createThemedStyles, TOUCH_TARGET} from '../theme/theme';
+import {TOUCH_TARGET} from '../theme/theme';
+import {ColorOptions} from '../toolbar/style_options';
 import {FloatingBar} from './floating_bar';
 
 // In screen points. The gap clears the handles.
@@ -31,15 +31,6 @@ function getBarPosition({x, y, w, h}, view, buttonCount) {
   };
 }
 
-function ColorButton({label, color, onPress}) {
-  const styles = useStyles();
-  return (
-    <Touchable aria-label={label} style={styles.colorButton} onPress={onPress}>
-      <View style={[styles.swatch, {backgroundColor: color}]} />
-    </Touchable>
-  );
-}
-
 // selectionBounds is in screen points.
 export const SelectionActionBar = observer(function SelectionActionBar({
   editor,
@@ -57,18 +48,6 @@ export const SelectionActionBar = observer(function SelectionActionBar({
   function handleCut() {
     editor.cutSelection();
     tools.selectTool('lasso');
-  }
-
-  function renderColorButtons() {
-    const colors = TOOL_COLORS[recolorable_items[0].tool ?? 'pen'];
-    return Object.entries(colors).map(([name, color]) => (
-      <ColorButton
-        key={name}
-        label={t(`inkColors.${name}`)}
-        color={color}
-        onPress={() => editor.recolorSelection(color)}
-      />
-    ));
   }
 
   function renderActionButtons() {
@@ -111,35 +90,26 @@ export const SelectionActionBar = observer(function SelectionActionBar({
       .map(action => <IconButton key={action.icon} {...action} />);
   }
 
-  const buttons =
-    selection && recoloredSelection === selection
-      ? renderColorButtons()
-      : renderActionButtons();
-  return (
-    <FloatingBar
-      role="toolbar"
-      style={[
-        styles.bar,
-        getBarPosition(selectionBounds, view, buttons.length),
-      ]}>
-      {buttons}
-    </FloatingBar>
-  );
+  function renderBar(buttonCount, buttons) {
+    const position = getBarPosition(selectionBounds, view, buttonCount);
+    return (
+      <FloatingBar role="toolbar" style={[styles.bar, position]}>
+        {buttons}
+      </FloatingBar>
+    );
+  }
+
+  if (selection && recoloredSelection === selection) {
+    const colors = TOOL_COLORS[recolorable_items[0].tool ?? 'pen'];
+    return renderBar(
+      Object.keys(colors).length,
+      <ColorOptions colors={colors} onSelect={editor.recolorSelection} />,
+    );
+  }
+  const buttons = renderActionButtons();
+  return renderBar(buttons.length, buttons);
 });
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   bar: {position: 'absolute'},
-  colorButton: {
-    width: TOUCH_TARGET,
-    height: TOUCH_TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  swatch: {
-    width: 26,
-    height: 26,
-    borderRadius: 13,
-    borderWidth: 1,
-    borderColor: colors.outline,
-  },
-}));
+});

@@ -6,17 +6,31 @@ import {createSelectionDrag} from './selection_drag';
 // In screen points. Gesture Handler's default is too coarse for nudging a word.
 const MIN_DRAG_DISTANCE = 3;
 
+function endDrag(dragRef, editor, painter) {
+  if (dragRef.current) {
+    dragRef.current = null;
+    editor.setSelectionLifted(false);
+    painter.setLiveLayer(null);
+  }
+}
+
 // Returns the pan gesture that drags the selection in mode, from the page point `start`.
 export function useSelectionPan({mode, editor, viewport, start}) {
   const services = useServices();
   const dragRef = useRef(null);
+  const downPointRef = useRef(null);
   const {camera, painter, input} = viewport;
 
-  function updateDrag({translationX, translationY}) {
+  // The event's translation starts at activation, so the selection would lag behind the pointer.
+  function handleBegin({absoluteX, absoluteY}) {
+    downPointRef.current = {x: absoluteX, y: absoluteY};
+  }
+
+  function updateDrag({absoluteX, absoluteY}) {
     const {scale} = camera.view;
     const end = {
-      x: start.x + translationX / scale,
-      y: start.y + translationY / scale,
+      x: start.x + (absoluteX - downPointRef.current.x) / scale,
+      y: start.y + (absoluteY - downPointRef.current.y) / scale,
     };
     dragRef.current.updateDrag({start, end});
   }
@@ -60,15 +74,8 @@ export function useSelectionPan({mode, editor, viewport, start}) {
     .withTestId(`selection-${mode}`)
     .runOnJS(true)
     .minDistance(MIN_DRAG_DISTANCE)
+    .onBegin(handleBegin)
     .onStart(handleStart)
     .onUpdate(handleUpdate)
     .onEnd(handleEnd);
-}
-
-function endDrag(dragRef, editor, painter) {
-  if (dragRef.current) {
-    dragRef.current = null;
-    editor.setSelectionLifted(false);
-    painter.setLiveLayer(null);
-  }
 }

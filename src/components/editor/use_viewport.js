@@ -55,7 +55,7 @@ export function useViewport(editor, {width, height}) {
     const disposers = [
       ...connectCamera(editor, camera),
       reaction(
-        () => device.app_state,
+        () => [device.app_state, editor.scroll_request],
         () => input.interruptGesture(),
       ),
       reaction(

@@ -1,9 +1,5 @@
 import {decodePoints, encodePoints} from '../../ink/stroke_codec';
-import {normalizeSearchText} from '../../utils/search_text';
-
-function getSearchText({text, label, cells}) {
-  return normalizeSearchText(text ?? label ?? cells?.flat().join(' ') ?? '');
-}
+import {getElementText, normalizeSearchText} from '../../utils/search_text';
 
 // An item is a stroke or an element.
 export function createItemRepository({database}) {
@@ -64,7 +60,7 @@ export function createItemRepository({database}) {
         element.h,
         element.rotation,
         JSON.stringify(element.payload),
-        getSearchText(element.payload),
+        normalizeSearchText(getElementText(element.payload)),
         element.video_id,
         element.video_time_ms,
       ],

@@ -33,11 +33,6 @@ export const NoteStorage = types
       const storedItems = getEnv(self).repositories.items.listItems(pageId);
       return self.changes.applyToItems(pageId, storedItems);
     },
-    listUnsavedItems() {
-      return self.changes
-        .listEditedPageIds()
-        .flatMap(pageId => self.changes.getPageEdit(pageId).after);
-    },
   }))
   .actions(self => {
     const {repositories, files} = getEnv(self);

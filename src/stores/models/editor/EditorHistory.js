@@ -3,12 +3,13 @@ import {getEnv, types} from 'mobx-state-tree';
 import {
   EMPTY_HISTORY,
   hasChanges,
-  listHistoryItems,
   recordEdit,
   recordRedo,
   recordUndo,
 } from '../../../ink/edit_history';
+import {intersectsBounds} from '../../../ink/item_bounds';
 import {findItemsByIds, getNextZ} from '../../../ink/item_list';
+import {getItemsBounds} from '../../../ink/item_transforms';
 import {POINT_STRIDE} from '../../../ink/stroke_points';
 
 // Edits to the items of a page, and each page's undo history.
@@ -29,9 +30,6 @@ export const EditorHistory = types
     get can_redo() {
       return self.getHistory(self.current_page_id).redoEdits.length > 0;
     },
-    listHistoryItems() {
-      return [...self.histories.values()].flatMap(listHistoryItems);
-    },
   }))
   .actions(self => {
     const {storage, crypto} = getEnv(self);
@@ -43,10 +41,16 @@ export const EditorHistory = types
       storage.saveChange({pageId, edit});
     }
 
+    // Scrolls to a change that is off screen, so that undo never removes ink unseen.
     function commitHistoryStep(edit, history) {
-      commitEdit(self.current_page_id, edit, history);
+      const pageId = self.current_page_id;
+      commitEdit(pageId, edit, history);
       self.clearSelection();
       self.endElementEditing();
+      const bounds = getItemsBounds(edit.before.concat(edit.after));
+      if (!intersectsBounds(bounds, self.getVisibleBounds(pageId))) {
+        self.scrollToPage(pageId, bounds.y);
+      }
     }
 
     return {
