@@ -39,7 +39,6 @@ export const SelectionActionBar = observer(function SelectionActionBar({
 }) {
   const {t} = useTranslation();
   const {tools} = useStore();
-  const styles = useStyles();
   // The selection whose colours are showing. Any change of the selection closes them.
   const [recoloredSelection, setRecoloredSelection] = useState(null);
   const {selection, recolorable_items} = editor;
