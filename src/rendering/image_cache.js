@@ -10,6 +10,18 @@ export function getImagePath(fileName) {
   return `documents/images/${fileName}`;
 }
 
+// Resolves to {bytes, image}, or to null if the file is missing or is not an image. The caller
+// disposes image.
+export async function readImageFile(files, fileName) {
+  const fileBytes = await files
+    .readBytes(getImagePath(fileName))
+    .catch(() => []);
+  // Native Skia and pdf-lib read a whole ArrayBuffer, so a view into a larger one is copied.
+  const bytes = new Uint8Array(fileBytes);
+  const image = bytes.length > 0 ? createEncodedImage(bytes) : null;
+  return image && {bytes, image};
+}
+
 // Holds image files, and the pixels of those drawn most recently, each within a byte limit.
 export class ImageCache {
   constructor(files) {
@@ -54,13 +66,11 @@ export class ImageCache {
   }
 
   async readImage(fileName) {
-    const path = getImagePath(fileName);
-    const bytes = await this.files.readBytes(path).catch(() => null);
-    const image = bytes?.length ? createEncodedImage(bytes) : null;
-    if (image) {
-      this.encodedImages.set(fileName, image, {size: bytes.length});
+    const file = await readImageFile(this.files, fileName);
+    if (file) {
+      this.encodedImages.set(fileName, file.image, {size: file.bytes.length});
     }
-    return Boolean(image);
+    return Boolean(file);
   }
 
   decodeImage(fileName) {

@@ -1,10 +1,16 @@
-import {getUnionBounds, inflateBounds} from '../ink/item_bounds';
+import {getUnionBounds} from '../ink/item_bounds';
 import {PAGE_BOUNDS} from '../ink/page_size';
 import {getPageRenderer} from './page_renderer';
-import {createAreaImage, createAreaSurface} from './skia_objects';
+import {
+  createAreaImage,
+  createAreaSurface,
+  expandToPixels,
+} from './skia_objects';
 import {forEachInTimeSlices} from './time_slicing';
 
-const MAX_SELECTION_EDGE_PX = 2048;
+const MAX_SELECTION_PIXEL_COUNT = 6e6;
+// Below the smallest texture size limit of phone GPUs.
+const MAX_SELECTION_EDGE_PX = 4000;
 
 // Resolves to the PNG bytes of a thumbnail, or of a crop if bounds is given. It draws a few
 // milliseconds at a time, so it may run while the user writes. services is {fonts, files}.
@@ -36,12 +42,17 @@ export async function renderPagePng(
 // dragged. Returns {image, bounds}: draw image into bounds, and dispose it after unmounting it.
 export function renderSelectionImage(services, items, scale) {
   const renderer = getPageRenderer(services);
-  const bounds = inflateBounds(
-    getUnionBounds(items.map(item => renderer.getPaintBounds(item))),
-    1,
+  const paintBounds = getUnionBounds(
+    items.map(item => renderer.getPaintBounds(item)),
   );
-  const maxScale = MAX_SELECTION_EDGE_PX / Math.max(bounds.w, bounds.h);
-  const image = createAreaImage(bounds, Math.min(scale, maxScale), canvas =>
+  const imageScale = Math.min(
+    scale,
+    Math.sqrt(MAX_SELECTION_PIXEL_COUNT / (paintBounds.w * paintBounds.h)),
+    MAX_SELECTION_EDGE_PX / Math.max(paintBounds.w, paintBounds.h),
+  );
+  // On the tiles' pixel grid, the ink looks the same after it is lifted.
+  const bounds = expandToPixels(paintBounds, imageScale);
+  const image = createAreaImage(bounds, imageScale, canvas =>
     renderer.drawItems(canvas, items, {hidesChips: true}),
   );
   return {image, bounds};

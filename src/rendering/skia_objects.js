@@ -22,6 +22,18 @@ export function toSkiaRect({x, y, w, h}) {
   return {x, y, width: w, height: h};
 }
 
+// Grows bounds to the nearest pixel edges at scale pixels per point.
+export function expandToPixels({x, y, w, h}, scale) {
+  const left = Math.floor(x * scale) / scale;
+  const top = Math.floor(y * scale) / scale;
+  return {
+    x: left,
+    y: top,
+    w: Math.ceil((x + w) * scale) / scale - left,
+    h: Math.ceil((y + h) * scale) / scale - top,
+  };
+}
+
 // Clips to whole pixels.
 export function clipToBounds(canvas, bounds) {
   canvas.clipRect(toSkiaRect(bounds), ClipOp.Intersect, false);
@@ -124,8 +136,7 @@ export function createAreaImage(bounds, scale, drawContent) {
 
 // Returns an SkImage that decodes when drawn, or null if bytes is not an image file.
 export function createEncodedImage(bytes) {
-  // The native fromBytes reads the whole ArrayBuffer, so a view into a larger one is copied.
-  const data = Skia.Data.fromBytes(new Uint8Array(bytes));
+  const data = Skia.Data.fromBytes(bytes);
   const image = Skia.Image.MakeImageFromEncoded(data);
   data.dispose();
   return image;

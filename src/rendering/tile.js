@@ -4,12 +4,11 @@ import {
   MipmapMode,
   Skia,
 } from '@shopify/react-native-skia';
-import {inflateBounds} from '../ink/item_bounds';
+import {getIntersectionBounds, getUnionBounds} from '../ink/item_bounds';
 import {PAGE_HEIGHT, PAGE_WIDTH} from '../ink/page_size';
-import {clipToBounds, toSkiaRect} from './skia_objects';
+import {clipToBounds, expandToPixels, toSkiaRect} from './skia_objects';
 
 const TILE_SIZE_PX = 256;
-const TILE_RECT = {x: 0, y: 0, width: TILE_SIZE_PX, height: TILE_SIZE_PX};
 
 let workspace;
 
@@ -64,6 +63,8 @@ export class Tile {
     this.leftPx = column * TILE_SIZE_PX;
     this.topPx = row * TILE_SIZE_PX;
     this.bounds = {x: column * size, y: row * size, w: size, h: size};
+    // The part of bounds that has been drawn on.
+    this.paintedBounds = null;
     this.image = null;
   }
 
@@ -76,27 +77,40 @@ export class Tile {
     } else {
       canvas.clear(Skia.Color('transparent'));
     }
-    const clipBounds = inflateBounds(bounds, 1 / scale);
+    const clipBounds = getIntersectionBounds(
+      expandToPixels(bounds, scale),
+      this.bounds,
+    );
     const saveCount = canvas.save();
     try {
       canvas.translate(-this.leftPx, -this.topPx);
       canvas.scale(scale, scale);
       clipToBounds(canvas, clipBounds);
-      // The clip is rounded to whole pixels, so it can be up to half a pixel larger.
-      drawContent(canvas, inflateBounds(clipBounds, 1 / scale));
+      drawContent(canvas, clipBounds);
     } finally {
       canvas.restoreToCount(saveCount);
     }
     this.image?.dispose();
     this.image = surface.makeImageSnapshot();
+    this.paintedBounds = getUnionBounds([
+      this.paintedBounds ?? clipBounds,
+      clipBounds,
+    ]);
   }
 
   drawImage(canvas, {isOpaque}) {
     const {copyPaint, blendPaint} = getWorkspace();
+    const {scale, paintedBounds} = this;
+    const sourceRect = {
+      x: Math.round(paintedBounds.x * scale) - this.leftPx,
+      y: Math.round(paintedBounds.y * scale) - this.topPx,
+      width: Math.round(paintedBounds.w * scale),
+      height: Math.round(paintedBounds.h * scale),
+    };
     canvas.drawImageRectOptions(
       this.image,
-      TILE_RECT,
-      toSkiaRect(this.bounds),
+      sourceRect,
+      toSkiaRect(paintedBounds),
       FilterMode.Linear,
       MipmapMode.None,
       isOpaque ? copyPaint : blendPaint,

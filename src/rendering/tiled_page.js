@@ -1,8 +1,4 @@
-import {
-  getIntersectionBounds,
-  getUnionBounds,
-  intersectsBounds,
-} from '../ink/item_bounds';
+import {getUnionBounds, intersectsBounds} from '../ink/item_bounds';
 import {PAGE_BOUNDS} from '../ink/page_size';
 import {compareContents} from './page_content';
 import {clipToBounds} from './skia_objects';
@@ -108,11 +104,7 @@ export class TiledPage {
   updateTile(tile) {
     const {renderer, content} = this;
     const {dirtyBounds, appendedItems} = tile;
-    const bounds = getIntersectionBounds(
-      dirtyBounds ?? tile.bounds,
-      tile.bounds,
-    );
-    tile.updateImage(bounds, (canvas, clipBounds) => {
+    tile.updateImage(dirtyBounds ?? tile.bounds, (canvas, clipBounds) => {
       let items = appendedItems;
       if (dirtyBounds) {
         items = renderer.findItemsInBounds(content.items, clipBounds);

@@ -1,1 +1,3 @@
-export default {};
+import {ExportPdfSheet} from '../export_pdf_sheet';
+
+export default {exportPdf: ExportPdfSheet};
