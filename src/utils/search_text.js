@@ -69,6 +69,22 @@ export function parseSearchWords(query) {
   return [...new Set(normalizeSearchText(query).split(' '))].filter(Boolean);
 }
 
+// A record is {title, video_title?}.
+export function createTitleIndex(records) {
+  return records.map(record => ({
+    record,
+    searchText: normalizeSearchText(
+      `${record.title} ${record.video_title ?? ''}`,
+    ),
+  }));
+}
+
+export function findInTitleIndex(titleIndex, words) {
+  return titleIndex
+    .filter(({searchText}) => words.every(word => searchText.includes(word)))
+    .map(({record}) => record);
+}
+
 // Returns, for each cluster, whether it is part of an occurrence of one of words.
 function findMatchingClusters(clusters, words) {
   const foldedByCluster = new Map(

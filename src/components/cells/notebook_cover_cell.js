@@ -10,6 +10,32 @@ import {useNotebookActions} from '../library/use_notebook_actions';
 import {LIGHT_COLORS} from '../theme/palette';
 import {createThemedStyles, TOUCH_TARGET} from '../theme/theme';
 
+// Fractions of the cover's width: the label sits between the spine and the elastic band.
+const LABEL_START = 0.125;
+const LABEL_END = 0.165;
+const LABEL_TOP = 0.17;
+const LABEL_INSET = 6;
+
+const MIN_TITLE_SIZE = 11;
+const MAX_TITLE_SIZE = 16;
+const AVERAGE_LETTER_WIDTH_EM = 0.6;
+// Latin, Greek and Cyrillic.
+const ALPHABETIC_WORD_PATTERN = /[!-\u052f]+/g;
+
+// Shrinks the title so that a long word such as "Thermodynamics" fits on one line.
+function getTitleFont(title, coverWidth) {
+  const lineWidth =
+    coverWidth * (1 - LABEL_START - LABEL_END) - 2 * LABEL_INSET;
+  const words = title.match(ALPHABETIC_WORD_PATTERN) ?? [];
+  const letterCount = Math.max(1, ...words.map(word => word.length));
+  const fittingSize = lineWidth / letterCount / AVERAGE_LETTER_WIDTH_EM;
+  const fontSize = Math.min(
+    MAX_TITLE_SIZE,
+    Math.max(MIN_TITLE_SIZE, fittingSize),
+  );
+  return {fontSize, lineHeight: Math.round(fontSize * 1.35)};
+}
+
 export const NotebookCoverCell = observer(function NotebookCoverCell({
   notebook,
   width,
@@ -24,12 +50,11 @@ export const NotebookCoverCell = observer(function NotebookCoverCell({
   });
   const isOpen = lock.canAccessNotebook(notebook);
   const lockText = isOpen ? t('lock.unlocked') : t('lock.locked');
-  // The text sits between the spine and the elastic band, which scale with the cover.
   const coverSize = {
     minHeight: width / COVER_ASPECT_RATIO,
-    paddingStart: width * 0.135,
-    paddingEnd: width * 0.2,
-    paddingTop: width * 0.17,
+    paddingStart: width * LABEL_START,
+    paddingEnd: width * LABEL_END,
+    paddingTop: width * LABEL_TOP,
   };
 
   return (
@@ -48,7 +73,7 @@ export const NotebookCoverCell = observer(function NotebookCoverCell({
               variant="label"
               numberOfLines={4}
               android_hyphenationFrequency="normal"
-              style={styles.title}>
+              style={[styles.title, getTitleFont(notebook.title, width)]}>
               {notebook.title}
             </AppText>
           </View>
@@ -102,5 +127,5 @@ const useStyles = createThemedStyles(colors => ({
     gap: 4,
   },
   noteCount: {flexShrink: 1, fontWeight: '600'},
-  menuButton: {position: 'absolute', bottom: 8, end: '14%'},
+  menuButton: {position: 'absolute', bottom: 8, end: '11%'},
 }));

@@ -1,36 +1,11 @@
 import {useEffect, useEffectEvent} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {reaction} from 'mobx';
 import {observer} from 'mobx-react';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {SheetManager} from 'react-native-actions-sheet';
 import {ActionButton} from '../controls/action_button';
 import {EmptyState} from '../feedback/empty_state';
 import {useStore} from '../hooks/store_context';
-import {createThemedStyles} from '../theme/theme';
-
-// Sheets, dialogs and toasts are outside the gate, and those above its screen can show its content.
-function useCloseOverlaysOnRelock(notebookId) {
-  const {lock, feedback} = useStore();
-  const navigation = useNavigation();
-  useEffect(
-    () =>
-      reaction(
-        () => lock.canAccess(notebookId),
-        hasAccess => {
-          if (!hasAccess && navigation.isFocused()) {
-            SheetManager.hideAll();
-            feedback.dialogs.forEach(dialog =>
-              feedback.closeDialog(dialog, false),
-            );
-            feedback.dismissToast();
-          }
-        },
-      ),
-    [lock, feedback, navigation, notebookId],
-  );
-}
+import {RelockCover} from './relock_cover';
 
 const GatedContent = observer(function GatedContent({
   notebookId,
@@ -39,8 +14,7 @@ const GatedContent = observer(function GatedContent({
   children,
 }) {
   const {t} = useTranslation();
-  const {lock, device} = useStore();
-  const styles = useStyles();
+  const {lock} = useStore();
 
   if (!lock.canAccess(notebookId)) {
     return (
@@ -61,15 +35,7 @@ const GatedContent = observer(function GatedContent({
       </EmptyState>
     );
   }
-  // The cover hides the content in the first frames after a return, before the relock is decided.
-  const isCovered =
-    device.app_state === 'background' && lock.isLocked(notebookId);
-  return (
-    <>
-      {children}
-      {isCovered && <View style={[StyleSheet.absoluteFill, styles.cover]} />}
-    </>
-  );
+  return children;
 });
 
 // Renders children only while the notebook is accessible. It prompts when it mounts, and offers
@@ -77,7 +43,6 @@ const GatedContent = observer(function GatedContent({
 export function AccessGate({notebookId, onDenied, children}) {
   const {lock, feedback} = useStore();
   const navigation = useNavigation();
-  useCloseOverlaysOnRelock(notebookId);
 
   async function requestAccess() {
     const isGranted = await feedback.runReportingErrors(() =>
@@ -94,15 +59,14 @@ export function AccessGate({notebookId, onDenied, children}) {
   }, [notebookId]);
 
   return (
-    <GatedContent
-      notebookId={notebookId}
-      onUnlock={requestAccess}
-      onBack={() => onDenied()}>
-      {children}
-    </GatedContent>
+    <>
+      <GatedContent
+        notebookId={notebookId}
+        onUnlock={requestAccess}
+        onBack={() => onDenied()}>
+        {children}
+      </GatedContent>
+      <RelockCover notebookId={notebookId} />
+    </>
   );
 }
-
-const useStyles = createThemedStyles(colors => ({
-  cover: {backgroundColor: colors.background},
-}));

@@ -1,7 +1,7 @@
-import {memo} from 'react';
+import {memo, useId} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useLocale} from '@react-navigation/native';
-import Svg, {Path} from 'react-native-svg';
+import Svg, {Defs, LinearGradient, Path, Stop} from 'react-native-svg';
 import {COVER_COLORS} from '../theme/palette';
 import {useColors} from '../theme/theme';
 
@@ -16,14 +16,15 @@ const PAGE_EDGE = 'M146 10V187a9 9 0 0 1-9 9H6';
 const FRONT_BOARD =
   'M4 0H134a10 10 0 0 1 10 10V184a10 10 0 0 1-10 10H0V4a4 4 0 0 1 4-4z';
 const SPINE = 'M4 0H13V194H5v6H4a4 4 0 0 1-4-4V4a4 4 0 0 1 4-4z';
-const ELASTIC_BAND = 'M126 0h7V200h-7z';
-const HIGHLIGHTS = 'M3 1h2V194H3zM13 0h1V194h-1zM133 0h.7V194h-.7z';
+const ELASTIC_BAND = 'M130 0h6V200h-6z';
+const HIGHLIGHTS = 'M3 1h2V194H3zM13 0h1V194h-1zM136 1h.7V193h-.7z';
 const STITCHING = 'M9 5V190';
 
 // A bound notebook with page edges and an elastic band. It stretches to fill its parent.
 export const CoverArt = memo(function CoverArt({colorName}) {
   const {paper, media: shade} = useColors();
   const {direction} = useLocale();
+  const sheenId = useId();
   const color = COVER_COLORS[colorName] ?? COVER_COLORS.indigo;
   return (
     <View
@@ -34,6 +35,13 @@ export const CoverArt = memo(function CoverArt({colorName}) {
         height="100%"
         viewBox="0 0 150 200"
         preserveAspectRatio="none">
+        <Defs>
+          <LinearGradient id={sheenId} x1="0" y1="0" x2="1" y2="1">
+            <Stop offset="0" stopColor={paper} stopOpacity={0.16} />
+            <Stop offset="0.5" stopColor={color} stopOpacity={0} />
+            <Stop offset="1" stopColor={shade} stopOpacity={0.2} />
+          </LinearGradient>
+        </Defs>
         <Path d={BACK_BOARD} fill={color} />
         <Path d={PAGE_BLOCK} fill={paper} fillOpacity={0.92} />
         <Path
@@ -44,6 +52,7 @@ export const CoverArt = memo(function CoverArt({colorName}) {
           strokeWidth={0.5}
         />
         <Path d={FRONT_BOARD + ELASTIC_BAND} fill={color} />
+        <Path d={FRONT_BOARD} fill={`url(#${sheenId})`} />
         <Path d={SPINE + ELASTIC_BAND} fill={shade} fillOpacity={0.3} />
         <Path d={HIGHLIGHTS} fill={paper} fillOpacity={0.14} />
         <Path

@@ -8,7 +8,9 @@ import {useStore} from '../hooks/store_context';
 import {CORNER_RADIUS, createThemedStyles, TOUCH_TARGET} from '../theme/theme';
 import {useFolderNames} from './use_folder_names';
 
-const SIDEBAR_WIDTH = 268;
+// Includes the margin.
+export const SIDEBAR_WIDTH = 284;
+const SIDEBAR_MARGIN = 16;
 
 const FolderRows = observer(function FolderRows({
   rootDisclosure,
@@ -106,8 +108,8 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surface,
   },
   sidebar: {
-    width: SIDEBAR_WIDTH,
-    marginStart: 16,
+    width: SIDEBAR_WIDTH - SIDEBAR_MARGIN,
+    marginStart: SIDEBAR_MARGIN,
     marginTop: 4,
     marginBottom: 12,
   },

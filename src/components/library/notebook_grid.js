@@ -10,12 +10,12 @@ import {EmptyState} from '../feedback/empty_state';
 import {useStore} from '../hooks/store_context';
 import {ContinueCard} from '../playback/continue_card';
 import {CardGrid} from './card_grid';
-import {FolderPanel} from './folder_navigation';
+import {FolderPanel, SIDEBAR_WIDTH} from './folder_navigation';
 import {useFolderNames} from './use_folder_names';
 import {useLibraryPrompts} from './use_library_prompts';
 
 // The selected folder's notebooks, below the banner, the Continue card and the folder's heading.
-export const NotebookGrid = observer(function NotebookGrid({hasFolderPanel}) {
+export const NotebookGrid = observer(function NotebookGrid({hasSidebar}) {
   const {t} = useTranslation();
   const {library} = useStore();
   const navigation = useNavigation();
@@ -27,6 +27,7 @@ export const NotebookGrid = observer(function NotebookGrid({hasFolderPanel}) {
   return (
     <CardGrid
       records={library.listNotebooks(folderId)}
+      sidebarWidth={hasSidebar ? SIDEBAR_WIDTH : 0}
       renderCard={(notebook, width) => (
         <NotebookCoverCell
           notebook={notebook}
@@ -40,12 +41,12 @@ export const NotebookGrid = observer(function NotebookGrid({hasFolderPanel}) {
         <View style={styles.header}>
           <BackupBanner />
           <ContinueCard />
-          {hasFolderPanel ? (
-            <FolderPanel />
-          ) : (
+          {hasSidebar ? (
             <AppText role="heading" variant="title" style={styles.folderName}>
               {getFolderName(folderId)}
             </AppText>
+          ) : (
+            <FolderPanel />
           )}
         </View>
       }

@@ -81,7 +81,7 @@ export function Library({navigation}) {
         style={styles.content}>
         <SearchField query={query} onChangeQuery={setQuery} />
         {deferredQuery === '' ? (
-          <NotebookGrid hasFolderPanel={!hasSidebar} />
+          <NotebookGrid hasSidebar={hasSidebar} />
         ) : (
           <SearchResults query={deferredQuery} />
         )}

@@ -85,10 +85,12 @@ const NoteGrid = observer(function NoteGrid({notebookId}) {
 
 export const Notebook = observer(function Notebook({navigation, route}) {
   const {notebookId} = route.params;
-  const notebook = useStore().library.notebooks.find(
-    ({id}) => id === notebookId,
-  );
+  const {library, lock} = useStore();
+  const notebook = library.notebooks.find(({id}) => id === notebookId);
   const isFocused = useIsFocused();
+  // Leaving at a relock behind the editor makes cancelling there return to the Library.
+  const shouldLeave =
+    !notebook || (!isFocused && !lock.canAccessNotebook(notebook));
 
   useLayoutEffect(() => {
     if (notebook) {
@@ -100,10 +102,10 @@ export const Notebook = observer(function Notebook({navigation, route}) {
   }, [navigation, notebook]);
 
   useEffect(() => {
-    if (!notebook && isFocused) {
-      navigation.goBack();
+    if (shouldLeave) {
+      navigation.popToTop();
     }
-  }, [navigation, notebook, isFocused]);
+  }, [navigation, shouldLeave]);
 
   return (
     <SafeAreaView edges={['left', 'right']} style={styles.screen}>

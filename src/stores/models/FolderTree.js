@@ -3,7 +3,7 @@ import {AppError} from '../../utils/app_error';
 import {parseName} from '../../utils/names';
 import {readData, writeData} from '../repository_access';
 
-const MAX_FOLDER_LEVEL = 5;
+export const MAX_FOLDER_LEVEL = 5;
 const MAX_FOLDER_NAME_LENGTH = 60;
 
 function flattenTree(folders) {

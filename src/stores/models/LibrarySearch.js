@@ -1,23 +1,12 @@
 import {getRoot, types} from 'mobx-state-tree';
-import {normalizeSearchText, parseSearchWords} from '../../utils/search_text';
+import {
+  createTitleIndex,
+  findInTitleIndex,
+  parseSearchWords,
+} from '../../utils/search_text';
 import {readData} from '../repository_access';
 
 export const MAX_ELEMENT_RESULTS = 100;
-
-function createTitleIndex(records) {
-  return records.map(record => ({
-    record,
-    searchText: normalizeSearchText(
-      `${record.title} ${record.video_title ?? ''}`,
-    ),
-  }));
-}
-
-function findInTitleIndex(titleIndex, words) {
-  return titleIndex
-    .filter(({searchText}) => words.every(word => searchText.includes(word)))
-    .map(({record}) => record);
-}
 
 // The title indexes are computed values: they are built at the first keystroke, and kept for as
 // long as a component shows results.
