@@ -8,8 +8,8 @@ export const PLATFORMS = ['android', 'ios'];
 
 const MAX_OUTPUT_BYTES = 64 * 1024 * 1024;
 
-// Runs a Node script of an installed package and returns its standard output. A non-zero exit
-// status throws an error that includes the script's standard error.
+// Runs a Node script of an installed package and returns its standard output. Throws for a
+// non-zero exit status.
 export function runPackageScript(
   scriptPath,
   args,
@@ -28,7 +28,7 @@ export function runPackageScript(
         ...env,
       },
       encoding: 'utf8',
-      stdio: 'pipe',
+      stdio: ['ignore', 'pipe', 'inherit'],
       maxBuffer: MAX_OUTPUT_BYTES,
     },
   );
