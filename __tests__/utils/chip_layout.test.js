@@ -58,17 +58,28 @@ describe('placeChip', () => {
 });
 
 describe('fitChipWidth', () => {
+  const FULL_SIZE = {w: 200, h: 32};
+  const MIN_SIZE = {w: 100, h: 32};
+
   it('keeps the scale of a resized chip', () => {
-    expect(fitChipWidth({x: 10, h: 64}, {w: 150, h: 32})).toEqual({
+    expect(fitChipWidth({x: 10, h: 64}, FULL_SIZE, MIN_SIZE)).toEqual({
       x: 10,
-      w: 300,
+      w: 400,
     });
   });
 
-  it('moves a chip that would grow past the right edge', () => {
-    expect(fitChipWidth({x: 680, h: 32}, {w: 200, h: 32}).x).toBe(
-      PAGE_WIDTH - 200,
-    );
+  it('stops growing at the right edge', () => {
+    expect(fitChipWidth({x: 600, h: 32}, FULL_SIZE, MIN_SIZE)).toEqual({
+      x: 600,
+      w: 160,
+    });
+  });
+
+  it('moves a chip that has no room for its minimum size', () => {
+    expect(fitChipWidth({x: 700, h: 32}, FULL_SIZE, MIN_SIZE)).toEqual({
+      x: 668,
+      w: 100,
+    });
   });
 });
 

@@ -12,8 +12,8 @@ const PEN_GAP = 12;
 // Keeps one chip's touch target off the next chip when the page is fitted to a phone.
 const CHIP_GAP = 30;
 // The chip's line and the line below it.
-const CROP_SIZE = {w: 500, h: 82};
-const CROP_HEIGHT_ABOVE_CHIP = 28;
+export const CROP_SIZE = {w: 500, h: 92};
+const CROP_HEIGHT_ABOVE_CHIP = 42;
 // A chip with less room than this on its left precedes its handwriting.
 const MIN_WRITING_WIDTH = 80;
 const CROP_MIN_X = 24;
@@ -77,9 +77,15 @@ export function placeChip(size, penPosition, items) {
   return findFreeBox(listBoxesAround(preferredBox), chipAreas);
 }
 
-// Returns the {x, w} at which chip holds a text of unscaledSize, keeping its scale.
-export function fitChipWidth(chip, unscaledSize) {
-  const w = Math.min((unscaledSize.w * chip.h) / unscaledSize.h, PAGE_WIDTH);
+// Returns the {x, w} of chip for a new text. The sizes are unscaled. At the page's edge the label
+// is cut rather than moving the chip over the handwriting; the chip moves only to fit minSize.
+export function fitChipWidth(chip, fullSize, minSize) {
+  const scale = chip.h / fullSize.h;
+  const w = Math.min(
+    Math.max(PAGE_WIDTH - PAGE_MARGIN - chip.x, minSize.w * scale),
+    fullSize.w * scale,
+    PAGE_WIDTH,
+  );
   return {x: clampValue(chip.x, 0, PAGE_WIDTH - w), w};
 }
 

@@ -104,12 +104,12 @@ describe('editing a chip', () => {
     expect(editor.current_page.items).toEqual([originalChip]);
   });
 
-  it('stores the label for search', async () => {
-    const {services} = await labelNewChip();
+  it('makes the label searchable', async () => {
+    const {store, pageId} = await labelNewChip();
 
-    expect(
-      services.database.getAllSync('SELECT search_text FROM elements', []),
-    ).toEqual([{search_text: expect.stringContaining('schmidt')}]);
+    expect(store.library.search.findResults('schmidt').elements).toEqual([
+      expect.objectContaining({page_id: pageId}),
+    ]);
   });
 });
 

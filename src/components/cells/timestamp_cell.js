@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
-import {getChipCropRegion} from '../../utils/chip_layout';
+import {CROP_SIZE, getChipCropRegion} from '../../utils/chip_layout';
 import {formatTimestamp} from '../../utils/timestamps';
 import {AppText} from '../controls/app_text';
 import {MenuItemTouchable} from '../controls/menus';
@@ -10,19 +10,17 @@ import {CORNER_RADIUS, createThemedStyles} from '../theme/theme';
 import {describeChip} from '../timestamps/chip_labels';
 import {ChipPill} from '../timestamps/chip_pill';
 
-const TIME_COLUMN_WIDTH = 88;
-const INSET = 8;
+// Crops are rendered at one width and stretched, so every list and layout shares their files.
+const CROP_RENDER_WIDTH = 420;
 const PILL_HEIGHT = 26;
 
-// A chip's time and label, with a crop of the handwriting next to it. width is the list's. With
-// actions, the row has a long-press menu.
-export function TimestampCell({chip, width, isCurrent, ...touchableProps}) {
+// A chip's time and label, with a crop of the handwriting next to it. With actions, the row has a
+// long-press menu.
+export function TimestampCell({chip, isCurrent, ...touchableProps}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {seconds, tag, label} = chip.payload;
   const Container = touchableProps.actions ? MenuItemTouchable : Touchable;
-  const region = getChipCropRegion(chip);
-  const availableWidth = width - TIME_COLUMN_WIDTH - 4 * INSET;
   return (
     <Container
       aria-label={describeChip(formatTimestamp(seconds), chip.payload, t)}
@@ -40,9 +38,9 @@ export function TimestampCell({chip, width, isCurrent, ...touchableProps}) {
         <PageImage
           pageId={chip.page_id}
           revision={chip.revision}
-          region={region}
+          region={getChipCropRegion(chip)}
           hidesChips
-          width={availableWidth}
+          width={CROP_RENDER_WIDTH}
           style={styles.crop}
         />
       </View>
@@ -52,16 +50,19 @@ export function TimestampCell({chip, width, isCurrent, ...touchableProps}) {
 
 const useStyles = createThemedStyles(colors => ({
   row: {
-    marginHorizontal: INSET,
-    padding: INSET,
+    marginHorizontal: 8,
+    padding: 8,
     borderRadius: CORNER_RADIUS,
     flexDirection: 'row',
     alignItems: 'center',
   },
   currentRow: {backgroundColor: colors.accentSurface},
-  timeColumn: {width: TIME_COLUMN_WIDTH, alignItems: 'flex-start'},
+  timeColumn: {minWidth: 84, paddingEnd: 8, alignItems: 'flex-start'},
   content: {flex: 1, gap: 2},
   crop: {
+    width: '100%',
+    height: 'auto',
+    aspectRatio: CROP_SIZE.w / CROP_SIZE.h,
     borderRadius: 8,
     borderWidth: StyleSheet.hairlineWidth,
     borderColor: colors.divider,

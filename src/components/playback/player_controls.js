@@ -74,7 +74,8 @@ const SpeedButton = observer(function SpeedButton() {
         <AppText
           variant="label"
           numberOfLines={1}
-          maxFontSizeMultiplier={CONTROL_FONT_SCALE_LIMIT}>
+          maxFontSizeMultiplier={CONTROL_FONT_SCALE_LIMIT}
+          style={styles.speedText}>
           {t('playback.rate', {rate: player.playback_rate})}
         </AppText>
       </Touchable>
@@ -154,5 +155,6 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  speedText: {writingDirection: 'ltr'},
   listButtonSlot: {width: TOUCH_TARGET},
 }));

@@ -4,8 +4,8 @@ import {FlashList} from '@shopify/flash-list';
 import {useTranslation} from 'react-i18next';
 import {TimestampCell} from '../cells/timestamp_cell';
 import {AppText} from '../controls/app_text';
-import {useLayoutSize} from '../hooks/use_layout_size';
 import {TagPicker} from './tag_picker';
+import {useRevealedRow} from './use_revealed_row';
 
 // Puts a heading before the chips of each lecture except untitledVideoId.
 function buildRows(chips, untitledVideoId) {
@@ -30,11 +30,18 @@ export function TimestampList({
 }) {
   const {t} = useTranslation();
   const [tag, setTag] = useState(null);
-  const [{width}, handleLayout] = useLayoutSize();
   const rows = buildRows(
     chips.filter(chip => tag === null || chip.payload.tag === tag),
     untitledVideoId,
   );
+  const listProps = useRevealedRow(
+    rows.findIndex(row => row.type === 'chip' && row.chip === currentChip),
+  );
+
+  function selectTag(selectedTag) {
+    listProps.ref.current.scrollToOffset({offset: 0, animated: false});
+    setTag(selectedTag);
+  }
 
   function renderRow({item: row}) {
     if (row.type === 'heading') {
@@ -47,7 +54,6 @@ export function TimestampList({
     return (
       <TimestampCell
         chip={row.chip}
-        width={width}
         isCurrent={row.chip === currentChip}
         actions={getActions?.(row.chip)}
         onPress={() => onSelect(row.chip)}
@@ -56,7 +62,7 @@ export function TimestampList({
   }
 
   return (
-    <View onLayout={handleLayout} style={styles.list}>
+    <View style={styles.list}>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -65,11 +71,11 @@ export function TimestampList({
         <TagPicker
           selectedTag={tag}
           nullLabel={t('timestamps.all')}
-          onSelect={setTag}
+          onSelect={selectTag}
         />
       </ScrollView>
       <FlashList
-        key={tag}
+        {...listProps}
         data={rows}
         keyExtractor={row => row.key}
         getItemType={row => row.type}

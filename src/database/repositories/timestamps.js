@@ -17,7 +17,8 @@ export function createTimestampRepository({database}) {
            FROM elements
            JOIN pages ON pages.id = elements.page_id
            LEFT JOIN videos ON videos.provider_video_id = elements.payload ->> 'videoId'
-           WHERE elements.page_id = ? AND elements.kind = 'timestamp'`,
+           WHERE elements.page_id = ? AND elements.kind = 'timestamp'
+           ORDER BY elements.y`,
           [pageId],
         )
         .map(parseChipRow);
@@ -50,14 +51,15 @@ export function createTimestampRepository({database}) {
       // With min(), SQLite takes the other columns from the row that has the minimum.
       return database
         .getAllSync(
-          `SELECT min(video_time_ms) AS time_ms, y, points
+          `SELECT min(video_time_ms) AS time_ms, y,
+             (SELECT points FROM strokes WHERE page_id = ? AND id = stroke_id) AS points
            FROM (
-             SELECT video_time_ms, NULL AS y, points FROM strokes WHERE page_id = ? AND video_id = ?
+             SELECT video_time_ms, NULL AS y, id AS stroke_id FROM strokes WHERE page_id = ? AND video_id = ?
              UNION ALL
              SELECT video_time_ms, y, NULL FROM elements WHERE page_id = ? AND video_id = ?
            )
            GROUP BY video_time_ms / ${INK_SAMPLE_INTERVAL_MS}`,
-          [pageId, videoId, pageId, videoId],
+          [pageId, pageId, videoId, pageId, videoId],
         )
         .map(({time_ms, y, points}) => ({
           time_ms,

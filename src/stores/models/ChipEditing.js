@@ -4,6 +4,8 @@ import {parseChipLabel, parseChipTime} from '../../utils/chip_input';
 import {fitChipWidth, placeChip} from '../../utils/chip_layout';
 import {getSeekSeconds} from '../../utils/timestamps';
 
+const MIN_VISIBLE_LABEL_LENGTH = 6;
+
 // The last pen position, or null if the user has since left its page.
 function findPenPosition({last_pen_position, current_page, visible_areas}) {
   const shownPageIds = [
@@ -74,9 +76,16 @@ export const ChipEditing = types.model('ChipEditing', {}).actions(self => {
         label: parseChipLabel(labelText),
         tag,
       };
+      const shortLabel = [...payload.label]
+        .slice(0, MIN_VISIBLE_LABEL_LENGTH)
+        .join('');
       getEditor().updateElement(pageId, chip.id, {
         payload,
-        ...fitChipWidth(chip, measureChipSize(payload, fonts)),
+        ...fitChipWidth(
+          chip,
+          measureChipSize(payload, fonts),
+          measureChipSize({...payload, label: shortLabel}, fonts),
+        ),
       });
       getParent(self).timeline.refreshTimeline();
     },

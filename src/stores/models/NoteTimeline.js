@@ -100,13 +100,16 @@ export const NoteTimeline = types
         addDisposer(self, cancelRefresh);
       },
 
-      // For another note or another video. Opening a note does not wait for its timeline.
-      resetTimeline() {
+      clearChips() {
+        self.chips = [];
+        self.is_loaded = false;
+      },
+
+      // For another video. Opening a note does not wait for its timeline.
+      reloadTimeline() {
         cancelRefresh();
         summariesByPageId.clear();
-        self.chips = [];
         self.ink_samples = [];
-        self.is_loaded = false;
         if (getParent(self).video_id) {
           scheduleRefresh(0);
         }
