@@ -4,6 +4,7 @@ import {
   insertRow,
   removeColumn,
   removeRow,
+  setCellText,
 } from '../../src/utils/table_cells';
 import {openTestEditor} from '../../test/editor';
 import {createElement} from '../../test/item_factories';
@@ -55,9 +56,20 @@ describe('editing a table', () => {
   it('moves the cursor up when the last row is removed under it', async () => {
     const elements = await startEditingTable({point: {x: 290, y: 190}});
 
-    elements.updateContent(table => removeRow(table, 1));
+    elements.resizeTable(table => removeRow(table, 1), elements.selected_cell);
 
-    const {payload} = elements.edited_element;
-    expect(elements.getActiveCell(payload)).toEqual({row: 0, column: 1});
+    expect(elements.selected_cell).toEqual({row: 0, column: 1});
+  });
+
+  it('restores a deleted row with the text just typed in it', async () => {
+    const elements = await startEditingTable();
+    const cell = elements.selected_cell;
+    elements.updateContent(table => setCellText(table, cell, 'Rank'));
+    elements.resizeTable(table => removeRow(table, 0), cell);
+
+    elements.editor.undoEdit();
+
+    const [table] = elements.editor.current_page.items;
+    expect(table.payload.cells[0]).toEqual(['Rank', 'b']);
   });
 });

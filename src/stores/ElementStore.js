@@ -1,12 +1,8 @@
 import {comparer, reaction} from 'mobx';
 import {addDisposer, getEnv, getRoot, isAlive, types} from 'mobx-state-tree';
-import {toElementPoint} from '../ink/item_bounds';
-import {clampValue, getCenter} from '../ink/item_transforms';
-import {PAGE_WIDTH} from '../ink/page_size';
-import {
-  getTableCellBoxes,
-  measureElementHeight,
-} from '../rendering/element_layout';
+import {getCenter} from '../ink/item_transforms';
+import {PAGE_BOUNDS, PAGE_WIDTH} from '../ink/page_size';
+import {measureElementHeight} from '../rendering/element_layout';
 import {AppError} from '../utils/app_error';
 import {
   createImageDraft,
@@ -15,25 +11,18 @@ import {
   DEFAULT_DRAFTS,
   isLineShape,
 } from './elements/element_drafts';
-import {findFreePosition} from './elements/element_placement';
+import {findFreeBox} from './elements/element_placement';
 import {importImage} from './elements/image_import';
+import {findCellAtPoint, getCellCenter} from './elements/table_geometry';
 import {fitElementToPayload} from './elements/text_fitting';
 
 const FIRST_CELL = {row: 0, column: 0};
-
-function findCellAtPoint(table, pagePoint, fonts) {
-  const {x, y} = toElementPoint(table, pagePoint);
-  const boxes = getTableCellBoxes(table, fonts);
-  return {
-    row: boxes.findLastIndex(([box]) => box.y <= y),
-    column: boxes[0].findLastIndex(box => box.x <= x),
-  };
-}
 
 // Inserts elements into the open note, and changes the one that is being edited.
 export const ElementStore = types
   .model('ElementStore', {})
   .volatile(() => ({
+    // The {row, column} that has the cursor in the edited table.
     selected_cell: FIRST_CELL,
     // Why the latest change was refused. A toast would be behind the keyboard.
     editing_error: null,
@@ -50,13 +39,6 @@ export const ElementStore = types
     get is_editing() {
       return self.edited_element !== null;
     },
-    // The {row, column} that has the cursor in the edited table.
-    getActiveCell({rows, cols}) {
-      return {
-        row: clampValue(self.selected_cell.row, 0, rows - 1),
-        column: clampValue(self.selected_cell.column, 0, cols - 1),
-      };
-    },
   }))
   .actions(self => {
     const {fonts, i18n, linking} = getEnv(self);
@@ -68,13 +50,17 @@ export const ElementStore = types
       }
     }
 
-    function insertDraft(draft) {
+    // Without free space in view or in fallbackArea, the element goes to the centre of the view.
+    function insertDraft(draft, fallbackArea) {
       const {editor} = self;
       const {id: pageId, items} = editor.current_page;
+      const visibleArea = editor.getVisibleBounds(pageId);
+      const center = getCenter(visibleArea);
+      const box =
+        findFreeBox(draft, visibleArea, center, items) ??
+        (fallbackArea && findFreeBox(draft, fallbackArea, center, items));
       getRoot(self).playback.exitReviewMode();
-      const area = editor.getVisibleBounds(pageId);
-      const position = findFreePosition(draft, area, items);
-      return editor.insertElement({...draft, ...position, pageId});
+      return editor.insertElement({...draft, ...box, pageId});
     }
 
     function insertAndSelect(draft) {
@@ -146,7 +132,7 @@ export const ElementStore = types
       insertAndEdit(kind) {
         const draft = DEFAULT_DRAFTS[kind];
         const h = Math.max(draft.h, measureElementHeight(draft, fonts));
-        const {id} = insertDraft({...draft, h});
+        const {id} = insertDraft({...draft, h}, PAGE_BOUNDS);
         self.editor.beginElementEditing(self.editor.current_page.id, id);
       },
 
@@ -205,8 +191,20 @@ export const ElementStore = types
         }
       },
 
+      // Editing restarts at the cell, so that it scrolls into view and gets its own undo entry.
       selectCell(cell) {
-        self.selected_cell = cell;
+        const {page_id, element_id} = self.editor.editing_target;
+        const point = getCellCenter(self.edited_element, cell, fonts);
+        self.editor.beginElementEditing(page_id, element_id, point);
+      },
+
+      // changeTable(payload) adds or removes a row or a column, and the cursor moves to nextCell.
+      // Its own undo entry lets undo restore a deleted row with the text just typed in it.
+      resizeTable(changeTable, nextCell) {
+        self.updateContent(changeTable, {coalesce: false});
+        if (!self.editing_error) {
+          self.selectCell(nextCell);
+        }
       },
 
       // Leaves the element selected, ready to be moved.

@@ -28,7 +28,7 @@ export const PageCell = observer(function PageCell({
 }) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const pageIndex = editor.pages.findIndex(page => page.id === pageId);
+  const pageIndex = editor.getPageIndex(pageId);
   const actions = usePageActions(editor, pageId, pageIndex);
   const isCurrent = pageIndex === editor.current_page_index;
   const number = pageIndex + 1;

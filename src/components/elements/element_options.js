@@ -64,7 +64,7 @@ function TextOptions({kind, payload}) {
 function TableOptions({payload}) {
   return (
     <>
-      <TableMenus payload={payload} />
+      <TableMenus />
       <ToolbarSeparator />
       <FontSizeButtons payload={payload} />
     </>

@@ -1,3 +1,4 @@
+import {useEffect, useState} from 'react';
 import {StyleSheet, TextInput} from 'react-native';
 import {isRightToLeftText, LINE_HEIGHT} from '../../rendering/paragraph';
 import {useServices} from '../hooks/store_context';
@@ -14,10 +15,15 @@ export function ElementTextInput({
   const {fonts} = useServices();
   const {text, fontSize, color} = textBlock;
   const padding = (textBlock.x - box.x) * scale;
+  // The cursor starts after the text, and is the input's own from then on.
+  const [selection, setSelection] = useState({start: text.length});
+  useEffect(() => setSelection(undefined), []);
+
   return (
     <TextInput
       multiline
       value={text}
+      selection={selection}
       scrollEnabled={false}
       allowFontScaling={false}
       disableFullscreenUI

@@ -15,10 +15,10 @@ export const TableInputs = observer(function TableInputs({table, scale}) {
   const {fonts} = useServices();
   const activeInputRef = useRef(null);
   const {cells, rows, cols} = table.payload;
-  const activeCell = elements.getActiveCell(table.payload);
+  const activeCell = elements.selected_cell;
 
   useEffect(() => {
-    activeInputRef.current.focus();
+    activeInputRef.current?.focus();
   }, [activeCell.row, activeCell.column, rows, cols]);
 
   return getTableCellBoxes(table, fonts).flatMap((boxes, row) =>

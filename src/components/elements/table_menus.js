@@ -10,40 +10,40 @@ import {MenuButton} from '../controls/menus';
 import {useStore} from '../hooks/store_context';
 
 // Adds and removes rows and columns at the cell that has the cursor.
-export const TableMenus = observer(function TableMenus({payload}) {
+export const TableMenus = observer(function TableMenus() {
   const {t} = useTranslation();
   const {elements} = useStore();
-  const {row, column} = elements.getActiveCell(payload);
+  const cell = elements.selected_cell;
 
-  function createAction(id, title, changeTable, index) {
-    return {
-      id,
-      title,
-      icon: id === 'delete' ? 'delete' : 'add',
-      isDestructive: id === 'delete',
-      // Its own undo entry, so that undo restores a deleted row with the text just typed in it.
-      onSelect: () =>
-        elements.updateContent(table => changeTable(table, index), {
-          coalesce: false,
-        }),
-    };
+  // axis is 'row' or 'column', and each entry is [title, changeTable, offset from the cursor].
+  function createActions(axis, entries) {
+    return entries.map(([title, changeTable, offset]) => {
+      const isDestructive = [removeRow, removeColumn].includes(changeTable);
+      const index = cell[axis] + offset;
+      return {
+        id: title,
+        title,
+        icon: isDestructive ? 'delete' : 'add',
+        isDestructive,
+        onSelect: () =>
+          elements.resizeTable(table => changeTable(table, index), {
+            ...cell,
+            [axis]: index,
+          }),
+      };
+    });
   }
 
-  const rowActions = [
-    createAction('before', t('elements.addRowAbove'), insertRow, row),
-    createAction('after', t('elements.addRowBelow'), insertRow, row + 1),
-    createAction('delete', t('elements.deleteRow'), removeRow, row),
-  ];
-  const columnActions = [
-    createAction('before', t('elements.addColumnLeft'), insertColumn, column),
-    createAction(
-      'after',
-      t('elements.addColumnRight'),
-      insertColumn,
-      column + 1,
-    ),
-    createAction('delete', t('elements.deleteColumn'), removeColumn, column),
-  ];
+  const rowActions = createActions('row', [
+    [t('elements.addRowAbove'), insertRow, 0],
+    [t('elements.addRowBelow'), insertRow, 1],
+    [t('elements.deleteRow'), removeRow, 0],
+  ]);
+  const columnActions = createActions('column', [
+    [t('elements.addColumnLeft'), insertColumn, 0],
+    [t('elements.addColumnRight'), insertColumn, 1],
+    [t('elements.deleteColumn'), removeColumn, 0],
+  ]);
   return (
     <>
       <MenuButton

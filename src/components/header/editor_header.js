@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {observer} from 'mobx-react';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
@@ -40,12 +40,14 @@ const EditorMenu = observer(function EditorMenu({editor, split}) {
 export const EditorHeader = observer(function EditorHeader({
   editor,
   split,
+  isCompact,
   isPagePanelOpen,
   onTogglePagePanel,
   children,
 }) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const {fontScale} = useWindowDimensions();
   const styles = useStyles();
   return (
     <View style={styles.header}>
@@ -56,8 +58,8 @@ export const EditorHeader = observer(function EditorHeader({
       />
       <AppText
         role="heading"
-        variant="heading"
-        numberOfLines={1}
+        variant={isCompact ? 'label' : 'heading'}
+        numberOfLines={isCompact && fontScale <= 1 ? 2 : 1}
         maxFontSizeMultiplier={2}
         style={styles.title}>
         {editor.title}
@@ -96,5 +98,5 @@ const useStyles = createThemedStyles(colors => ({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderColor: colors.divider,
   },
-  title: {flexGrow: 1, flexShrink: 1},
+  title: {flex: 1, minWidth: 0},
 }));

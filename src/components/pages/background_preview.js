@@ -5,8 +5,8 @@ import {getBackground} from '../../rendering/backgrounds';
 import {VectorPaths} from '../elements/vector_paths';
 import {createThemedStyles} from '../theme/theme';
 
-// The page's top left corner. At the scale of a whole page the rules would be too thin to see.
-const PREVIEW_VIEW_BOX = '36 63 120 144';
+// A part of the page at full size. At the scale of a whole page the rules would be too thin to see.
+const PREVIEW_VIEW_BOX = '58 83 75 90';
 
 export const BackgroundPreview = memo(function BackgroundPreview({background}) {
   const styles = useStyles();

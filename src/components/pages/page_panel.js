@@ -13,21 +13,28 @@ const COMPACT_IMAGE_WIDTH = 76;
 const CONTROLS_WIDTH = 62;
 // Leaves short movements to the list, which could not scroll otherwise.
 const DRAG_ACTIVATION_DISTANCE = 12;
+// FlatList renders no row above initialScrollIndex until it scrolls, which a short list cannot.
+const MAX_VISIBLE_ROWS = 12;
 
 export const PagePanel = observer(function PagePanel({editor, isCompact}) {
   const {t} = useTranslation();
   const {feedback} = useStore();
   const styles = useStyles();
   const listRef = useRef(null);
-  const currentIndex = editor.current_page_index;
-  const [initialIndex] = useState(currentIndex);
+  const currentPageId = editor.current_page.id;
+  const [initialIndex] = useState(() =>
+    editor.current_page_index < MAX_VISIBLE_ROWS
+      ? 0
+      : editor.current_page_index,
+  );
   const pageIds = editor.pages.map(page => page.id);
   const imageWidth = isCompact ? COMPACT_IMAGE_WIDTH : IMAGE_WIDTH;
   const rowHeight = getPageCellHeight(imageWidth);
 
   const revealCurrentPage = useCallback(() => {
-    listRef.current?.scrollToIndex({index: currentIndex, viewPosition: 0.5});
-  }, [currentIndex]);
+    const index = editor.getPageIndex(currentPageId);
+    listRef.current?.scrollToIndex({index, viewPosition: 0.5});
+  }, [editor, currentPageId]);
   useEffect(revealCurrentPage, [revealCurrentPage]);
 
   const renderPage = useCallback(
@@ -62,6 +69,7 @@ export const PagePanel = observer(function PagePanel({editor, isCompact}) {
         })}
         initialScrollIndex={Math.min(initialIndex, pageIds.length - 1)}
         initialNumToRender={6}
+        onLayout={revealCurrentPage}
         windowSize={5}
         containerStyle={styles.list}
       />
@@ -69,7 +77,9 @@ export const PagePanel = observer(function PagePanel({editor, isCompact}) {
         variant="secondary"
         label={t('pagePanel.newPage')}
         onPress={() =>
-          feedback.runReportingErrors(() => editor.addPage(currentIndex))
+          feedback.runReportingErrors(() =>
+            editor.addPage(editor.current_page_index),
+          )
         }
         style={styles.addButton}
       />

@@ -28,7 +28,7 @@ export function usePageActions(editor, pageId, pageIndex) {
 
   async function deletePage() {
     // editor.deletePage refuses the only page, so there is nothing to confirm.
-    if (lastIndex === 0 || (await confirmDeletion())) {
+    if (!editor.can_delete_page || (await confirmDeletion())) {
       editor.deletePage(pageId);
     }
   }

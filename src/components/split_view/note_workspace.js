@@ -17,6 +17,7 @@ import {useEditorLayout} from './use_editor_layout';
 export const NoteWorkspace = observer(function NoteWorkspace({editor}) {
   const [layout, handleLayout] = useEditorLayout();
   const {toolbarPlacement, hasHeader, hasInsertTools, split} = layout;
+  const isCompact = toolbarPlacement !== 'top';
   const [isPagePanelOpen, setIsPagePanelOpen] = useState(false);
 
   const renderPageOverlay = useCallback(
@@ -45,6 +46,7 @@ export const NoteWorkspace = observer(function NoteWorkspace({editor}) {
         <EditorHeader
           editor={editor}
           split={split}
+          isCompact={isCompact}
           isPagePanelOpen={isPagePanelOpen}
           onTogglePagePanel={() => setIsPagePanelOpen(!isPagePanelOpen)}>
           {toolbarPlacement === 'header' && toolbar}
@@ -67,7 +69,7 @@ export const NoteWorkspace = observer(function NoteWorkspace({editor}) {
             />
           </View>
           {isPagePanelOpen && (
-            <PagePanel editor={editor} isCompact={toolbarPlacement !== 'top'} />
+            <PagePanel editor={editor} isCompact={isCompact} />
           )}
         </View>
         {toolbarPlacement === 'bottom' && toolbar}

@@ -1,5 +1,5 @@
 import {useEffect} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {observer} from 'mobx-react';
 import {useLocale} from '@react-navigation/native';
 import {useStore} from '../hooks/store_context';
@@ -30,7 +30,7 @@ export const SplitView = observer(function SplitView({split, children}) {
     settings.player_side === startSide ? styles.row : styles.reversedRow;
 
   return (
-    <View style={[styles.fill, isSide && rowStyle]}>
+    <View style={[styles.split, isSide && rowStyle]}>
       {hasVideo && (
         <>
           <PlayerPane
@@ -39,21 +39,16 @@ export const SplitView = observer(function SplitView({split, children}) {
             height={isSide ? split.height : getPlayerPaneHeight(playerSize)}
           />
           <SplitDivider split={split} />
-          <View style={styles.separator} />
         </>
       )}
-      <View style={styles.fill}>{children}</View>
+      <View style={styles.pageColumn}>{children}</View>
     </View>
   );
 });
 
 const useStyles = createThemedStyles(colors => ({
-  fill: {flex: 1},
+  split: {flex: 1, backgroundColor: colors.surface},
   row: {flexDirection: 'row'},
   reversedRow: {flexDirection: 'row-reverse'},
-  separator: {
-    minWidth: StyleSheet.hairlineWidth,
-    minHeight: StyleSheet.hairlineWidth,
-    backgroundColor: colors.divider,
-  },
+  pageColumn: {flex: 1, backgroundColor: colors.background},
 }));

@@ -23,7 +23,13 @@ export const Toolbar = observer(function Toolbar({
   const styles = useStyles();
   const element = elements.edited_element;
   return (
-    <View role="toolbar" style={[styles.bar, styles[placement]]}>
+    <View
+      role="toolbar"
+      style={[
+        styles.bar,
+        styles[placement],
+        element && placement === 'header' && styles.headerWithoutTitle,
+      ]}>
       {element ? (
         <>
           <IconButton
@@ -63,8 +69,9 @@ const useStyles = createThemedStyles(colors => ({
   },
   top: {height: TOOLBAR_HEIGHT, borderBottomWidth: StyleSheet.hairlineWidth},
   bottom: {height: TOOLBAR_HEIGHT, borderTopWidth: StyleSheet.hairlineWidth},
-  header: {flexGrow: 1},
+  header: {flexBasis: 352},
+  headerWithoutTitle: {flexBasis: '100%', flexShrink: 1},
   doneButton: {backgroundColor: colors.accent},
-  options: {width: 0, marginHorizontal: 6},
+  options: {flex: 1, marginHorizontal: 6},
   optionRow: {alignItems: 'center'},
 }));

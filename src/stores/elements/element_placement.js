@@ -18,27 +18,30 @@ function listOffsets(length, areaLength) {
   );
 }
 
-// Returns the {x, y} nearest to the centre of area at which a new element covers none of items,
-// or the centre if there is no such position.
-export function findFreePosition({w, h}, area, items) {
+function listBoxes({w, h}, area) {
   const center = getCenter(area);
+  return listOffsets(h, area.h).flatMap(dy =>
+    listOffsets(w, area.w).map(dx => ({
+      x: center.x - w / 2 + dx,
+      y: center.y - h / 2 + dy,
+      w,
+      h,
+    })),
+  );
+}
+
+// Returns the box of the given size inside area that is nearest to point and covers none of items,
+// or undefined if there is none.
+export function findFreeBox(size, area, point, items) {
+  function getDistance(box) {
+    const {x, y} = getCenter(box);
+    return Math.hypot(x - point.x, y - point.y);
+  }
+
   const obstacles = items
     .map(item => inflateBounds(getItemBounds(item), CLEARANCE))
     .filter(bounds => intersectsBounds(bounds, area));
-  const candidates = listOffsets(h, area.h)
-    .flatMap(dy =>
-      listOffsets(w, area.w).map(dx => ({
-        x: center.x - w / 2 + dx,
-        y: center.y - h / 2 + dy,
-        w,
-        h,
-        distance: Math.hypot(dx, dy),
-      })),
-    )
-    .sort((first, second) => first.distance - second.distance);
-  const {x, y} =
-    candidates.find(
-      box => !obstacles.some(bounds => intersectsBounds(bounds, box)),
-    ) ?? candidates[0];
-  return {x, y};
+  return listBoxes(size, area)
+    .sort((first, second) => getDistance(first) - getDistance(second))
+    .find(box => !obstacles.some(bounds => intersectsBounds(bounds, box)));
 }

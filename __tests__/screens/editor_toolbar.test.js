@@ -1,0 +1,96 @@
+import {act, screen} from '@testing-library/react-native';
+import {openLectureScreen} from '../../test/lecture_screen';
+import {simulateBackground} from '../../test/lifecycle';
+import {
+  PHONE_SIZE,
+  pressButton,
+  pressControl,
+  typeText,
+  waitForSheetsToClose,
+} from '../../test/screens';
+
+async function typeInNewTextBox(text) {
+  const app = await openLectureScreen();
+  await pressButton('Text box');
+  await typeText('Type here', text);
+  return app;
+}
+
+describe('the toolbar', () => {
+  it("opens the selected tool's colours and widths on a second tap", async () => {
+    const {store} = await openLectureScreen({windowSize: PHONE_SIZE});
+    await pressButton('Highlighter');
+
+    await pressButton('Highlighter');
+    await pressControl('radio', 'Pink');
+    await pressControl('radio', 'Thickness 5');
+
+    expect(store.tools.highlighter).toEqual({color: '#FF9CC8', width: 36});
+  });
+
+  it('ends review mode when a tool is chosen', async () => {
+    const {store} = await openLectureScreen();
+    await pressButton('Review mode');
+
+    await pressButton('Pen');
+
+    expect(store.playback.is_review_mode).toBe(false);
+  });
+
+  it('inserts through the "+" sheet on a phone', async () => {
+    const app = await openLectureScreen({windowSize: PHONE_SIZE});
+
+    await pressButton('Insert');
+    await pressButton('Shape');
+    await pressButton('Ellipse');
+    await waitForSheetsToClose(app);
+
+    expect(app.editor.selection.items[0].payload.type).toBe('ellipse');
+  });
+});
+
+describe('text being typed', () => {
+  it('survives backgrounding', async () => {
+    const {services} = await typeInNewTextBox('Rank');
+
+    await act(async () => simulateBackground(services, 120000));
+
+    expect(screen.getByLabelText('Type here')).toHaveDisplayValue('Rank');
+  });
+
+  it('survives leaving the note', async () => {
+    const {repositories, pageId} = await typeInNewTextBox('Rank');
+
+    await pressButton('Back');
+
+    expect(repositories.items.listItems(pageId)[0].payload.text).toBe('Rank');
+  });
+
+  it('runs right to left if it is Arabic, in the English interface', async () => {
+    await typeInNewTextBox('١. مرحبا, rank');
+
+    expect(screen.getByLabelText('Type here')).toHaveStyle({
+      writingDirection: 'rtl',
+      textAlign: 'right',
+    });
+  });
+
+  it('stays, with a message, when an over-long paste is refused', async () => {
+    await typeInNewTextBox('Rank');
+
+    await typeText('Type here', 'Rank '.repeat(5000));
+
+    expect(screen.getByText(/doesn’t fit on one page/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Type here')).toHaveDisplayValue('Rank');
+  });
+
+  it('is saved in its own table cell', async () => {
+    const {repositories, pageId} = await openLectureScreen();
+    await pressButton('Table');
+
+    await typeText('Row 2, column 3', 'Pivot');
+
+    const [table] = repositories.items.listItems(pageId);
+    expect(table.payload.cells[1]).toEqual(['', '', 'Pivot']);
+  });
+});
