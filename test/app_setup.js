@@ -24,6 +24,9 @@ jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
     'react-native-gesture-handler/src/components/ReanimatedSwipeable',
   ),
 );
+jest.mock('react-native-draggable-flatlist', () =>
+  jest.requireActual('react-native-draggable-flatlist/src'),
+);
 
 setUpTests();
 configure({asyncUtilTimeout: 15000});
