@@ -34,8 +34,15 @@ const OPENAPI_DOCUMENT = {
   },
 };
 
-// The API serves no pages, so the policy allows a response to load nothing.
+// The API serves no pages: a response may load nothing, and the headers for pages are omitted.
 const HELMET_OPTIONS = {
+  crossOriginOpenerPolicy: false,
+  originAgentCluster: false,
+  referrerPolicy: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xXssProtection: false,
   contentSecurityPolicy: {
     useDefaults: false,
     directives: {defaultSrc: ["'none'"]},

@@ -1,7 +1,7 @@
 import {purgeDeletedMedia} from './media/media_files.js';
 
 const CLEANUP_INTERVAL_MS = 10 * 60 * 1000;
-export const UNATTACHED_MEDIA_LIFETIME_MS = 24 * 60 * 60 * 1000;
+const UNATTACHED_MEDIA_LIFETIME_MS = 24 * 60 * 60 * 1000;
 
 export async function deleteExpiredRecords(services, logger, now = new Date()) {
   const {media, sessions} = services.repositories;

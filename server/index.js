@@ -1,6 +1,6 @@
 import {migrateDatabase} from './postgres/migration_runner.js';
 import {createPool} from './postgres/pool.js';
-import {buildProductionApp} from './production_app.js';
+import {startProductionApp} from './production_app.js';
 import {readSettings, serverSettingsSchema} from './settings.js';
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
@@ -25,12 +25,11 @@ async function startServer() {
   const settings = readSettings(serverSettingsSchema, process.env);
   const migrations = await migrateDatabase(settings.DATABASE_URL);
   const pool = createPool(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE);
-  const app = await buildProductionApp(settings, pool);
+  const app = await startProductionApp(settings, pool);
   app.log.info({migrations}, 'database schema is current');
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.on(signal, () => stopServer(app, signal));
   }
-  await app.listen({host: settings.HOST, port: settings.PORT});
 }
 
 startServer().catch(error => {

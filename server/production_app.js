@@ -6,8 +6,11 @@ import {createLoggerOptions} from './logging.js';
 import {createDiskStorage} from './media/disk_storage.js';
 import {createPostgresStore} from './postgres/store.js';
 
-// Closing the returned app also ends `pool`.
-export async function buildProductionApp(settings, pool) {
+// Every open feed reconnects within seconds of a restart, which overflows Node's default of 511.
+const CONNECTION_BACKLOG = 4096;
+
+// Returns the listening app. Closing it also ends `pool`.
+export async function startProductionApp(settings, pool) {
   const youTubeClient = createYouTubeClient({
     apiKey: settings.YOUTUBE_API_KEY,
     apiUrl: settings.YOUTUBE_API_URL,
@@ -25,5 +28,10 @@ export async function buildProductionApp(settings, pool) {
     },
   );
   app.addHook('onClose', () => pool.end());
+  await app.listen({
+    host: settings.HOST,
+    port: settings.PORT,
+    backlog: CONNECTION_BACKLOG,
+  });
   return app;
 }

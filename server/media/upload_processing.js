@@ -6,8 +6,8 @@ import sharp from 'sharp';
 import {ApiError} from '../api_error.js';
 
 export const THUMBNAIL_CONTENT_TYPE = 'image/jpeg';
-export const THUMBNAIL_EDGE_PIXELS = 640;
-export const MAX_IMAGE_PIXELS = 64_000_000;
+const THUMBNAIL_EDGE_PIXELS = 640;
+const MAX_IMAGE_PIXELS = 64_000_000;
 const MAX_FILE_NAME_LENGTH = 120;
 
 const ENCODING_BY_CONTENT_TYPE = {

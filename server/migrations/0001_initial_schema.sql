@@ -123,7 +123,8 @@ CREATE TABLE blocks (
 CREATE INDEX ON blocks (blocked_id);
 
 -- The columns and their order are those that rate-limiter-flexible expects.
-CREATE TABLE rate_limits (
+-- Unlogged, so that a counter never waits for the disk; a database crash resets the counters.
+CREATE UNLOGGED TABLE rate_limits (
   key varchar(255) PRIMARY KEY,
   points integer NOT NULL DEFAULT 0,
   expire bigint

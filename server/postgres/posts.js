@@ -1,4 +1,24 @@
+import {createBatchedQuery} from './batched_query.js';
 import {lockClassroom} from './classrooms.js';
+
+// Classmates poll for the same posts, so each post is returned once for all calls that match it.
+const LIST_POSTS_SQL = `
+  WITH matches AS (
+    SELECT page.id, json_agg(call_number) AS call_numbers
+    FROM unnest($1::uuid[], $2::integer[], $3::integer[], $4::uuid[], $5::integer[])
+      WITH ORDINALITY
+      AS calls (classroom_id, min_version, max_version, viewer_id, row_limit, call_number),
+    LATERAL (
+      SELECT id FROM posts
+      WHERE classroom_id = calls.classroom_id
+        AND feed_version BETWEEN min_version AND max_version
+        AND author_id <> ALL (ARRAY(SELECT blocked_id FROM blocks WHERE blocker_id = viewer_id))
+      ORDER BY feed_version DESC
+      LIMIT row_limit
+    ) AS page
+    GROUP BY page.id
+  )
+  SELECT * FROM matches JOIN post_details USING (id) ORDER BY feed_version`;
 
 // Records each deletion under its own feed version. The caller holds the classroom's lock.
 export async function deletePosts(transaction, classroomId, postIds) {
@@ -19,98 +39,23 @@ export async function deletePosts(transaction, classroomId, postIds) {
   );
 }
 
-async function isMember(transaction, {classroomId, authorId}) {
-  const membership = await transaction.queryFirstRow(
-    'SELECT 1 FROM memberships WHERE classroom_id = $1 AND account_id = $2',
-    [classroomId, authorId],
-  );
-  return membership !== null;
-}
-
-function findByIdempotencyKey(
-  transaction,
-  {classroomId, authorId, idempotencyKey},
-) {
-  return transaction.queryFirstRow(
-    `SELECT * FROM post_details
-     WHERE classroom_id = $1 AND author_id = $2 AND idempotency_key = $3`,
-    [classroomId, authorId, idempotencyKey],
-  );
-}
-
-// Returns whether every id is a distinct, unattached upload of the author.
-async function lockUploads(transaction, {authorId, mediaIds}) {
-  const uploads = await transaction.queryRows(
-    `SELECT id FROM media
-     WHERE id = ANY($1) AND uploader_id = $2 AND post_id IS NULL
-     ORDER BY id
-     FOR UPDATE`,
-    [mediaIds, authorId],
-  );
-  return uploads.length === mediaIds.length;
-}
-
-async function insertPost(
-  transaction,
-  {classroomId, authorId, text, mediaIds, idempotencyKey},
-) {
-  const {id} = await transaction.queryFirstRow(
-    `WITH classroom AS (
-       UPDATE classrooms SET feed_version = feed_version + 1 WHERE id = $1 RETURNING feed_version
-     ), post AS (
-       INSERT INTO posts (classroom_id, feed_version, author_id, text, idempotency_key)
-       SELECT $1, feed_version, $2, $3, $4 FROM classroom
-       RETURNING id
-     ), attachments AS (
-       UPDATE media SET post_id = (SELECT id FROM post), position = array_position($5::uuid[], id)
-       WHERE id = ANY($5)
-     )
-     SELECT id FROM post`,
-    [classroomId, authorId, text, idempotencyKey, mediaIds],
-  );
-  return transaction.queryFirstRow('SELECT * FROM post_details WHERE id = $1', [
-    id,
-  ]);
-}
-
 export function createPostRepository(database) {
+  const queryPosts = createBatchedQuery(database, LIST_POSTS_SQL);
+
   return {
-    // `draft` is {classroomId, authorId, text, mediaIds, idempotencyKey}.
     // Returns {post}, or {errorCode} with nothing stored.
-    createPost(draft) {
-      return database.runTransaction(async transaction => {
-        await lockClassroom(transaction, draft.classroomId);
-        if (!(await isMember(transaction, draft))) {
-          return {errorCode: 'not_a_member'};
-        }
-        const existingPost =
-          draft.idempotencyKey &&
-          (await findByIdempotencyKey(transaction, draft));
-        if (existingPost) {
-          return {post: existingPost};
-        }
-        if (
-          draft.mediaIds.length > 0 &&
-          !(await lockUploads(transaction, draft))
-        ) {
-          return {errorCode: 'attachment_invalid'};
-        }
-        return {post: await insertPost(transaction, draft)};
-      });
+    async createPost({classroomId, authorId, text, mediaIds, idempotencyKey}) {
+      const row = await database.queryFirstRow(
+        'SELECT error_code, (post).* FROM create_post($1, $2, $3, $4, $5)',
+        [classroomId, authorId, text, mediaIds, idempotencyKey],
+      );
+      return row.error_code ? {errorCode: row.error_code} : {post: row};
     },
 
     // Returns the newest `limit` posts of the inclusive version range, oldest first,
     // without those whose author the viewer has blocked.
-    async listPosts({classroomId, minVersion, maxVersion, viewerId, limit}) {
-      const posts = await database.queryRows(
-        `SELECT * FROM post_details
-         WHERE classroom_id = $1 AND feed_version BETWEEN $2 AND $3
-           AND author_id NOT IN (SELECT blocked_id FROM blocks WHERE blocker_id = $4)
-         ORDER BY feed_version DESC
-         LIMIT $5`,
-        [classroomId, minVersion, maxVersion, viewerId, limit],
-      );
-      return posts.reverse();
+    listPosts({classroomId, minVersion, maxVersion, viewerId, limit}) {
+      return queryPosts(classroomId, minVersion, maxVersion, viewerId, limit);
     },
 
     async listDeletedIds({classroomId, minVersion, maxVersion}) {

@@ -1,4 +1,19 @@
+import {createBatchedQuery} from './batched_query.js';
+
 export function createSessionRepository(database) {
+  const queryViewer = createBatchedQuery(
+    database,
+    `SELECT
+       json_build_array(call_number) AS call_numbers,
+       account_id,
+       (SELECT role FROM memberships
+        WHERE classroom_id = calls.classroom_id AND account_id = sessions.account_id),
+       (SELECT feed_version FROM classrooms WHERE id = calls.classroom_id)
+     FROM unnest($1::uuid[], $2::uuid[])
+       WITH ORDINALITY AS calls (session_id, classroom_id, call_number)
+     JOIN sessions ON sessions.id = calls.session_id`,
+  );
+
   return {
     createSession({accountId, tokenHash, expiresAt}) {
       return database.queryFirstRow(
@@ -36,16 +51,9 @@ export function createSessionRepository(database) {
 
     // Returns null if the session has ended. `role` is null for a non-member, and
     // `feed_version` is null if there is no such classroom.
-    findViewer(sessionId, classroomId) {
-      return database.queryFirstRow(
-        `SELECT
-           account_id,
-           (SELECT role FROM memberships
-            WHERE classroom_id = $2 AND account_id = sessions.account_id),
-           (SELECT feed_version FROM classrooms WHERE id = $2)
-         FROM sessions WHERE id = $1`,
-        [sessionId, classroomId],
-      );
+    async findViewer(sessionId, classroomId) {
+      const [viewer = null] = await queryViewer(sessionId, classroomId);
+      return viewer;
     },
 
     async deleteByToken(tokenHash) {

@@ -5,7 +5,7 @@ import {
   formatMember,
   memberSchema,
 } from '../schemas/classrooms.js';
-import {idSchema, noContentResponse} from '../schemas/shared.js';
+import {idParamSchema, noContentResponse} from '../schemas/shared.js';
 
 function createOwnerCannotLeaveError() {
   return new ApiError(
@@ -37,7 +37,7 @@ export async function addMemberRoutes(app, {repositories: {memberships}}) {
       schema: {
         summary:
           'Remove a member, who then cannot rejoin with the current code',
-        params: classroomParamsSchema.extend({uid: idSchema}),
+        params: classroomParamsSchema.extend({uid: idParamSchema}),
         response: noContentResponse,
       },
     },

@@ -8,11 +8,11 @@ import {
   postParamsSchema,
   reportSchema,
 } from '../schemas/posts.js';
-import {idSchema, noContentResponse} from '../schemas/shared.js';
+import {idParamSchema, noContentResponse} from '../schemas/shared.js';
 
 const MAX_LISTED_REPORTS = 200;
 
-const userParamsSchema = z.object({uid: idSchema});
+const userParamsSchema = z.object({uid: idParamSchema});
 
 export async function addModerationRoutes(app, {repositories}) {
   const {accounts, moderation, posts} = repositories;

@@ -1,10 +1,10 @@
 import {z} from 'zod';
 import {formatUser, userSchema} from './accounts.js';
-import {idSchema, timeSchema} from './shared.js';
+import {idParamSchema, idSchema, timeSchema} from './shared.js';
 
 const roleSchema = z.enum(['owner', 'member']);
 
-export const classroomParamsSchema = z.object({classroomId: idSchema});
+export const classroomParamsSchema = z.object({classroomId: idParamSchema});
 
 export const classroomSchema = z.object({
   id: idSchema,

@@ -1,9 +1,9 @@
 import {z} from 'zod';
-import {idSchema} from './shared.js';
+import {idParamSchema} from './shared.js';
 
 const MEDIA_URL_PREFIX = '/media/';
 
-export const mediaParamsSchema = z.object({mediaId: idSchema});
+export const mediaParamsSchema = z.object({mediaId: idParamSchema});
 
 // Converts the `url` of an attachment to its media id.
 export const mediaUrlSchema = z

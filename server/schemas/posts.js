@@ -5,7 +5,7 @@ import {
 import {MAX_ATTACHMENTS_PER_POST} from '@scrawlback/common/limits.js';
 import {z} from 'zod';
 import {attachmentSchema, formatAttachment, mediaUrlSchema} from './media.js';
-import {idSchema, timeSchema} from './shared.js';
+import {idParamSchema, idSchema, timeSchema} from './shared.js';
 
 // A cursor is a feed version. An empty value counts as absent.
 const cursorSchema = z
@@ -14,7 +14,7 @@ const cursorSchema = z
   .transform(text => (text === '' ? undefined : Number(text)))
   .optional();
 
-export const postParamsSchema = z.object({postId: idSchema});
+export const postParamsSchema = z.object({postId: idParamSchema});
 
 export const feedQuerySchema = z
   .object({after: cursorSchema, before: cursorSchema})
