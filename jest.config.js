@@ -61,6 +61,9 @@ module.exports = {
     {
       displayName: 'node',
       testEnvironment: 'node',
+      globalSetup: '<rootDir>/test/server/skip_notice.cjs',
+      // file-type has only the `module-sync` export condition, which Jest ignores.
+      moduleNameMapper: {'^file-type$': require.resolve('file-type')},
       testMatch: [
         `<rootDir>/__tests__/{${NODE_TEST_DIRECTORIES.join(',')}}/**/*.test.js`,
       ],

@@ -1,6 +1,7 @@
 // Input rules shared by the app's forms and the server's routes. Each schema
 // normalizes its value, and each issue message is a code from error_codes.js.
 import {z} from 'zod';
+import {removeInvisibleCharacters} from './invisible_characters.js';
 import {isInviteCode, normalizeCode} from './invite_code.js';
 import {
   MAX_CLASSROOM_NAME_LENGTH,
@@ -14,16 +15,13 @@ import {
 // Control characters other than tab and line breaks. PostgreSQL cannot store NUL.
 // eslint-disable-next-line no-control-regex
 const CONTROL_CHARACTER_PATTERN = /[\u0000-\u0008\u000E-\u001F\u007F]/;
-// Anything but whitespace, zero-width characters and direction marks.
-const VISIBLE_CHARACTER_PATTERN =
-  /[^\s\u200B-\u200F\u202A-\u202E\u2060-\u2069]/;
 
 function hasNoControlCharacter(text) {
   return !CONTROL_CHARACTER_PATTERN.test(text);
 }
 
 export function hasVisibleText(text) {
-  return VISIBLE_CHARACTER_PATTERN.test(text);
+  return removeInvisibleCharacters(text).trim() !== '';
 }
 
 function createNameSchema(maxLength, tooLongCode) {
@@ -38,6 +36,7 @@ function createNameSchema(maxLength, tooLongCode) {
 
 export const emailSchema = z
   .string('email_invalid')
+  .overwrite(removeInvisibleCharacters)
   .normalize('NFKC')
   .trim()
   .toLowerCase()

@@ -7,7 +7,9 @@ const URL_TOKEN_PATTERN = /[\w.~:/?#@&=%+-]+/g;
 const YOUTUBE_URL_PATTERN =
   /^(?:https?:\/\/)?(?:(?:www|m|music)\.)?(youtube\.com|youtube-nocookie\.com|youtu\.be)(\/[^?#&]*)(.*)$/i;
 const VIDEO_PATH_PATTERN = /^\/(?:embed|live|shorts|v|watch)\/([^/]+)\/?$/i;
-const QUERY_PATH_PATTERN = /^\/(?:watch|playlist|embed(?:\/videoseries)?)\/?$/i;
+// `videoseries` and `live_stream` have the form of a video id but are none.
+const QUERY_PATH_PATTERN =
+  /^\/(?:watch|playlist|embed(?:\/videoseries|\/live_stream)?)\/?$/i;
 const START_TIME_PATTERN =
   /^(?:(\d{1,3})h)?(?:(\d{1,5})m)?(?:(\d{1,7})(?:\.\d+)?s?)?$/i;
 

@@ -1,0 +1,16 @@
+import sharp from 'sharp';
+
+// Returns a sharp pipeline, to be finished with a format and toBuffer().
+export function createImage(width = 40, height = 20) {
+  return sharp({create: {width, height, channels: 3, background: 'blue'}});
+}
+
+export function createPng() {
+  return createImage().png().toBuffer();
+}
+
+export function createPdf(byteCount = 100) {
+  const content = Buffer.alloc(byteCount, ' ');
+  content.write('%PDF-1.7\n');
+  return content;
+}
