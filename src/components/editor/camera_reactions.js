@@ -23,7 +23,7 @@ function followPageList(editor, camera, previousPages) {
   const previousIndex = previousPages.indexOf(editor.current_page);
   const shift =
     getPageTop(editor.current_page_index) - getPageTop(previousIndex);
-  camera.jumpToView({top: camera.anchorTop + shift});
+  camera.jumpToView({top: camera.view.top + shift});
 }
 
 function revealEditedElement(editor, camera) {

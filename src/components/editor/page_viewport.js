@@ -37,9 +37,9 @@ function NoteViewport({editor, renderPageOverlay}) {
           onPointerInput={event => input.handlePointerInput(event)}
         />
         <AddPageFooter editor={editor} camera={camera} />
-        <SelectionControls editor={editor} viewport={viewport} />
       </LeftToRight>
       <ViewportStatus editor={editor} camera={camera} />
+      <SelectionControls editor={editor} viewport={viewport} />
     </View>
   );
 }

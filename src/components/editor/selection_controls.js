@@ -11,6 +11,7 @@ import {clampValue, getCenter} from '../../ink/item_transforms';
 import {getFrameCorners, getOutlineFrame} from '../../ink/selection_geometry';
 import {toPagePoint, toScreenPoint} from '../../ink/viewport_geometry';
 import {Icon} from '../controls/icon';
+import {LeftToRight} from '../playback/left_to_right';
 import {TOUCH_TARGET} from '../theme/theme';
 import {FloatingBar} from './floating_bar';
 import {SelectionActionBar} from './selection_action_bar';
@@ -67,6 +68,11 @@ function SelectionBody({label, bounds, editor, viewport, pageIndex}) {
   });
 
   function handleTap({x, y}) {
+    // A selection that fills the screen leaves no page to tap for deselecting.
+    if (!editor.can_edit_selection) {
+      editor.clearSelection();
+      return;
+    }
     const screenPoint = {x: bounds.x + x, y: bounds.y + y};
     editor.editSelection(
       toPagePoint(viewport.camera.view, pageIndex, screenPoint),
@@ -116,7 +122,7 @@ export const SelectionControls = observer(function SelectionControls({
   const sharedProps = {editor, viewport, pageIndex};
 
   return (
-    <View
+    <LeftToRight
       collapsable={false}
       style={[styles.layer, editor.is_selection_lifted && styles.hidden]}>
       <SelectionBody
@@ -143,7 +149,7 @@ export const SelectionControls = observer(function SelectionControls({
         selectionBounds={bounds}
         view={view}
       />
-    </View>
+    </LeftToRight>
   );
 });
 

@@ -39,7 +39,6 @@ const PasteButton = observer(function PasteButton({editor}) {
   const isOffered =
     tools.active_tool === 'lasso' &&
     editor.can_paste &&
-    !editor.selection &&
     !playback.is_review_mode;
   return (
     isOffered && (
@@ -92,19 +91,26 @@ const PageCounter = observer(function PageCounter({editor}) {
   );
 });
 
-// What floats over the pages without moving with them.
-export function ViewportStatus({editor, camera}) {
+// What floats over the pages without moving with them. A selection's controls take its space.
+export const ViewportStatus = observer(function ViewportStatus({
+  editor,
+  camera,
+}) {
   return (
     <View style={styles.layer}>
       <SaveStateBanner editor={editor} />
-      <View style={styles.buttons}>
-        <PasteButton editor={editor} />
-        <ZoomButton camera={camera} />
-      </View>
-      <PageCounter editor={editor} />
+      {!editor.selection && (
+        <>
+          <View style={styles.buttons}>
+            <PasteButton editor={editor} />
+            <ZoomButton camera={camera} />
+          </View>
+          <PageCounter editor={editor} />
+        </>
+      )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   layer: {position: 'absolute', inset: 12, gap: 8, pointerEvents: 'box-none'},

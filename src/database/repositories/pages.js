@@ -43,6 +43,18 @@ export function createPageRepository(context) {
     insertPage,
     renewRevision,
 
+    // Returns [{id, background, revision}] in order. For a long note, reading one JSON value is
+    // faster than reading a row per page.
+    listPageSummaries(noteId) {
+      const {pages_json} = database.getFirstSync(
+        `SELECT json_group_array(
+           json_object('id', id, 'background', background, 'revision', revision) ORDER BY position
+         ) AS pages_json FROM pages WHERE note_id = ?`,
+        [noteId],
+      );
+      return JSON.parse(pages_json);
+    },
+
     getPage(pageId) {
       return database.getFirstSync('SELECT * FROM pages WHERE id = ?', [
         pageId,

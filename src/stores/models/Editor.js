@@ -12,7 +12,7 @@ const EditorNote = types
     title: '',
     video_id: types.maybeNull(types.string),
     default_background: types.string,
-    // True while a pointer draws with the pen or the highlighter.
+    // True during a pen or highlighter stroke, once it is too long to be a tap.
     is_writing: false,
   })
   .views(self => ({

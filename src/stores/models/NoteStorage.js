@@ -39,7 +39,7 @@ export const NoteStorage = types
 
     function readSavedRevisions(changes) {
       const pages = changes.pages
-        ? repositories.pages.listPages(self.note_id)
+        ? repositories.pages.listPageSummaries(self.note_id)
         : changes.listEditedPageIds().map(repositories.pages.getPage);
       pages.forEach(page => self.saved_revisions.set(page.id, page.revision));
     }
@@ -108,7 +108,7 @@ export const NoteStorage = types
     return {
       // Returns [{id, background, revision}]. A page that was never saved has no revision.
       readPages() {
-        const storedPages = repositories.pages.listPages(self.note_id);
+        const storedPages = repositories.pages.listPageSummaries(self.note_id);
         self.saved_revisions.clear();
         if (self.changes.pages) {
           readSavedRevisions(self.changes);

@@ -110,10 +110,8 @@ export const EditorSelection = types
 
       // point is the tapped page point, if any.
       editSelection(point) {
-        if (self.can_edit_selection) {
-          const {page_id, items} = self.selection;
-          self.beginElementEditing(page_id, items[0].id, point);
-        }
+        const {page_id, items} = self.selection;
+        self.beginElementEditing(page_id, items[0].id, point);
       },
 
       recolorSelection(color) {
