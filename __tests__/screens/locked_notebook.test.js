@@ -58,7 +58,7 @@ describe('an editor left open in the background', () => {
 
   it('is covered until the app is active again', async () => {
     await act(async () => app.services.lifecycle.setState('background'));
-    expect(screen.queryAllByTestId('relock-cover')).not.toHaveLength(0);
+    expect(screen.getByTestId('relock-cover')).toBeOnTheScreen();
 
     await act(async () => app.services.lifecycle.setState('active'));
     expect(screen.queryByTestId('relock-cover')).toBeNull();

@@ -67,6 +67,15 @@ describe('a deleted note', () => {
     expect(recentlyDeleted.all_items).toMatchObject([{id: noteId}]);
   });
 
+  it('is not purged if it was restored during the confirmation', async () => {
+    const items = recentlyDeleted.all_items;
+    recentlyDeleted.restoreItem(items[0]);
+
+    await recentlyDeleted.purgeItems(items);
+
+    expect(library.countNotes(notebookId)).toBe(1);
+  });
+
   it('has one day left after 29 days', async () => {
     await relaunchAfterDays(29);
 

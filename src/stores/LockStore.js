@@ -25,6 +25,9 @@ export const LockStore = types
   .model('LockStore', {})
   .volatile(() => ({open_notebook_ids: observable.set()}))
   .views(self => ({
+    get has_open_notebook() {
+      return self.open_notebook_ids.size > 0;
+    },
     isLocked(notebookId) {
       return Boolean(
         getRoot(self).library.getStoredNotebook(notebookId)?.locked,
@@ -104,7 +107,7 @@ export const LockStore = types
         addDisposer(
           self,
           reaction(
-            () => self.open_notebook_ids.size > 0,
+            () => self.has_open_notebook,
             hasOpenNotebook => privacyScreen.setEnabled(hasOpenNotebook),
             {fireImmediately: true},
           ),

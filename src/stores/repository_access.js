@@ -1,6 +1,7 @@
 import {getEnv, getRoot} from 'mobx-state-tree';
 
-// Returns query(repositories). A view or an observer that calls it reloads after a data change.
+// Returns query(repositories). Reading data_revision makes the calling view or observer reload after
+// a data change.
 export function readData(node, query) {
   return query(getEnv(node).repositories, getRoot(node).data_revision);
 }

@@ -28,7 +28,7 @@ export function NoteCardCell({note, width, onPress}) {
         onPress={onPress}>
         <NoteThumbnail noteId={note.id} width={width} style={styles.page} />
         <View style={styles.caption}>
-          <AppText variant="label" numberOfLines={2}>
+          <AppText variant="label" numberOfLines={2} style={styles.title}>
             {note.title}
           </AppText>
           {Boolean(note.video_title) && (
@@ -61,7 +61,8 @@ export function NoteCardCell({note, width, onPress}) {
 
 const useStyles = createThemedStyles(colors => ({
   page: {borderRadius: CORNER_RADIUS, boxShadow: `0 1px 4px ${colors.shadow}`},
-  caption: {paddingTop: 12, paddingEnd: 36, gap: 2},
+  caption: {paddingTop: 12, gap: 2},
+  title: {paddingEnd: 36},
   lecture: {flexDirection: 'row', alignItems: 'center', gap: 4},
   lectureTitle: {flexShrink: 1},
   menuButton: {position: 'absolute', end: 0},

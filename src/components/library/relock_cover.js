@@ -10,9 +10,31 @@ import {createThemedStyles} from '../theme/theme';
 
 const SHEET_CLOSE_DURATION_MS = 500;
 
+function WindowCover() {
+  const styles = useStyles();
+  return (
+    <Portal>
+      <View
+        testID="relock-cover"
+        style={[StyleSheet.absoluteFill, styles.cover]}
+      />
+    </Portal>
+  );
+}
+
+// Hides every screen and sheet in the first frames after a return from the background, until the
+// relock is decided.
+export const BackgroundCover = observer(function BackgroundCover() {
+  const {lock, device} = useStore();
+  return (
+    device.app_state === 'background' &&
+    lock.has_open_notebook && <WindowCover />
+  );
+});
+
 // Sheets, dialogs and toasts are outside the gate, and those above its screen can show its content.
-// Returns whether the sheets that a relock closed are still sliding out.
-function useCloseOverlaysOnRelock(notebookId) {
+// This closes them when the notebook relocks, and covers the sheets while they slide out.
+export function RelockCover({notebookId}) {
   const {lock, feedback} = useStore();
   const navigation = useNavigation();
   const [isClosingSheets, setIsClosingSheets] = useState(false);
@@ -40,28 +62,8 @@ function useCloseOverlaysOnRelock(notebookId) {
     }
   }, [isClosingSheets]);
 
-  return isClosingSheets;
+  return isClosingSheets && <WindowCover />;
 }
-
-// Covers the whole window, so that the first frames after a return from the background show nothing
-// of a notebook that is about to relock.
-export const RelockCover = observer(function RelockCover({notebookId}) {
-  const {lock, device} = useStore();
-  const isClosingSheets = useCloseOverlaysOnRelock(notebookId);
-  const styles = useStyles();
-  const mayRelock =
-    device.app_state === 'background' && lock.isLocked(notebookId);
-  return (
-    (mayRelock || isClosingSheets) && (
-      <Portal>
-        <View
-          testID="relock-cover"
-          style={[StyleSheet.absoluteFill, styles.cover]}
-        />
-      </Portal>
-    )
-  );
-});
 
 const useStyles = createThemedStyles(colors => ({
   cover: {backgroundColor: colors.background},

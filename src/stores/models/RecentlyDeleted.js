@@ -85,7 +85,12 @@ export const RecentlyDeleted = types
         if (hasLockedItem && !(await lock.authenticateOwner())) {
           return false;
         }
-        writeData(self, ({deletedItems}) => deletedItems.purgeItems(items));
+        // Undo or a backup may have restored an item while the user was confirming.
+        const itemIds = new Set(items.map(({id}) => id));
+        const remainingItems = self.all_items.filter(({id}) => itemIds.has(id));
+        writeData(self, ({deletedItems}) =>
+          deletedItems.purgeItems(remainingItems),
+        );
         return true;
       },
 
