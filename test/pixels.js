@@ -78,3 +78,18 @@ export function countDarkPixels(bitmap, {x, y, w, h}) {
   }
   return count;
 }
+
+// Halves both dimensions, which must be even, by averaging.
+export function shrinkBitmap({width, height, data}) {
+  const shrunkData = new Float32Array(data.length / 4);
+  for (let row = 0; row < height; row++) {
+    for (let column = 0; column < width; column++) {
+      const source = 4 * (row * width + column);
+      const target = 4 * ((row >> 1) * (width / 2) + (column >> 1));
+      for (let channel = 0; channel < 4; channel++) {
+        shrunkData[target + channel] += data[source + channel] / 4;
+      }
+    }
+  }
+  return {width: width / 2, height: height / 2, data: shrunkData};
+}

@@ -39,15 +39,24 @@ function extractPngData(pngBytes) {
   return data.subarray(0, dataLength);
 }
 
+// CanvasKit cannot read pixels as Alpha_8.
+function readAlpha(image, size) {
+  const pixels = image.readPixels(0, 0, {
+    ...size,
+    colorType: ColorType.RGBA_8888,
+    alphaType: AlphaType.Premul,
+  });
+  const pixelCount = size.width * size.height;
+  const alpha = new Uint8Array(pixelCount);
+  for (let index = 0; index < pixelCount; index++) {
+    alpha[index] = pixels[4 * index + 3];
+  }
+  return alpha;
+}
+
 function encodeAlpha(image) {
   const size = {width: image.width(), height: image.height()};
-  const alphaData = Skia.Data.fromBytes(
-    image.readPixels(0, 0, {
-      ...size,
-      colorType: ColorType.Alpha_8,
-      alphaType: AlphaType.Premul,
-    }),
-  );
+  const alphaData = Skia.Data.fromBytes(readAlpha(image, size));
   const grayImage = Skia.Image.MakeImage(
     {...size, colorType: ColorType.Gray_8, alphaType: AlphaType.Opaque},
     alphaData,

@@ -3,7 +3,7 @@ import {StrokePolygon} from './stroke_polygon';
 // Largest distance between a point and the curve that rounds it: in page points, and as a
 // fraction of the radius, so that the point stays inside the ink.
 const MAX_ROUNDING_OFFSET = 2;
-const MAX_ROUNDING_RATIO = 0.9;
+const MAX_ROUNDING_RATIO = 0.8;
 // Largest change of radius per unit of length.
 const MAX_RADIUS_SLOPE = 0.5;
 // Shorter movements are digitizer noise. In page points.

@@ -1,13 +1,14 @@
 import {LRUCache} from 'lru-cache';
 import {createAreaImage, createEncodedImage} from './skia_objects';
 
+export const IMAGE_DIRECTORY = 'documents/images';
 const MAX_ENCODED_BYTES = 96 * 1024 * 1024;
 const MAX_DECODED_BYTES = 64 * 1024 * 1024;
 const BYTES_PER_PIXEL = 4;
 
 // The path, for the files service, of an image element's payload.fileName.
 export function getImagePath(fileName) {
-  return `documents/images/${fileName}`;
+  return `${IMAGE_DIRECTORY}/${fileName}`;
 }
 
 // Resolves to {bytes, image}, or to null if the file is missing or is not an image. The caller

@@ -1,0 +1,116 @@
+import {getImagePath} from '../../src/rendering/image_cache';
+import {openTestEditor, seedPages} from '../../test/editor';
+import {createElement} from '../../test/item_factories';
+import {readPdfPages} from '../../test/pdf';
+import {BLACK, getPixel} from '../../test/pixels';
+import {createLine, encodeTestImage, RED} from '../../test/rendering';
+import {launchTestStore, terminateStore} from '../../test/store';
+
+async function launchWithNote(noteOptions) {
+  const app = await launchTestStore();
+  return {...app, ...seedPages(app, noteOptions)};
+}
+
+function listExportedFiles({files}) {
+  return files.listFiles('cache/pdf_export');
+}
+
+function lockNotebook({store, repositories, notebookId}) {
+  repositories.notebooks.setLocked(notebookId, true);
+  store.notifyDataChanged();
+}
+
+afterEach(() => jest.useRealTimers());
+
+describe('ExportStore', () => {
+  it('exports 60 complete pages of an open note that was never scrolled', async () => {
+    const app = await launchWithNote({pageCount: 60});
+    const {noteId} = app;
+    const {files} = app.services;
+    await files.writeBytes(getImagePath('photo.png'), encodeTestImage());
+    const getLineY = pageIndex => 300 + 12 * pageIndex;
+    app.repositories.pages.listPages(noteId).forEach((page, index) => {
+      app.repositories.items.saveItem(page.id, createElement('image'));
+      app.repositories.items.saveItem(
+        page.id,
+        createLine(getLineY(index), {width: 10}),
+      );
+    });
+    app.store.workspace.openNote({noteId});
+
+    const {path} = await app.store.pdf_export.createPdfFile({noteId});
+
+    const pixels = readPdfPages(await files.readBytes(path), 0.5).map(
+      ({bitmap}, index) => ({
+        image: getPixel(bitmap, 100, 60),
+        ink: getPixel(bitmap, 75, getLineY(index) / 2),
+      }),
+    );
+    expect(pixels).toEqual(Array(60).fill({image: RED, ink: BLACK}));
+  });
+
+  it('exports a stroke that is on screen but failed to save', async () => {
+    const {store, services, repositories, editor, noteId, pageId} =
+      await openTestEditor();
+    jest.spyOn(repositories.items, 'saveItem').mockImplementation(() => {
+      throw new Error('database or disk is full');
+    });
+    editor.addStroke(pageId, createLine(100));
+
+    const {path} = await store.pdf_export.createPdfFile({noteId});
+
+    const [{bitmap}] = readPdfPages(await services.files.readBytes(path));
+    expect(getPixel(bitmap, 150, 100)).toEqual(BLACK);
+  });
+
+  it('writes a note titled ../a/b: "c"? under a safe name in the cache', async () => {
+    const {store, noteId} = await launchWithNote({title: '../a/b: "c"?'});
+
+    const {path} = await store.pdf_export.createPdfFile({noteId});
+
+    expect(path).toMatch(/^cache\/pdf_export\/[\w-]+\/a b c\.pdf$/);
+  });
+
+  it('refuses a note in a locked notebook', async () => {
+    const app = await launchWithNote();
+    lockNotebook(app);
+
+    const result = app.store.pdf_export.createPdfFile({noteId: app.noteId});
+
+    await expect(result).rejects.toMatchObject({code: 'export_unavailable'});
+  });
+
+  it('writes no file if the notebook locks during the export', async () => {
+    const app = await launchWithNote();
+
+    const result = app.store.pdf_export.createPdfFile({
+      noteId: app.noteId,
+      onProgress: () => lockNotebook(app),
+    });
+
+    await expect(result).rejects.toMatchObject({code: 'export_unavailable'});
+    expect(await listExportedFiles(app.services)).toEqual([]);
+  });
+
+  it('keeps a shared file for the receiving app, and deletes it ten minutes later', async () => {
+    const {store, services, noteId} = await launchWithNote();
+    const file = await store.pdf_export.createPdfFile({noteId});
+    jest.useFakeTimers();
+    await store.pdf_export.sharePdfFile(file);
+    expect(await listExportedFiles(services)).toHaveLength(1);
+
+    await jest.advanceTimersByTimeAsync(10 * 60 * 1000);
+
+    expect(await listExportedFiles(services)).toEqual([]);
+  });
+
+  it('deletes leftover files at the next launch', async () => {
+    const {store, services, noteId} = await launchWithNote();
+    await store.pdf_export.createPdfFile({noteId});
+    terminateStore(store);
+
+    await launchTestStore(services);
+
+    expect(await listExportedFiles(services)).toEqual([]);
+  });
+});

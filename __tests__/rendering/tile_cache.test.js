@@ -1,0 +1,247 @@
+import fc from 'fast-check';
+import {FrameRecorder} from '../../src/rendering/frame_recorder';
+import {getPageRenderer} from '../../src/rendering/page_renderer';
+import {TileCache} from '../../src/rendering/tile_cache';
+import {yieldToEventLoop} from '../../src/rendering/time_slicing';
+import {createElement, createStroke} from '../../test/item_factories';
+import {
+  BLACK,
+  countDifferentPixels,
+  drawBitmap,
+  getPixel,
+  WHITE,
+} from '../../test/pixels';
+import {
+  createLine,
+  createRenderingServices,
+  drawPageBitmap,
+  HIGHLIGHTER,
+  RED,
+} from '../../test/rendering';
+
+// Four tiles at scale 1.
+const bounds = {x: 0, y: 0, w: 300, h: 300};
+const areas = [{pageId: 'page', bounds}];
+
+function createDrawnCache(items, options) {
+  const services = createRenderingServices();
+  const cache = new TileCache(services, options);
+  const setContent = content =>
+    cache.setPage('page', {background: 'plain', items, ...content});
+  setContent();
+  cache.updateTiles(areas, 1);
+  const drawItems = jest.spyOn(getPageRenderer(services), 'drawItems');
+  return {
+    cache,
+    setContent,
+    listDrawnItems: () => drawItems.mock.calls.flatMap(call => call[1]),
+  };
+}
+
+function drawFromTiles(cache) {
+  return drawBitmap(canvas => cache.drawPage(canvas, 'page', bounds), {bounds});
+}
+
+describe('TileCache', () => {
+  it('draws nothing again for unchanged content', () => {
+    const line = createLine(100);
+    const {cache, setContent} = createDrawnCache([line]);
+
+    setContent({items: [line]});
+
+    expect(cache.updateTiles(areas, 1)).toEqual({
+      drawnTileCount: 0,
+      isComplete: true,
+    });
+  });
+
+  it('draws a stroke added on top without redrawing the strokes under it', () => {
+    const items = [createLine(100), createLine(101)];
+    const {cache, setContent, listDrawnItems} = createDrawnCache([items[0]]);
+
+    setContent({items});
+    cache.updateTiles(areas, 1);
+
+    expect(listDrawnItems()).toEqual([items[1]]);
+  });
+
+  it('redraws only the neighbours of an erased stroke', () => {
+    const [erased, neighbour, distant] = [100, 102, 150].map(y =>
+      createLine(y),
+    );
+    const {cache, setContent, listDrawnItems} = createDrawnCache([
+      erased,
+      neighbour,
+      distant,
+    ]);
+
+    setContent({items: [neighbour, distant]});
+    cache.updateTiles(areas, 1);
+
+    expect(listDrawnItems()).toEqual([neighbour]);
+  });
+
+  it('redraws at a review tick only if the tick passes the time of an item', () => {
+    const {cache, setContent} = createDrawnCache([
+      createLine(100, {video_id: 'a', video_time_ms: 5000}),
+    ]);
+
+    const drawnTileCounts = [1000, 2000, 6000, 7000].map(timeMs => {
+      setContent({fade: {videoId: 'a', timeMs}});
+      return cache.updateTiles(areas, 1).drawnTileCount;
+    });
+
+    expect(drawnTileCounts).toEqual([1, 0, 1, 0]);
+  });
+
+  it('looks like a direct drawing after any sequence of changes', () => {
+    const items = [
+      createStroke([
+        [20, 250],
+        [290, 250],
+      ]),
+      createStroke(
+        [
+          [250, 20],
+          [250, 290],
+        ],
+        HIGHLIGHTER,
+      ),
+      createElement('sticky', {x: 90, y: 190}),
+      createStroke(
+        [
+          [20, 260],
+          [290, 260],
+        ],
+        HIGHLIGHTER,
+      ),
+      createLine(30),
+      createElement('shape', {x: 56, y: 156}),
+    ].map((item, index) => ({...item, video_id: 'a', video_time_ms: index}));
+    const recoloredItem = {...items[0], color: '#FF0000'};
+    const stepArbitrary = fc.record({
+      isDrawn: fc.boolean(),
+      content: fc.record({
+        background: fc.constantFrom('plain', 'plain', 'plain', 'yellowGrid'),
+        items: fc.oneof(
+          fc.subarray(items),
+          fc.subarray([recoloredItem, ...items.slice(1)]),
+        ),
+        hiddenIds: fc
+          .subarray(
+            items.map(({id}) => id),
+            {maxLength: 2},
+          )
+          .map(ids => new Set(ids)),
+        fade: fc.option(
+          fc.record({videoId: fc.constant('a'), timeMs: fc.nat(8)}),
+        ),
+      }),
+    });
+
+    const property = fc.property(
+      fc.array(stepArbitrary, {minLength: 1, maxLength: 5}),
+      steps => {
+        const {cache, setContent} = createDrawnCache([]);
+        steps.forEach(({content, isDrawn}) => {
+          setContent(content);
+          cache.updateTiles(isDrawn ? areas : [], 1);
+        });
+        cache.updateTiles(areas, 1);
+
+        const expectedBitmap = drawPageBitmap(steps.at(-1).content, {bounds});
+        expect(
+          countDifferentPixels(drawFromTiles(cache), expectedBitmap, 20),
+        ).toBeLessThan(20);
+        cache.dispose();
+      },
+    );
+
+    fc.assert(property, {seed: 1, numRuns: 40});
+  });
+
+  it('spreads the drawing of tiles over calls when the time budget is spent', () => {
+    const {cache, setContent} = createDrawnCache([]);
+    setContent({background: 'lined'});
+
+    const completions = [1, 2, 3, 4].map(
+      () => cache.updateTiles(areas, 1, 0).isComplete,
+    );
+
+    expect(completions).toEqual([false, false, false, true]);
+  });
+
+  it('draws a new stroke on all its tiles even when the time budget is spent', () => {
+    const {cache, setContent} = createDrawnCache([]);
+
+    setContent({
+      items: [
+        createStroke([
+          [10, 10],
+          [290, 290],
+        ]),
+      ],
+    });
+
+    expect(cache.updateTiles(areas, 1, 0)).toEqual({
+      drawnTileCount: 4,
+      isComplete: true,
+    });
+  });
+
+  it('shows the tiles of the previous zoom until the sharp ones are drawn', () => {
+    const {cache} = createDrawnCache([createLine(200)]);
+
+    cache.updateTiles(areas, 4, 0);
+
+    expect(getPixel(drawFromTiles(cache), 150, 200)).toEqual(BLACK);
+  });
+
+  it('does not show an erased stroke again on returning to an earlier zoom', () => {
+    const {cache, setContent} = createDrawnCache([
+      createLine(100),
+      createLine(280),
+    ]);
+    cache.updateTiles(areas, 2);
+    setContent({items: []});
+    cache.updateTiles(areas, 2);
+
+    cache.updateTiles(areas, 1, 0);
+
+    expect(getPixel(drawFromTiles(cache), 150, 280)).toEqual(WHITE);
+  });
+
+  it('evicts the least recently used tiles beyond maxTileCount', () => {
+    const {cache} = createDrawnCache([], {maxTileCount: 4});
+
+    cache.updateTiles(
+      [{pageId: 'page', bounds: {x: 0, y: 800, w: 10, h: 10}}],
+      1,
+    );
+
+    expect(cache.updateTiles(areas, 1).drawnTileCount).toBe(1);
+  });
+
+  it('replaces the placeholder once an image file has loaded', async () => {
+    const onInvalidate = jest.fn();
+    const {cache} = createDrawnCache([createElement('image')], {onInvalidate});
+
+    await yieldToEventLoop();
+    cache.updateTiles(areas, 1);
+
+    expect(onInvalidate).toHaveBeenCalledTimes(1);
+    expect(getPixel(drawFromTiles(cache), 200, 120)).toEqual(RED);
+  });
+
+  it('leaves a recorded frame intact when it is disposed', () => {
+    const {cache} = createDrawnCache([createLine(100)]);
+    const picture = new FrameRecorder().recordFrame(canvas =>
+      cache.drawPage(canvas, 'page', bounds),
+    );
+
+    cache.dispose();
+
+    const bitmap = drawBitmap(canvas => canvas.drawPicture(picture), {bounds});
+    expect(getPixel(bitmap, 150, 100)).toEqual(BLACK);
+  });
+});

@@ -1,0 +1,44 @@
+// node pdf_reader.mjs SCALE < file.pdf prints each page as JSON. pdf.js is an ES module that Jest cannot load.
+import {buffer} from 'node:stream/consumers';
+import {
+  getDocument,
+  OPS,
+  VerbosityLevel,
+} from 'pdfjs-dist/legacy/build/pdf.mjs';
+
+async function rasterizePage(pdfDocument, page, scale) {
+  const viewport = page.getViewport({scale: (768 * scale) / page.view[2]});
+  const {canvas, context} = pdfDocument.canvasFactory.create(
+    Math.round(viewport.width),
+    Math.round(viewport.height),
+  );
+  await page.render({canvasContext: context, viewport}).promise;
+  return canvas.toBuffer('image/png').toString('base64');
+}
+
+async function readPage(pdfDocument, page, scale) {
+  const annotations = await page.getAnnotations();
+  const {fnArray: operators} = await page.getOperatorList();
+  return {
+    size: page.view.slice(2),
+    links: annotations.map(({url, rect}) => ({url, rect})),
+    imageCount: operators.filter(code => code === OPS.paintImageXObject).length,
+    png: await rasterizePage(pdfDocument, page, scale),
+  };
+}
+
+async function printPages(scale) {
+  const pdfDocument = await getDocument({
+    data: new Uint8Array(await buffer(process.stdin)),
+    stopAtErrors: true,
+    verbosity: VerbosityLevel.ERRORS,
+  }).promise;
+  const pages = [];
+  for (let pageNumber = 1; pageNumber <= pdfDocument.numPages; pageNumber++) {
+    const page = await pdfDocument.getPage(pageNumber);
+    pages.push(await readPage(pdfDocument, page, scale));
+  }
+  console.log(JSON.stringify(pages));
+}
+
+printPages(Number(process.argv[2]));
