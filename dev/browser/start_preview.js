@@ -17,6 +17,7 @@ function Preview({services}) {
 function resetClippedScroll({target}) {
   if (
     target instanceof HTMLDivElement &&
+    target.querySelector(':is(input, textarea):focus') &&
     getComputedStyle(target).overflow === 'hidden'
   ) {
     target.scrollTo(0, 0);
