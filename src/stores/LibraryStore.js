@@ -1,5 +1,6 @@
 import {getEnv, getRoot, types} from 'mobx-state-tree';
 import {listRecoveryCopyIds} from '../database/recovery_copies';
+import {getImagePath, IMAGE_DIRECTORY} from '../rendering/image_cache';
 import {AppError} from '../utils/app_error';
 import {parseName} from '../utils/names';
 import {FolderTree} from './models/FolderTree';
@@ -10,7 +11,6 @@ import {readData, writeData} from './repository_access';
 
 export const MAX_NOTEBOOK_TITLE_LENGTH = 80;
 const MAX_NOTE_TITLE_LENGTH = 200;
-const IMAGE_DIRECTORY = 'documents/images';
 
 // The keys of the palette's COVER_COLORS, in the order that new notebooks get them.
 export const COVER_COLOR_NAMES = [
@@ -108,7 +108,7 @@ export const LibraryStore = types
         await files.listFiles(IMAGE_DIRECTORY),
       );
       await Promise.all(
-        fileNames.map(name => files.deletePath(`${IMAGE_DIRECTORY}/${name}`)),
+        fileNames.map(name => files.deletePath(getImagePath(name))),
       );
     }
 
