@@ -1,3 +1,5 @@
-export function FakePdfViewer() {
-  return null;
+import {View} from 'react-native';
+
+export function FakePdfViewer({uri, style}) {
+  return <View testID="pdf-viewer" aria-label={uri} style={style} />;
 }

@@ -1,1 +1,3 @@
-export default {};
+import {QuestionSheet} from '../question_sheet';
+
+export default {question: QuestionSheet};

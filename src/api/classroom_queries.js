@@ -1,0 +1,59 @@
+// A query key is [kind] or [kind, classroomId, ...].
+import {QueryCache, QueryClient} from '@tanstack/react-query';
+import {getFeedKey} from './FeedCache';
+
+export const POLL_INTERVAL_MS = 3000;
+// An owner who shows the invite code sees people join.
+const MEMBERS_POLL_INTERVAL_MS = 10000;
+
+// Screens enable their queries while they are visible and online, which replaces the library's own
+// focus, connectivity and retry handling. Entries are removed explicitly, so nothing needs a timer.
+export function createQueryClient(onError) {
+  return new QueryClient({
+    queryCache: new QueryCache({onError}),
+    defaultOptions: {
+      mutations: {gcTime: 0, networkMode: 'always'},
+      queries: {
+        gcTime: Infinity,
+        networkMode: 'always',
+        refetchOnWindowFocus: false,
+        retry: false,
+      },
+    },
+  });
+}
+
+export function getQueryClassroomId(query) {
+  return query.queryKey[1];
+}
+
+export function createClassroomsQuery(api) {
+  return {queryKey: ['classrooms'], queryFn: () => api.fetchClassrooms()};
+}
+
+export function createBlockedUsersQuery(api) {
+  return {queryKey: ['blocks'], queryFn: () => api.fetchBlockedUsers()};
+}
+
+export function createMembersQuery(api, classroomId) {
+  return {
+    queryKey: ['members', classroomId],
+    queryFn: () => api.fetchMembers(classroomId),
+    refetchInterval: MEMBERS_POLL_INTERVAL_MS,
+  };
+}
+
+export function createReportsQuery(api, classroomId) {
+  return {
+    queryKey: ['reports', classroomId],
+    queryFn: () => api.fetchReports(classroomId),
+  };
+}
+
+export function createFeedQuery(feedCache, classroomId) {
+  return {
+    queryKey: getFeedKey(classroomId),
+    queryFn: () => feedCache.fetchFeed(classroomId),
+    refetchInterval: POLL_INTERVAL_MS,
+  };
+}

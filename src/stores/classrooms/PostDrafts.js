@@ -1,0 +1,50 @@
+import {detach, getEnv, types} from 'mobx-state-tree';
+import {getDraftDirectory} from './draft_files';
+import {PostDraft} from './PostDraft';
+
+// One draft for each classroom of the account owner_uid.
+export const PostDrafts = types
+  .model('PostDrafts', {
+    owner_uid: types.maybeNull(types.string),
+    drafts_by_classroom_id: types.map(PostDraft),
+  })
+  .views(self => ({
+    getDraft(classroomId) {
+      return self.drafts_by_classroom_id.get(classroomId);
+    },
+  }))
+  .actions(self => {
+    const {crypto, files} = getEnv(self);
+
+    // Detached rather than destroyed, because its composer and its tasks end a moment later.
+    function discardDraft(draft) {
+      detach(draft);
+      return files
+        .deletePath(getDraftDirectory(draft.classroom_id))
+        .catch(console.error);
+    }
+
+    return {
+      async setOwner(uid) {
+        if (uid !== self.owner_uid) {
+          self.owner_uid = uid;
+          await self.setClassrooms([]);
+        }
+      },
+      setClassrooms(classroomIds) {
+        for (const classroomId of classroomIds) {
+          if (!self.getDraft(classroomId)) {
+            self.drafts_by_classroom_id.put({
+              classroom_id: classroomId,
+              idempotency_key: crypto.createUuid(),
+            });
+          }
+        }
+        return Promise.all(
+          [...self.drafts_by_classroom_id.values()]
+            .filter(draft => !classroomIds.includes(draft.classroom_id))
+            .map(discardDraft),
+        );
+      },
+    };
+  });

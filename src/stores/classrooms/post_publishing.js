@@ -1,0 +1,57 @@
+async function uploadAttachments(draft, api) {
+  const attachments = [...draft.attachments];
+  const uploads = [];
+  for (const [index, {path, file_name, mime_type}] of attachments.entries()) {
+    if (!draft.upload_urls_by_path.has(path)) {
+      const {url} = await api.session.uploadFile({
+        path,
+        fileName: file_name,
+        mimeType: mime_type,
+        onProgress: fraction =>
+          draft.setProgress((index + fraction) / attachments.length),
+      });
+      draft.recordUpload(path, url);
+    }
+    uploads.push({url: draft.upload_urls_by_path.get(path)});
+  }
+  return uploads;
+}
+
+async function uploadAndCreatePost(draft, api, text) {
+  const attachments = await uploadAttachments(draft, api);
+  return api.createPost(
+    draft.classroom_id,
+    {text, attachments},
+    draft.idempotency_key,
+  );
+}
+
+function matchesDraft(post, draft, text) {
+  return (
+    post.text === text &&
+    post.attachments.length === draft.attachments.length &&
+    draft.attachments.every(
+      ({path}, index) =>
+        draft.upload_urls_by_path.get(path) === post.attachments[index].url,
+    )
+  );
+}
+
+// Resolves to the one post that holds the draft's content, whatever became of earlier attempts.
+export async function publishDraft(draft, api, text) {
+  try {
+    const post = await uploadAndCreatePost(draft, api, text);
+    if (matchesDraft(post, draft, text)) {
+      return post;
+    }
+    // An attempt whose response was lost created this post, and the user edited the draft since.
+    await api.deletePost(post.id);
+  } catch (error) {
+    // The server deletes an upload that stays unattached for a day.
+    if (error.code !== 'attachment_invalid') {
+      throw error;
+    }
+  }
+  draft.resetAttempt();
+  return uploadAndCreatePost(draft, api, text);
+}

@@ -1,0 +1,42 @@
+import {parseLectureLink} from '@scrawlback/common/lecture_link.js';
+
+const MAX_LECTURE_CARDS = 3;
+// The last character class leaves a sentence's closing punctuation out of the link.
+const LINK_PATTERN =
+  /(\b(?:https?:\/\/|www\.|(?:m\.)?youtube\.com\/|youtu\.be\/)[\w.~:/?#@!$&*+,;=%-]*[\w/=-])/i;
+
+// Returns [{text, url}], where url is null for ordinary text.
+function splitAtLinks(text) {
+  return text
+    .split(LINK_PATTERN)
+    .map((part, index) => {
+      const isLink = index % 2 === 1;
+      const scheme = /^https?:/i.test(part) ? '' : 'https://';
+      return {text: part, url: isLink ? scheme + part : null};
+    })
+    .filter(segment => segment.text !== '');
+}
+
+// Returns the post's text as segments, and the lectures that it links to as [{videoId, seconds}].
+// A line that holds only the link of such a lecture is omitted, because a card replaces it.
+export function parsePostText(text) {
+  const lecturesByLinkText = new Map();
+  for (const segment of splitAtLinks(text)) {
+    const link = segment.url && parseLectureLink(segment.url);
+    if (link?.videoId && lecturesByLinkText.size < MAX_LECTURE_CARDS) {
+      lecturesByLinkText.set(segment.text, {
+        videoId: link.videoId,
+        seconds: link.startSeconds,
+      });
+    }
+  }
+  const remainingText = text
+    .split('\n')
+    .filter(line => !lecturesByLinkText.has(line.trim()))
+    .join('\n')
+    .trim();
+  return {
+    segments: splitAtLinks(remainingText),
+    lectures: [...lecturesByLinkText.values()],
+  };
+}
