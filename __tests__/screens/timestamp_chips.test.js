@@ -82,6 +82,17 @@ describe('the chip sheet', () => {
     ).toBeOnTheScreen();
   });
 
+  it('saves the label before "Ask in classroom" asks to sign in', async () => {
+    const app = await openChipSheet();
+    await typeText('Label', 'Why?');
+
+    await pressButton('Ask in classroom');
+    await waitForSheetsToClose(app);
+
+    expect(await screen.findByLabelText('Password')).toBeOnTheScreen();
+    expect(app.editor.current_page.items[0].payload.label).toBe('Why?');
+  });
+
   it('corrects the time in steps of five seconds', async () => {
     await openChipSheet();
 

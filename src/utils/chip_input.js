@@ -1,4 +1,5 @@
 import {AppError} from './app_error';
+import {normalizeDigits} from './digits';
 import {parseName} from './names';
 import {formatTimestamp} from './timestamps';
 
@@ -7,25 +8,14 @@ export const MAX_CHIP_LABEL_LENGTH = 60;
 // Bounds the time of a lecture whose duration is unknown.
 const MAX_SECONDS = 100 * 3600 - 1;
 
-// The code points of zero in the Arabic, Persian, Devanagari, Bengali and Thai digits.
-const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50];
+// h:m:s, m:s or s, where every part after the first is below 60.
 const CLOCK_PATTERN = /^(?:(?:(\d+):(?=[0-5]?\d:))?(\d+):(?=[0-5]?\d$))?(\d+)$/;
 const UNIT_PATTERN =
   /^(?=\d)(?:(\d+)h(?:ours?|rs?)?)?(?:(\d+)m(?:in(?:ute)?s?)?)?(?:(\d+)s(?:ec(?:ond)?s?)?)?$/;
 
-function convertToAsciiDigit(character) {
-  const codePoint = character.codePointAt(0);
-  const zero = ZERO_CODE_POINTS.find(
-    candidate => codePoint >= candidate && codePoint <= candidate + 9,
-  );
-  return zero ? String(codePoint - zero) : character;
-}
-
 // Returns the match of hours, minutes and seconds, or null.
 function matchTime(text) {
-  const asciiText = [...text.normalize('NFKC').trim().toLowerCase()]
-    .map(convertToAsciiDigit)
-    .join('');
+  const asciiText = normalizeDigits(text).trim().toLowerCase();
   const clockText = asciiText.replace(/\s*[:.,;]\s*|\s+/g, ':');
   // The last unit may be left out, as in 1h30 and 2m5.
   const unitText = asciiText

@@ -3,44 +3,23 @@ import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {parseChipLabel} from '../../utils/chip_input';
 import {formatTimestamp} from '../../utils/timestamps';
+import {useAskInClassroom} from '../classrooms/use_ask_in_classroom';
 import {ActionButton} from '../controls/action_button';
 import {AppText} from '../controls/app_text';
 import {TextField} from '../controls/text_field';
 import {useStore} from '../hooks/store_context';
+import {useParsedField} from '../hooks/use_parsed_field';
 import {TagPicker} from '../timestamps/tag_picker';
 import {TimeField} from '../timestamps/time_field';
 import {useCloseWithNote} from '../timestamps/use_close_with_note';
 import {Sheet, useCloseSheet} from './sheet';
 
-// Returns the TextField props of a field that is valid if parseText(text) does not throw.
-function useParsedField(control, name, parseText) {
-  const {feedback} = useStore();
-
-  function validateText(text) {
-    try {
-      parseText(text);
-      return true;
-    } catch (error) {
-      return feedback.getErrorMessage(error);
-    }
-  }
-
-  const {field, fieldState} = useController({
-    control,
-    name,
-    rules: {validate: validateText},
-  });
-  return {
-    value: field.value,
-    onChangeText: field.onChange,
-    errorMessage: fieldState.error?.message,
-  };
-}
-
 // Edits the label, tag and time of a chip.
 export function TimestampSheet({payload: {pageId, chip}}) {
   const {t} = useTranslation();
-  const {chips} = useStore().playback;
+  const {playback, feedback} = useStore();
+  const {chips} = playback;
+  const askInClassroom = useAskInClassroom();
   const closeSheet = useCloseSheet();
   const {control, handleSubmit, trigger, formState} = useForm({
     defaultValues: {
@@ -53,13 +32,26 @@ export function TimestampSheet({payload: {pageId, chip}}) {
   const labelField = useParsedField(control, 'labelText', parseChipLabel);
   const timeField = useParsedField(control, 'timeText', parseTime);
   const {field: tagField} = useController({control, name: 'tag'});
+  const isSubmitted = formState.isSubmitSuccessful;
   useCloseWithNote();
 
-  const submitForm = handleSubmit(values => {
-    if (formState.isDirty && !formState.isSubmitSuccessful) {
+  function saveChip(values) {
+    if (formState.isDirty && !isSubmitted) {
       chips.updateChip(pageId, chip, values);
     }
     closeSheet();
+  }
+
+  const submitForm = handleSubmit(saveChip);
+  const submitQuestion = handleSubmit(values => {
+    saveChip(values);
+    feedback.runReportingErrors(() =>
+      askInClassroom({
+        videoId: chip.payload.videoId,
+        seconds: parseTime(values.timeText),
+        label: parseChipLabel(values.labelText),
+      }),
+    );
   });
 
   async function stepTime(differenceSeconds) {
@@ -96,6 +88,13 @@ export function TimestampSheet({payload: {pageId, chip}}) {
         onSubmitEditing={submitForm}
         onStep={stepTime}
         {...timeField}
+      />
+      <ActionButton
+        variant="secondary"
+        icon="post"
+        label={t('timestamps.askInClassroom')}
+        disabled={isSubmitted}
+        onPress={submitQuestion}
       />
     </Sheet>
   );

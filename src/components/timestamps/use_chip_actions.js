@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {useAskInClassroom} from '../classrooms/use_ask_in_classroom';
 import {useStore} from '../hooks/store_context';
 import {showSheet} from '../sheets/sheet';
 
@@ -7,6 +8,7 @@ import {showSheet} from '../sheets/sheet';
 export function useChipActions(onLeave) {
   const {t} = useTranslation();
   const {chips} = useStore().playback;
+  const askInClassroom = useAskInClassroom();
 
   return chip => [
     {
@@ -16,6 +18,15 @@ export function useChipActions(onLeave) {
       onSelect() {
         onLeave?.();
         return showSheet('timestamp', {pageId: chip.page_id, chip});
+      },
+    },
+    {
+      id: 'ask',
+      title: t('timestamps.askInClassroom'),
+      icon: 'post',
+      onSelect() {
+        onLeave?.();
+        return askInClassroom(chip.payload);
       },
     },
     {

@@ -1,4 +1,4 @@
-import {comparer, reaction} from 'mobx';
+import {reaction} from 'mobx';
 import {addDisposer, getParent, getRoot, types} from 'mobx-state-tree';
 import {PAGE_HEIGHT} from '../../ink/page_size';
 
@@ -9,37 +9,35 @@ const VISIBILITY_MARGIN = 32;
 export const PageFollowing = types.model('PageFollowing', {}).actions(self => {
   let suspendedInterval = null;
 
-  // null outside review mode, and undefined before the first ink.
-  function findCurrentSample() {
-    const {fade_time_ms, is_review_mode, player, timeline} = getParent(self);
-    return is_review_mode && player.is_ready
-      ? timeline.findLatestInkSample(fade_time_ms ?? 0)
-      : null;
+  function getReviewTimeMs() {
+    const {fade_time_ms, is_review_mode, player} = getParent(self);
+    return is_review_mode && player.is_ready ? (fade_time_ms ?? 0) : null;
   }
 
-  function isSuspended(sample) {
+  function isSuspended(timeMs, sample) {
     return (
       suspendedInterval !== null &&
-      getParent(self).fade_time_ms >= suspendedInterval.startMs &&
+      timeMs >= suspendedInterval.startMs &&
       sample.time_ms <= suspendedInterval.endMs
     );
   }
 
-  // Entering review mode leaves the page where it is.
-  function handleSampleChange(sample, previousSample) {
-    if (sample && previousSample !== null && !isSuspended(sample)) {
+  function handleTimeChange(timeMs, previousTimeMs) {
+    // Entering or leaving review mode leaves the page where it is.
+    if (timeMs === null || previousTimeMs === null) {
+      return;
+    }
+    const {timeline} = getParent(self);
+    const sample = timeline.findLatestInkSample(timeMs);
+    const previousSample = timeline.findLatestInkSample(previousTimeMs);
+    if (sample && sample !== previousSample && !isSuspended(timeMs, sample)) {
       self.revealPosition(sample.page_id, sample.y);
     }
   }
 
   return {
     observePlayback() {
-      addDisposer(
-        self,
-        reaction(findCurrentSample, handleSampleChange, {
-          equals: comparer.structural,
-        }),
-      );
+      addDisposer(self, reaction(getReviewTimeMs, handleTimeChange));
     },
 
     // Scrolls only if pageY is off screen, because scrolling line by line would hinder reading.
