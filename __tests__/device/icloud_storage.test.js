@@ -36,6 +36,41 @@ it('lists only the files under the prefix', async () => {
   expect(await storage.listFiles('b/')).toEqual([{path: 'b/1', size: 2}]);
 });
 
+describe('on a device that is still downloading the index', () => {
+  const files = [
+    {path: 'a/1', size: 1},
+    {path: 'a/2', size: 2},
+  ];
+
+  it.each([
+    ['empty', [[], [], []]],
+    ['growing', [[], files.slice(0, 1)]],
+  ])('repeats the first listing while it is %s', async (_state, listings) => {
+    const storage = createStorage({
+      listFiles: async () => listings.shift() ?? files,
+    });
+
+    expect(await storage.listFiles('')).toEqual(files);
+  });
+
+  it('reports no files when the index stays empty', async () => {
+    const storage = createStorage({listFiles: async () => []});
+
+    expect(await storage.listFiles('')).toEqual([]);
+  });
+
+  it('queries once for a later listing', async () => {
+    const listFiles = jest.fn(async () => []);
+    const storage = createStorage({listFiles});
+    await storage.listFiles('');
+    listFiles.mockClear();
+
+    await storage.listFiles('');
+
+    expect(listFiles).toHaveBeenCalledTimes(1);
+  });
+});
+
 it('rejects a listing while offline instead of returning an empty one', async () => {
   const storage = createStorage({listFiles: async () => []}, {isOnline: false});
 

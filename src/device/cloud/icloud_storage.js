@@ -1,10 +1,14 @@
 import {AppError} from '../../utils/app_error';
 import {rethrowAsCloudError} from './cloud_errors';
 
+const INDEX_POLL_INTERVAL_MS = 2000;
+const EMPTY_INDEX_TIMEOUT_MS = 20000;
 const UPLOAD_POLL_INTERVAL_MS = 2000;
 const UPLOAD_STALL_TIMEOUT_MS = 120000;
 
 export function createICloudStorage({container, fetchIsOnline, waitForDelay}) {
+  let isIndexLoaded = false;
+
   async function getAccountStatus() {
     return (await container.isSignedIn()) ? 'available' : 'signed_out';
   }
@@ -15,10 +19,34 @@ export function createICloudStorage({container, fetchIsOnline, waitForDelay}) {
     }
   }
 
-  async function listFiles(pathPrefix) {
+  async function queryIndex() {
     // Offline, iCloud answers from its local index, which is empty on a new device.
     await assertOnline();
-    const files = await container.listFiles().catch(rethrowAsCloudError);
+    return container.listFiles().catch(rethrowAsCloudError);
+  }
+
+  // A new device downloads the index after the app first opens the container, and no API reports
+  // the end of that download. Until then a query returns no files, or only some.
+  async function waitForIndex() {
+    let files = await queryIndex();
+    let elapsedMs = 0;
+    let isStable = false;
+    while (!isStable) {
+      await waitForDelay(INDEX_POLL_INTERVAL_MS);
+      elapsedMs += INDEX_POLL_INTERVAL_MS;
+      const previousCount = files.length;
+      files = await queryIndex();
+      isStable =
+        files.length > 0
+          ? files.length === previousCount
+          : elapsedMs >= EMPTY_INDEX_TIMEOUT_MS;
+    }
+    isIndexLoaded = true;
+    return files;
+  }
+
+  async function listFiles(pathPrefix) {
+    const files = await (isIndexLoaded ? queryIndex() : waitForIndex());
     return files.filter(({path}) => path.startsWith(pathPrefix));
   }
 
