@@ -15,6 +15,8 @@ import {
 // Control characters other than tab and line breaks. PostgreSQL cannot store NUL.
 // eslint-disable-next-line no-control-regex
 const CONTROL_CHARACTER_PATTERN = /[\u0000-\u0008\u000E-\u001F\u007F]/;
+// The period key of Chinese and Japanese keyboards, which NFKC leaves unchanged.
+const IDEOGRAPHIC_FULL_STOP_PATTERN = /\u3002/g;
 
 function hasNoControlCharacter(text) {
   return !CONTROL_CHARACTER_PATTERN.test(text);
@@ -27,6 +29,7 @@ export function hasVisibleText(text) {
 function createNameSchema(maxLength, tooLongCode) {
   return z
     .string('name_required')
+    .normalize('NFC')
     .overwrite(text => text.replace(/\s+/g, ' '))
     .trim()
     .refine(hasVisibleText, 'name_required')
@@ -38,6 +41,7 @@ export const emailSchema = z
   .string('email_invalid')
   .overwrite(removeInvisibleCharacters)
   .normalize('NFKC')
+  .overwrite(text => text.replace(IDEOGRAPHIC_FULL_STOP_PATTERN, '.'))
   .trim()
   .toLowerCase()
   .max(MAX_EMAIL_LENGTH, {error: 'email_invalid', abort: true})

@@ -7,8 +7,8 @@ export const INVITE_CODE_LENGTH = 6;
 const INVITE_CODE_PATTERN = new RegExp(
   `^[${INVITE_CODE_ALPHABET}]{${INVITE_CODE_LENGTH}}$`,
 );
-// Whitespace, hyphens and dashes.
-const SEPARATOR_PATTERN = /[\s\u2010-\u2015-]/g;
+// Whitespace, hyphens and dashes. A Japanese keyboard's hyphen key types U+2212 or U+30FC.
+const SEPARATOR_PATTERN = /[\s\u2010-\u2015\u2212\u30FC-]/g;
 
 // Converts a typed invite or recovery code to its stored form: ' abc-def ' gives 'ABCDEF'.
 // NFKC maps the full-width characters of CJK keyboards to ASCII.

@@ -1,3 +1,5 @@
+import {removeInvisibleCharacters} from './invisible_characters.js';
+
 // React Native's URL class differs from Node's, so this module parses with regular expressions.
 const VIDEO_ID_PATTERN = /^[\w-]{11}$/;
 const PLAYLIST_ID_PATTERN = /^[\w-]{2,64}$/;
@@ -6,6 +8,10 @@ const PERSONAL_PLAYLIST_PATTERN = /^(RD|LL|WL$|LM$)/;
 const URL_TOKEN_PATTERN = /[\w.~:/?#@&=%+-]+/g;
 const YOUTUBE_URL_PATTERN =
   /^(?:https?:\/\/)?(?:(?:www|m|music)\.)?(youtube\.com|youtube-nocookie\.com|youtu\.be)(\/[^?#&]*)(.*)$/i;
+// Search results, school mail, Facebook and YouTube's consent page put the link in a parameter.
+const REDIRECT_URL_PATTERN =
+  /^https?:\/\/(?:www\.google\.[a-z.]{2,6}|\w+\.safelinks\.protection\.outlook\.com|l\.facebook\.com|consent\.youtube\.com)\//i;
+const REDIRECT_TARGET_PATTERN = /[?&](?:url|q|u|continue)=(http[^&]+)/;
 const VIDEO_PATH_PATTERN = /^\/(?:embed|live|shorts|v|watch)\/([^/]+)\/?$/i;
 // `videoseries` and `live_stream` have the form of a video id but are none.
 const QUERY_PATH_PATTERN =
@@ -37,10 +43,23 @@ function parseStartSeconds(text) {
   return Number(hours) * 3600 + Number(minutes) * 60 + Number(seconds);
 }
 
-// Removes a label joined to the scheme ("Link:https://…") and closing punctuation.
+// Removes a label joined to the link ("Link:youtu.be/…") and closing punctuation.
 function trimUrlToken(token) {
-  const schemeIndex = Math.max(token.search(/https?:\/\//i), 0);
-  return token.slice(schemeIndex).replace(/[.?:]{1,3}$/, '');
+  const schemeIndex = token.search(/https?:\/\//i);
+  const url =
+    schemeIndex === -1 ? token.replace(/^\w*:/, '') : token.slice(schemeIndex);
+  return url.replace(/[.?:]{1,10}$/, '');
+}
+
+// Returns `url` itself unless it is a well-formed redirect.
+function unwrapRedirect(url) {
+  const match =
+    REDIRECT_URL_PATTERN.test(url) && REDIRECT_TARGET_PATTERN.exec(url);
+  try {
+    return match ? decodeURIComponent(match[1]) : url;
+  } catch {
+    return url;
+  }
 }
 
 function parseYouTubeUrl(url) {
@@ -74,17 +93,25 @@ function parseYouTubeUrl(url) {
   return {videoId, playlistId, startSeconds};
 }
 
-// Returns {videoId, playlistId, startSeconds} (each nullable) for the first
-// supported link in `text`, or null if there is none.
-export function parseLectureLink(text) {
-  const tokens = text.replace(/&amp;/g, '&').match(URL_TOKEN_PATTERN) ?? [];
-  for (const token of tokens) {
-    const link = parseYouTubeUrl(trimUrlToken(token));
+function findFirstLink(text) {
+  for (const token of text.match(URL_TOKEN_PATTERN) ?? []) {
+    const link = parseYouTubeUrl(unwrapRedirect(trimUrlToken(token)));
     if (link) {
       return link;
     }
   }
   return null;
+}
+
+// Returns {videoId, playlistId, startSeconds} (each nullable) for the first
+// supported link in `text`, or null if there is none.
+export function parseLectureLink(text) {
+  const visibleText = removeInvisibleCharacters(text).replace(/&amp;/g, '&');
+  // NFKC maps full-width characters to ASCII. It comes second, because it would also turn a
+  // character that follows a link, such as "①", into part of the id.
+  return (
+    findFirstLink(visibleText) ?? findFirstLink(visibleText.normalize('NFKC'))
+  );
 }
 
 export function buildVideoUrl(videoId, seconds = null) {

@@ -32,11 +32,47 @@ describe('parseLectureLink', () => {
     `Have you seen https://youtu.be/${ID}?`,
     `[Vectors](${WATCH_URL}), part 1`,
     `Link:${WATCH_URL}`,
+    `Link:youtu.be/${ID}`,
+    `youtu.be/${ID}.....`,
+    `https://youtu.be/${ID}①`,
     `講義はyoutu.be/${ID}です。`,
     `\u200E${WATCH_URL}\u200F`,
     `https://example.org/slides and ${WATCH_URL}`,
   ])('finds the link in the text %j', text => {
     expect(parseLectureLink(text)).toEqual(VIDEO_LINK);
+  });
+
+  it('reads a link typed in full-width characters', () => {
+    expect(
+      parseLectureLink('ｙｏｕｔｕ．ｂｅ／Ｌｅｃ０１＿ａｂｃ－９'),
+    ).toEqual(VIDEO_LINK);
+  });
+
+  it.each([
+    ['zero-width space', '\u200B'],
+    ['soft hyphen', '\u00AD'],
+    ['Arabic letter mark', '\u061C'],
+  ])('ignores a %s inside an id', (description, character) => {
+    const url = buildPlaylistUrl(
+      LIST.slice(0, 20) + character + LIST.slice(20),
+    );
+
+    expect(parseLectureLink(url).playlistId).toBe(LIST);
+  });
+
+  it.each([
+    'https://www.google.com/url?sa=t&url=',
+    'https://www.google.co.in/url?q=',
+    'https://eur01.safelinks.protection.outlook.com/?url=',
+    'https://l.facebook.com/l.php?u=',
+    'https://consent.youtube.com/m?continue=',
+  ])('reads the target of the redirect %s', prefix => {
+    const target = encodeURIComponent(`${WATCH_URL}&t=90`);
+
+    expect(parseLectureLink(`${prefix}${target}&data=05%7C02`)).toEqual({
+      ...VIDEO_LINK,
+      startSeconds: 90,
+    });
   });
 
   it.each([
@@ -98,6 +134,9 @@ describe('parseLectureLink', () => {
     `https://notyoutube.com/watch?v=${ID}`,
     `https://youtube.com@example.org/watch?v=${ID}`,
     `https://example.org/youtu.be/${ID}`,
+    `https://example.org/?url=${encodeURIComponent(WATCH_URL)}`,
+    'https://www.google.com/url?q=https%3A%2F%2Fexample.org',
+    'https://www.google.com/url?q=https%3A%2',
   ])('returns null for %j', text => {
     expect(parseLectureLink(text)).toBeNull();
   });
