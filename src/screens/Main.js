@@ -23,6 +23,7 @@ import {
   useServices,
   useStore,
 } from '../components/hooks/store_context';
+import {BackgroundCover} from '../components/library/relock_cover';
 import '../components/sheets/sheet_registry';
 import {DARK_THEMES, LIGHT_THEMES} from '../components/theme/library_themes';
 import {ThemeProvider} from '../components/theme/theme_provider';
@@ -82,6 +83,7 @@ export const Main = observer(function Main({store}) {
                 </ErrorBoundary>
                 <ToastHost />
                 <DialogHost />
+                <BackgroundCover />
               </ThemeProvider>
             </SafeAreaProvider>
           </GestureHandlerRootView>

@@ -1,6 +1,5 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useTranslation} from 'react-i18next';
-import {BackgroundCover} from '../../components/library/relock_cover';
 import {Library} from '../library/Library';
 import {Notebook} from '../library/Notebook';
 import {RecentlyDeleted} from '../library/RecentlyDeleted';
@@ -11,22 +10,18 @@ const Stack = createNativeStackNavigator();
 export function LibraryStack() {
   const {t} = useTranslation();
   return (
-    <>
-      <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
-        <Stack.Screen
-          name="Library"
-          component={Library}
-          options={{title: t('tabs.library')}}
-        />
-        <Stack.Screen name="Notebook" component={Notebook} />
-        <Stack.Screen
-          name="RecentlyDeleted"
-          component={RecentlyDeleted}
-          options={{title: t('recentlyDeleted.title')}}
-        />
-      </Stack.Navigator>
-      {/* This is the first tab, so it is mounted whichever screen is in front. */}
-      <BackgroundCover />
-    </>
+    <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
+      <Stack.Screen
+        name="Library"
+        component={Library}
+        options={{title: t('tabs.library')}}
+      />
+      <Stack.Screen name="Notebook" component={Notebook} />
+      <Stack.Screen
+        name="RecentlyDeleted"
+        component={RecentlyDeleted}
+        options={{title: t('recentlyDeleted.title')}}
+      />
+    </Stack.Navigator>
   );
 }
