@@ -4,6 +4,9 @@ import {ICON_SYMBOLS} from '../theme/icon_symbols';
 import {IconButton} from './icon_button';
 import {Touchable} from './touchable';
 
+// Shorter than the delay of the native menu, which does not cancel the press.
+const LONG_PRESS_DELAY_MS = 350;
+
 // An action is {id, title, icon, onSelect, isDestructive, isDisabled}. Falsy entries are skipped,
 // and an error from onSelect is shown to the user.
 function useMenuActions(actions) {
@@ -45,6 +48,7 @@ export function MenuItemTouchable({
       style={containerStyle}>
       <Touchable
         onLongPress={ignoreLongPress}
+        delayLongPress={LONG_PRESS_DELAY_MS}
         accessibilityActions={nativeActions
           .filter(action => !action.isDisabled)
           .map(({id, title}) => ({name: id, label: title}))}
