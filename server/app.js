@@ -9,6 +9,7 @@ import {
 import {addAccessControl} from './auth/access_control.js';
 import {scheduleCleanup} from './cleanup.js';
 import {handleError, handleUnknownRoute} from './error_handler.js';
+import {getRateLimitAddress} from './rate_limits.js';
 import {addAccountRoutes} from './routes/account.js';
 import {addAuthRoutes} from './routes/auth.js';
 import {addClassroomRoutes} from './routes/classrooms.js';
@@ -64,6 +65,11 @@ export function buildApp(services, fastifyOptions = {}) {
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleUnknownRoute);
+  app.decorateRequest('rateLimitAddress', {
+    getter() {
+      return getRateLimitAddress(this.ip);
+    },
+  });
   app.addHook('onRoute', route => {
     route.schema.response = {...route.schema.response, default: errorSchema};
   });

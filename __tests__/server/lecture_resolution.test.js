@@ -6,6 +6,7 @@ import {createMemoryStore} from '../../dev/server/api/memory/store.js';
 import {buildApp} from '../../server/app.js';
 import {cacheLectureProvider} from '../../server/lectures/provider_cache.js';
 import {createYouTubeClient} from '../../server/lectures/youtube_client.js';
+import {RATE_LIMITS} from '../../server/rate_limits.js';
 import {expectError} from '../../test/server/api_suite.js';
 import {
   FAKE_YOUTUBE_KEY,
@@ -17,7 +18,7 @@ const VIDEO_URL = buildVideoUrl(VIDEO_ID);
 const PLAYLIST_URL = buildPlaylistUrl('PLcourse');
 
 describe('GET /lectures/resolve on the YouTube Data API', () => {
-  let videos, playlists, youTube, app;
+  let videos, playlists, youTube, store, app;
 
   function buildYouTubeApp(clientOptions) {
     const client = createYouTubeClient({
@@ -27,7 +28,7 @@ describe('GET /lectures/resolve on the YouTube Data API', () => {
       ...clientOptions,
     });
     return buildApp({
-      ...createMemoryStore(),
+      ...store,
       lectureProvider: cacheLectureProvider(client),
     });
   }
@@ -36,6 +37,7 @@ describe('GET /lectures/resolve on the YouTube Data API', () => {
     videos = {[VIDEO_ID]: {title: 'Vectors', duration: 'PT30M20S'}};
     playlists = {};
     youTube = await startFakeYouTube({videos, playlists});
+    store = createMemoryStore();
     app = buildYouTubeApp();
   });
 
@@ -255,5 +257,39 @@ describe('GET /lectures/resolve on the YouTube Data API', () => {
     youTube.failure = null;
 
     expect((await resolveLink(VIDEO_URL)).status).toBe(200);
+  });
+
+  describe("an address's daily share of the quota", () => {
+    const CLIENT_ADDRESS = '127.0.0.1';
+    const UNIT_LIMIT = RATE_LIMITS.providerQuotaByAddress.points;
+
+    async function consumeUnits(address, unitCount) {
+      for (let index = 0; index < unitCount; index++) {
+        await store.rateLimiters.providerQuotaByAddress.consumeAttempt(address);
+      }
+    }
+
+    it('stops the calls to YouTube at its last unit', async () => {
+      addPlaylist(3);
+      await consumeUnits(CLIENT_ADDRESS, UNIT_LIMIT - 2);
+
+      const response = await resolveLink(PLAYLIST_URL);
+
+      expectError(response, 503, 'provider_quota_exceeded');
+      expect(youTube.requests).toHaveLength(2);
+    });
+
+    it('does not apply to a cached answer', async () => {
+      await consumeUnits(CLIENT_ADDRESS, UNIT_LIMIT - 1);
+      await resolveLink(VIDEO_URL);
+
+      expect((await resolveLink(VIDEO_URL)).status).toBe(200);
+    });
+
+    it("is independent of another address's share", async () => {
+      await consumeUnits('192.0.2.1', UNIT_LIMIT);
+
+      expect((await resolveLink(VIDEO_URL)).status).toBe(200);
+    });
   });
 });

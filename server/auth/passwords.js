@@ -7,22 +7,32 @@ export function hashPassword(password) {
   return hash(password, ARGON2_OPTIONS);
 }
 
+function getAttemptKey(email, address) {
+  return `${email} ${address}`;
+}
+
+export async function resetPasswordAttempts(rateLimiters, {email, address}) {
+  await rateLimiters.passwordByEmailAndAddress.resetAttempts(
+    getAttemptKey(email, address),
+  );
+  await rateLimiters.passwordByEmail.resetAttempts(email);
+}
+
 // Returns whether `password` is correct. `account` is null for an unknown email.
 // The strict limit includes the address, so that a stranger cannot lock an account.
 export async function verifyPassword(
   rateLimiters,
   {account, email, password, address},
 ) {
-  const {passwordByEmailAndAddress, passwordByEmail} = rateLimiters;
-  const emailAndAddress = `${email} ${address}`;
-  await passwordByEmailAndAddress.consumeAttempt(emailAndAddress);
-  await passwordByEmail.consumeAttempt(email);
+  await rateLimiters.passwordByEmailAndAddress.consumeAttempt(
+    getAttemptKey(email, address),
+  );
+  await rateLimiters.passwordByEmail.consumeAttempt(email);
 
   const isCorrect =
     account !== null && (await verify(account.password_hash, password));
   if (isCorrect) {
-    await passwordByEmailAndAddress.resetAttempts(emailAndAddress);
-    await passwordByEmail.resetAttempts(email);
+    await resetPasswordAttempts(rateLimiters, {email, address});
   }
   return isCorrect;
 }

@@ -24,9 +24,16 @@ export async function startSession({repositories, tokenService}, account) {
   const {refreshToken, tokenHash} = createRefreshToken();
   const session = await repositories.sessions.createSession({
     accountId: account.id,
+    passwordHash: account.password_hash,
     tokenHash,
     expiresAt: getSessionExpiry(),
   });
+  if (!session) {
+    throw new ApiError(
+      'invalid_credentials',
+      'The password changed while the request was pending',
+    );
+  }
   return formatSession(tokenService, {
     account,
     sessionId: session.id,

@@ -1,8 +1,9 @@
 // A lecture provider has three methods, each of which throws an ApiError on failure:
-//   getVideo(videoId) -> {providerVideoId, title, durationSec}
-//   getPlaylistTitle(playlistId) -> string
-//   getPlaylistPage(playlistId, pageToken) -> {entries, totalCount, nextPageToken}
-// An entry is a video, or null if the video is private or deleted.
+//   getVideo(videoId, consumeQuota) -> {providerVideoId, title, durationSec}
+//   getPlaylistTitle(playlistId, consumeQuota) -> string
+//   getPlaylistPage(playlistId, pageToken, consumeQuota) -> {entries, totalCount, nextPageToken}
+// An entry is a video, or null if the video is private or deleted. A provider awaits
+// consumeQuota() before each call that costs quota; it throws when the client's share is used up.
 import {parseLectureLink} from '@scrawlback/common/lecture_link.js';
 import {MAX_PLAYLIST_VIDEOS} from '@scrawlback/common/limits.js';
 import {ApiError} from '../api_error.js';
@@ -40,14 +41,15 @@ function takeVideos(entries, maxCount) {
   return {videos, skipped};
 }
 
-async function resolvePlaylist(provider, playlistId, cursor) {
+async function resolvePlaylist(provider, playlistId, cursor, consumeQuota) {
   const {videoCount, pageToken} = parseCursor(cursor);
   // The page comes first, because only its error distinguishes private from missing.
   const {entries, totalCount, nextPageToken} = await provider.getPlaylistPage(
     playlistId,
     pageToken,
+    consumeQuota,
   );
-  const title = await provider.getPlaylistTitle(playlistId);
+  const title = await provider.getPlaylistTitle(playlistId, consumeQuota);
 
   const {videos, skipped} = takeVideos(
     entries,
@@ -71,8 +73,8 @@ async function resolvePlaylist(provider, playlistId, cursor) {
   };
 }
 
-async function resolveVideo(provider, videoId) {
-  const video = await provider.getVideo(videoId);
+async function resolveVideo(provider, videoId, consumeQuota) {
+  const video = await provider.getVideo(videoId, consumeQuota);
   return {
     kind: 'video',
     sourceId: videoId,
@@ -86,7 +88,10 @@ async function resolveVideo(provider, videoId) {
 }
 
 // The provider receives only ids parsed from `url`, never `url` itself.
-export async function resolveLectureLink(provider, {url, cursor}) {
+export async function resolveLectureLink(
+  provider,
+  {url, cursor, consumeQuota},
+) {
   const link = parseLectureLink(url);
   if (!link) {
     throw new ApiError(
@@ -95,6 +100,6 @@ export async function resolveLectureLink(provider, {url, cursor}) {
     );
   }
   return link.playlistId
-    ? resolvePlaylist(provider, link.playlistId, cursor)
-    : resolveVideo(provider, link.videoId);
+    ? resolvePlaylist(provider, link.playlistId, cursor, consumeQuota)
+    : resolveVideo(provider, link.videoId, consumeQuota);
 }

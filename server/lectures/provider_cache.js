@@ -14,16 +14,22 @@ export function cacheLectureProvider(provider) {
     fetchMethod: (key, staleValue, {context: loadValue}) => loadValue(),
   });
 
-  function cacheMethod(methodName) {
-    return (...parameters) =>
-      cache.fetch([methodName, ...parameters].join(' '), {
-        context: () => provider[methodName](...parameters),
-      });
+  function loadCached(key, loadValue) {
+    return cache.fetch(key, {context: loadValue});
   }
 
   return {
-    getVideo: cacheMethod('getVideo'),
-    getPlaylistTitle: cacheMethod('getPlaylistTitle'),
-    getPlaylistPage: cacheMethod('getPlaylistPage'),
+    getVideo: (videoId, consumeQuota) =>
+      loadCached(`video ${videoId}`, () =>
+        provider.getVideo(videoId, consumeQuota),
+      ),
+    getPlaylistTitle: (playlistId, consumeQuota) =>
+      loadCached(`title ${playlistId}`, () =>
+        provider.getPlaylistTitle(playlistId, consumeQuota),
+      ),
+    getPlaylistPage: (playlistId, pageToken, consumeQuota) =>
+      loadCached(`page ${playlistId} ${pageToken ?? ''}`, () =>
+        provider.getPlaylistPage(playlistId, pageToken, consumeQuota),
+      ),
   };
 }

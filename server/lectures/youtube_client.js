@@ -62,7 +62,8 @@ export function createYouTubeClient({
     }
   }
 
-  async function listResources(resource, parameters) {
+  async function listResources(resource, consumeQuota, parameters) {
+    await consumeQuota();
     const {status, body} = await fetchJson(resource, parameters);
     if (status !== 200) {
       const reason = body.error?.errors?.[0]?.reason;
@@ -75,11 +76,11 @@ export function createYouTubeClient({
   }
 
   // Returns one entry per id. videos.list omits private and deleted videos, which become null.
-  async function listVideos(videoIds) {
+  async function listVideos(videoIds, consumeQuota) {
     if (videoIds.length === 0) {
       return [];
     }
-    const {items = []} = await listResources('videos', {
+    const {items = []} = await listResources('videos', consumeQuota, {
       part: 'snippet,contentDetails',
       id: videoIds.join(','),
       fields: 'items(id,snippet/title,contentDetails/duration)',
@@ -91,8 +92,8 @@ export function createYouTubeClient({
   }
 
   return {
-    async getVideo(videoId) {
-      const [video] = await listVideos([videoId]);
+    async getVideo(videoId, consumeQuota) {
+      const [video] = await listVideos([videoId], consumeQuota);
       if (!video) {
         throw new ApiError(
           'lecture_not_found',
@@ -102,8 +103,8 @@ export function createYouTubeClient({
       return video;
     },
 
-    async getPlaylistTitle(playlistId) {
-      const {items = []} = await listResources('playlists', {
+    async getPlaylistTitle(playlistId, consumeQuota) {
+      const {items = []} = await listResources('playlists', consumeQuota, {
         part: 'snippet',
         id: playlistId,
       });
@@ -116,8 +117,8 @@ export function createYouTubeClient({
       return items[0].snippet.title;
     },
 
-    async getPlaylistPage(playlistId, pageToken) {
-      const page = await listResources('playlistItems', {
+    async getPlaylistPage(playlistId, pageToken, consumeQuota) {
+      const page = await listResources('playlistItems', consumeQuota, {
         part: 'contentDetails',
         playlistId,
         maxResults: PLAYLIST_PAGE_SIZE,
@@ -125,7 +126,7 @@ export function createYouTubeClient({
       });
       const videoIds = page.items.map(item => item.contentDetails.videoId);
       return {
-        entries: await listVideos(videoIds),
+        entries: await listVideos(videoIds, consumeQuota),
         totalCount: page.pageInfo.totalResults,
         nextPageToken: page.nextPageToken ?? null,
       };

@@ -70,7 +70,17 @@ async function processImage(path, contentType) {
   };
 }
 
-function sanitizeFileName(fileName = '') {
+// The app percent-encodes the name. A name that is not valid percent-encoding is kept as sent.
+function decodeFileName(encodedName) {
+  try {
+    return decodeURIComponent(encodedName);
+  } catch {
+    return encodedName;
+  }
+}
+
+function sanitizeFileName(encodedName = '') {
+  const fileName = decodeFileName(encodedName);
   const characters = [...fileName.replace(/[\p{Cc}\p{Bidi_Control}]/gu, '')];
   return characters.slice(0, MAX_FILE_NAME_LENGTH).join('').trim() || null;
 }

@@ -39,30 +39,38 @@ export function createAccountRepository(database) {
       );
     },
 
-    // Also ends every session except the current one.
-    async changePassword({accountId, passwordHash, currentSessionId}) {
-      await database.queryRows(
-        `WITH ended_sessions AS (
-           DELETE FROM sessions WHERE account_id = $1 AND id <> $3
-         )
-         UPDATE accounts SET password_hash = $2 WHERE id = $1`,
-        [accountId, passwordHash, currentSessionId],
-      );
+    // Also ends every session except the current one. The DELETE is a separate statement, so that it
+    // sees a session whose creation the UPDATE waited for.
+    changePassword({accountId, passwordHash, currentSessionId}) {
+      return database.runTransaction(async transaction => {
+        await transaction.queryRows(
+          'UPDATE accounts SET password_hash = $2 WHERE id = $1',
+          [accountId, passwordHash],
+        );
+        await transaction.queryRows(
+          'DELETE FROM sessions WHERE account_id = $1 AND id <> $2',
+          [accountId, currentSessionId],
+        );
+      });
     },
 
     // Also ends every session. Returns null unless the email and the presented code match.
     resetPassword({email, presentedCodeHash, passwordHash, recoveryCodeHash}) {
-      return database.queryFirstRow(
-        `WITH account AS (
-           UPDATE accounts SET password_hash = $3, recovery_code_hash = $4
+      return database.runTransaction(async transaction => {
+        const account = await transaction.queryFirstRow(
+          `UPDATE accounts SET password_hash = $3, recovery_code_hash = $4
            WHERE email = $1 AND recovery_code_hash = $2
-           RETURNING *
-         ), ended_sessions AS (
-           DELETE FROM sessions WHERE account_id = (SELECT id FROM account)
-         )
-         SELECT * FROM account`,
-        [email, presentedCodeHash, passwordHash, recoveryCodeHash],
-      );
+           RETURNING *`,
+          [email, presentedCodeHash, passwordHash, recoveryCodeHash],
+        );
+        if (account) {
+          await transaction.queryRows(
+            'DELETE FROM sessions WHERE account_id = $1',
+            [account.id],
+          );
+        }
+        return account;
+      });
     },
 
     deleteAccount(id) {

@@ -37,15 +37,16 @@ export function createMembershipRepository(database) {
       );
     },
 
+    // Also bars an account that has already left, which could otherwise evade its removal.
     removeMember(classroomId, accountId) {
       return database.runTransaction(async transaction => {
         await lockClassroom(transaction, classroomId);
         await transaction.queryRows(
-          `WITH membership AS (
+          `WITH ended_membership AS (
              DELETE FROM memberships WHERE classroom_id = $1 AND account_id = $2
-             RETURNING classroom_id, account_id
            )
-           INSERT INTO removals (classroom_id, account_id) SELECT * FROM membership`,
+           INSERT INTO removals (classroom_id, account_id) SELECT $1, id FROM accounts WHERE id = $2
+           ON CONFLICT DO NOTHING`,
           [classroomId, accountId],
         );
       });

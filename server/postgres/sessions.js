@@ -15,15 +15,19 @@ export function createSessionRepository(database) {
   );
 
   return {
-    createSession({accountId, tokenHash, expiresAt}) {
+    // Returns null unless `passwordHash` is still the account's, so that a login that overlaps a
+    // password change cannot outlive it.
+    createSession({accountId, passwordHash, tokenHash, expiresAt}) {
       return database.queryFirstRow(
         `WITH session AS (
-           INSERT INTO sessions (account_id, expires_at) VALUES ($1, $3) RETURNING id
+           INSERT INTO sessions (account_id, expires_at)
+           SELECT id, $3 FROM accounts WHERE id = $1 AND password_hash = $4 FOR SHARE
+           RETURNING id
          )
          INSERT INTO refresh_tokens (token_hash, session_id)
          SELECT $2, id FROM session
          RETURNING session_id AS id`,
-        [accountId, tokenHash, expiresAt],
+        [accountId, tokenHash, expiresAt, passwordHash],
       );
     },
 

@@ -40,7 +40,7 @@ export async function addAccountRoutes(app, services) {
       account,
       email: account.email,
       password: request.body[field],
-      address: request.ip,
+      address: request.rateLimitAddress,
     });
     if (!isCorrect) {
       throw new ApiError('password_incorrect', `${field} is incorrect`, {

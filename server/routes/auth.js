@@ -4,7 +4,11 @@ import {
   signUpSchema,
 } from '@scrawlback/common/input_rules.js';
 import {ApiError} from '../api_error.js';
-import {hashPassword, verifyPassword} from '../auth/passwords.js';
+import {
+  hashPassword,
+  resetPasswordAttempts,
+  verifyPassword,
+} from '../auth/passwords.js';
 import {createRecoveryCode, hashSecret} from '../auth/secrets.js';
 import {refreshSession, startSession} from '../auth/sessions.js';
 import {
@@ -27,7 +31,9 @@ export async function addAuthRoutes(app, services) {
       },
     },
     async (request, reply) => {
-      await rateLimiters.signUpByAddress.consumeAttempt(request.ip);
+      await rateLimiters.signUpByAddress.consumeAttempt(
+        request.rateLimitAddress,
+      );
       const {email, password, displayName} = request.body;
       const {recoveryCode, recoveryCodeHash} = createRecoveryCode();
       const account = await repositories.accounts.createAccount({
@@ -56,10 +62,17 @@ export async function addAuthRoutes(app, services) {
       },
     },
     async request => {
-      await rateLimiters.loginByAddress.consumeAttempt(request.ip);
+      await rateLimiters.loginByAddress.consumeAttempt(
+        request.rateLimitAddress,
+      );
       const {email, password} = request.body;
       const account = await repositories.accounts.findByEmail(email);
-      const attempt = {account, email, password, address: request.ip};
+      const attempt = {
+        account,
+        email,
+        password,
+        address: request.rateLimitAddress,
+      };
       if (!(await verifyPassword(rateLimiters, attempt))) {
         throw new ApiError(
           'invalid_credentials',
@@ -110,7 +123,9 @@ export async function addAuthRoutes(app, services) {
       },
     },
     async request => {
-      await rateLimiters.resetByAddress.consumeAttempt(request.ip);
+      await rateLimiters.resetByAddress.consumeAttempt(
+        request.rateLimitAddress,
+      );
       const {recoveryCode, recoveryCodeHash} = createRecoveryCode();
       const account = await repositories.accounts.resetPassword({
         email: request.body.email,
@@ -122,11 +137,13 @@ export async function addAuthRoutes(app, services) {
         throw new ApiError(
           'recovery_code_invalid',
           'email and recoveryCode match no account',
-          {
-            field: 'recoveryCode',
-          },
+          {field: 'recoveryCode'},
         );
       }
+      await resetPasswordAttempts(rateLimiters, {
+        email: account.email,
+        address: request.rateLimitAddress,
+      });
       return {...(await startSession(services, account)), recoveryCode};
     },
   );

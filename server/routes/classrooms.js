@@ -73,9 +73,9 @@ export async function addClassroomRoutes(app, services) {
         response: {200: classroomSchema},
       },
     },
-    async ({viewer, body, ip}) => {
+    async ({viewer, body, rateLimitAddress}) => {
       await rateLimiters.joinByAccount.consumeAttempt(viewer.account_id);
-      await rateLimiters.joinByAddress.consumeAttempt(ip);
+      await rateLimiters.joinByAddress.consumeAttempt(rateLimitAddress);
       const result = await memberships.joinByInviteCode(
         body.code,
         viewer.account_id,

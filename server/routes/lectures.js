@@ -11,9 +11,11 @@ export async function addLectureRoutes(app, {lectureProvider, rateLimiters}) {
         response: {200: lecturePageSchema},
       },
     },
-    async request => {
-      await rateLimiters.resolveByAddress.consumeAttempt(request.ip);
-      return resolveLectureLink(lectureProvider, request.query);
+    async ({query, rateLimitAddress}) => {
+      await rateLimiters.resolveByAddress.consumeAttempt(rateLimitAddress);
+      const consumeQuota = () =>
+        rateLimiters.providerQuotaByAddress.consumeAttempt(rateLimitAddress);
+      return resolveLectureLink(lectureProvider, {...query, consumeQuota});
     },
   );
 }

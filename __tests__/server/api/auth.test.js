@@ -238,6 +238,20 @@ describeApi('authentication', api => {
       expectError(await sendRefresh(user), 401, 'unauthorized');
     });
 
+    it('refuses a login that verified the old password during the reset', async () => {
+      const user = await api.signUpUser();
+      const {sessions} = api.services.repositories;
+      const {createSession} = sessions;
+      jest
+        .spyOn(sessions, 'createSession')
+        .mockImplementationOnce(async session => {
+          await sendReset(user);
+          return createSession(session);
+        });
+
+      expectError(await sendLogin(user.email), 401, 'invalid_credentials');
+    });
+
     it('replaces the used code with a new one', async () => {
       const user = await api.signUpUser();
 

@@ -135,6 +135,24 @@ describeApi('classrooms', api => {
     expect(await member.fetchBody('GET /classrooms')).toEqual({classrooms: []});
   });
 
+  it('keeps a member who left just before the removal from rejoining', async () => {
+    await member.fetchBody(`POST /classrooms/${classroom.id}/leave`);
+
+    await sendRemoval(member);
+
+    expectError(
+      await sendJoin(member, classroom.inviteCode),
+      403,
+      'removed_from_classroom',
+    );
+  });
+
+  it('accepts a repeated removal', async () => {
+    await sendRemoval(member);
+
+    expect((await sendRemoval(member)).status).toBe(204);
+  });
+
   it('admits a removed member with a regenerated code', async () => {
     await sendRemoval(member);
 

@@ -117,6 +117,40 @@ describeApi('rate limits', api => {
     );
   });
 
+  it.each([
+    ['the same IPv6 /64', '2001:db8:1:1::1', '2001:DB8:1:1:a:b:c:d', 429],
+    ['another IPv6 /64', '2001:db8:1:1::1', '2001:db8:1:2::1', 200],
+    ['its IPv4-mapped form', '192.0.2.6', '::ffff:192.0.2.6', 429],
+    ['another IPv4-mapped one', '::ffff:192.0.2.6', '::ffff:192.0.2.7', 200],
+  ])(
+    'after locking an address, answers %s (%s, %s) with %i',
+    async (description, lockedAddress, address, expectedStatus) => {
+      const user = await api.signUpUser();
+
+      await repeatTask(10, () => sendLogin(user, 'wrong', lockedAddress));
+
+      expect((await sendLogin(user, TEST_PASSWORD, address)).status).toBe(
+        expectedStatus,
+      );
+    },
+  );
+
+  it('unlocks a login when the password is reset', async () => {
+    const user = await api.signUpUser();
+    const {email, recoveryCode} = user;
+    await repeatTask(10, () => sendLogin(user, 'wrong', '192.0.2.8'));
+
+    await api.anonymous.fetchBody(
+      'POST /auth/reset',
+      {email, recoveryCode, newPassword: 'new password'},
+      {'x-forwarded-for': '192.0.2.8'},
+    );
+
+    expect((await sendLogin(user, 'new password', '192.0.2.8')).status).toBe(
+      200,
+    );
+  });
+
   it('locks a login after 100 wrong passwords from different addresses', async () => {
     await repeatTask(100, index =>
       sendLogin({email: 'locked@example.com'}, 'wrong', `198.51.100.${index}`),

@@ -134,6 +134,16 @@ describeApi('uploads', api => {
     await expectRefusal(form, 400, 'invalid_request');
   });
 
+  it.each([
+    [encodeURIComponent('Week 1: 行列 "A".pdf'), 'Week 1: 行列 "A".pdf'],
+    ['100% 行列 %41.pdf', '100% 行列 %41.pdf'],
+    ['a%00b.pdf', 'ab.pdf'],
+  ])('reads the PDF name %s as %s', async (encodedName, expectedName) => {
+    const upload = await user.uploadFile(createPdf(), encodedName);
+
+    expect(upload.fileName).toBe(expectedName);
+  });
+
   it("keeps a PDF's name in any script", async () => {
     const upload = await user.uploadFile(createPdf(), '線形代数 Лекция 1.pdf');
 

@@ -24,9 +24,11 @@ export function createDevLectureProvider(environment) {
   }
 
   return {
-    getVideo: id => selectProvider(id).getVideo(id),
-    getPlaylistTitle: id => selectProvider(id).getPlaylistTitle(id),
-    getPlaylistPage: (id, pageToken) =>
-      selectProvider(id).getPlaylistPage(id, pageToken),
+    getVideo: (id, consumeQuota) =>
+      selectProvider(id).getVideo(id, consumeQuota),
+    getPlaylistTitle: (id, consumeQuota) =>
+      selectProvider(id).getPlaylistTitle(id, consumeQuota),
+    getPlaylistPage: (id, pageToken, consumeQuota) =>
+      selectProvider(id).getPlaylistPage(id, pageToken, consumeQuota),
   };
 }

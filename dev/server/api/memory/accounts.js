@@ -20,8 +20,10 @@ export function createAccountRepository(tables) {
       return accounts.findRow({id});
     },
 
+    // Returns a copy, which keeps the password_hash that a login verifies.
     async findByEmail(email) {
-      return accounts.findRow({email});
+      const account = accounts.findRow({email});
+      return account && {...account};
     },
 
     async updateDisplayName(id, displayName) {

@@ -34,9 +34,8 @@ export function createMembershipRepository(tables) {
 
     async removeMember(classroomId, accountId) {
       const key = createKey(classroomId, accountId);
-      if (memberships.deleteRows(key) > 0) {
-        removals.insertRow(key);
-      }
+      memberships.deleteRows(key);
+      removals.insertRowIfAbsent(key);
     },
 
     async leaveClassroom(classroomId, accountId) {

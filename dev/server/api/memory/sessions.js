@@ -1,14 +1,17 @@
 import {findRole} from './memberships.js';
 
 export function createSessionRepository(tables) {
-  const {classrooms, refreshTokens, sessions} = tables;
+  const {accounts, classrooms, refreshTokens, sessions} = tables;
 
   function findSessionId(tokenHash) {
     return refreshTokens.findRow({token_hash: tokenHash})?.session_id;
   }
 
   return {
-    async createSession({accountId, tokenHash, expiresAt}) {
+    async createSession({accountId, passwordHash, tokenHash, expiresAt}) {
+      if (!accounts.findRow({id: accountId, password_hash: passwordHash})) {
+        return null;
+      }
       const session = sessions.insertRow({
         account_id: accountId,
         expires_at: expiresAt,

@@ -43,7 +43,6 @@ class Table {
     const deletedRows = new Set(this.listRows(condition));
     this.rows = this.rows.filter(row => !deletedRows.has(row));
     deletedRows.forEach(row => this.onDelete(row));
-    return deletedRows.size;
   }
 }
 
