@@ -1,8 +1,12 @@
 import '../../test/device/native_modules';
 
+import {getDocumentAsync} from 'expo-document-picker';
+
 import {documentPicker} from '../../src/device/document_picker';
 import {files} from '../../src/device/files';
 import {disk, nativeFileSystem} from '../../test/device/file_system';
+
+jest.mock('expo-document-picker', () => ({getDocumentAsync: jest.fn()}));
 
 const PATH = 'documents/images/a.jpg';
 const BYTES = Uint8Array.of(0, 1, 128, 255);
@@ -93,8 +97,11 @@ it('percent-encodes the file name in a URI', () => {
 
 describe('documentPicker', () => {
   it('copies the picked file into the cache', async () => {
-    disk.set('content://downloads/7', Buffer.from(BYTES));
-    nativeFileSystem.pickFile.mockResolvedValueOnce(['content://downloads/7']);
+    disk.set('/app/Caches/DocumentPicker/7.zip', Buffer.from(BYTES));
+    getDocumentAsync.mockResolvedValueOnce({
+      canceled: false,
+      assets: [{uri: 'file:///app/Caches/DocumentPicker/7.zip'}],
+    });
 
     const path = await documentPicker.pickFile();
 
@@ -103,6 +110,8 @@ describe('documentPicker', () => {
   });
 
   it('returns null when the user cancels', async () => {
+    getDocumentAsync.mockResolvedValueOnce({canceled: true, assets: null});
+
     expect(await documentPicker.pickFile()).toBeNull();
   });
 });

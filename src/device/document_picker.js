@@ -1,18 +1,22 @@
-import {copyFile, pickFile} from '@dr.pogodin/react-native-fs';
+import {moveFile} from '@dr.pogodin/react-native-fs';
 import {randomUUID} from 'expo-crypto';
+import {getDocumentAsync} from 'expo-document-picker';
 
+import {parseFileUri} from './file_paths';
 import {writeFileAtomically} from './files';
 
+// react-native-fs has a picker too, but it stops answering once Android recreates the activity.
 export const documentPicker = {
   async pickFile() {
-    // A content:// URI on Android and a bookmark:// URI on iOS. copyFile accepts both.
-    const [uri] = await pickFile();
-    if (!uri) {
+    const {canceled, assets} = await getDocumentAsync({
+      copyToCacheDirectory: true,
+    });
+    if (canceled) {
       return null;
     }
     const path = `cache/picked_files/${randomUUID()}`;
     await writeFileAtomically(path, temporaryPath =>
-      copyFile(uri, temporaryPath),
+      moveFile(parseFileUri(assets[0].uri), temporaryPath),
     );
     return path;
   },

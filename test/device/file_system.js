@@ -74,9 +74,6 @@ export const nativeFileSystem = {
   writeFile: jest.fn(async (path, base64) =>
     setContent(path, Buffer.from(base64, 'base64')),
   ),
-  copyFile: async (source, destination) =>
-    setContent(destination, getContent(source)),
-  pickFile: jest.fn(async () => []),
   uploadFiles: startTransfer,
   downloadFile: startTransfer,
   onUploadProgress: addProgressListener,
