@@ -2,7 +2,7 @@
 import {QueryCache, QueryClient} from '@tanstack/react-query';
 import {getFeedKey} from './FeedCache';
 
-export const POLL_INTERVAL_MS = 3000;
+const FEED_POLL_INTERVAL_MS = 3000;
 // An owner who shows the invite code sees people join.
 const MEMBERS_POLL_INTERVAL_MS = 10000;
 
@@ -54,6 +54,6 @@ export function createFeedQuery(feedCache, classroomId) {
   return {
     queryKey: getFeedKey(classroomId),
     queryFn: () => feedCache.fetchFeed(classroomId),
-    refetchInterval: POLL_INTERVAL_MS,
+    refetchInterval: FEED_POLL_INTERVAL_MS,
   };
 }

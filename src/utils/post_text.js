@@ -1,9 +1,14 @@
 import {parseLectureLink} from '@scrawlback/common/lecture_link.js';
 
 const MAX_LECTURE_CARDS = 3;
-// The last character class leaves a sentence's closing punctuation out of the link.
-const LINK_PATTERN =
-  /(\b(?:https?:\/\/|www\.|(?:m\.)?youtube\.com\/|youtu\.be\/)[\w.~:/?#@!$&*+,;=%-]*[\w/=-])/i;
+const LINK_PREFIX =
+  /\b(?:https?:\/\/|www\.|(?:m\.)?youtube\.com\/|youtu\.be\/)/;
+// Parentheses count only in pairs, and a sentence's closing punctuation stays out of the link.
+const LINK_REMAINDER = /[\w.~:/?#@!$&*+,;=%-]*[\w/=-](?:\([\w%-]*\))?/;
+const LINK_PATTERN = new RegExp(
+  `(${LINK_PREFIX.source}${LINK_REMAINDER.source})`,
+  'i',
+);
 
 // Returns [{text, url}], where url is null for ordinary text.
 function splitAtLinks(text) {

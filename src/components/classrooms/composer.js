@@ -16,6 +16,10 @@ import {createThemedStyles, TOUCH_TARGET, useColors} from '../theme/theme';
 import {DraftAttachments} from './draft_attachments';
 import {DraftStatus} from './draft_status';
 
+const LINE_HEIGHT = 22;
+const INPUT_PADDING = 11;
+const MAX_FONT_SCALE = 2;
+
 const AttachButton = observer(function AttachButton({draft}) {
   const {t} = useTranslation();
   const {feedback} = useStore();
@@ -59,11 +63,19 @@ const AttachButton = observer(function AttachButton({draft}) {
 export const Composer = observer(function Composer({
   draft,
   isReadOnly = false,
+  minLineCount = 1,
   autoFocus,
   onPosted,
 }) {
   const {t} = useTranslation();
-  const {height} = useWindowDimensions();
+  const {height, fontScale} = useWindowDimensions();
+  const lineHeight = LINE_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE);
+  const minHeight = Math.max(
+    TOUCH_TARGET,
+    minLineCount * lineHeight + 2 * INPUT_PADDING,
+  );
+  const maxHeight =
+    draft.text === '' ? minHeight : Math.max(minHeight, height / 5);
   const colors = useColors();
   const styles = useStyles();
 
@@ -92,10 +104,10 @@ export const Composer = observer(function Composer({
           aria-label={t('composer.placeholder')}
           placeholder={t('composer.placeholder')}
           placeholderTextColor={colors.secondaryText}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           value={draft.text}
           onChangeText={draft.setText}
-          style={[styles.input, {maxHeight: height / 5}]}
+          style={[styles.input, {minHeight, maxHeight}]}
         />
         {draft.is_busy ? (
           <ActivityIndicator
@@ -133,12 +145,12 @@ const useStyles = createThemedStyles(colors => ({
   },
   input: {
     flex: 1,
-    minHeight: TOUCH_TARGET,
     paddingHorizontal: 16,
-    paddingTop: 11,
-    paddingBottom: 11,
+    paddingTop: INPUT_PADDING,
+    paddingBottom: INPUT_PADDING,
     borderRadius: TOUCH_TARGET / 2,
     fontSize: 16,
+    verticalAlign: 'top',
     color: colors.text,
     backgroundColor: colors.surface,
   },

@@ -1,12 +1,16 @@
+import {useWindowDimensions} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {Composer} from '../classrooms/composer';
 import {useStore} from '../hooks/store_context';
 import {Sheet, useCloseSheet} from './sheet';
 
+const MIN_WINDOW_HEIGHT_FOR_TALL_INPUT = 500;
+
 // A classroom's composer, outside its feed. Closing the sheet keeps the draft.
 export function QuestionSheet({payload: {classroom, draft}}) {
   const {t} = useTranslation();
   const {feedback} = useStore();
+  const {height} = useWindowDimensions();
   const closeSheet = useCloseSheet();
 
   function handlePosted() {
@@ -16,7 +20,12 @@ export function QuestionSheet({payload: {classroom, draft}}) {
 
   return (
     <Sheet title={classroom.name} isScrollable={false}>
-      <Composer autoFocus draft={draft} onPosted={handlePosted} />
+      <Composer
+        autoFocus
+        minLineCount={height < MIN_WINDOW_HEIGHT_FOR_TALL_INPUT ? 2 : 5}
+        draft={draft}
+        onPosted={handlePosted}
+      />
     </Sheet>
   );
 }

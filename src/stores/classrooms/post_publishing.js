@@ -41,11 +41,11 @@ function matchesDraft(post, draft, text) {
 export async function publishDraft(draft, api, text) {
   try {
     const post = await uploadAndCreatePost(draft, api, text);
+    // Any other post came from an attempt whose response was lost. The user has changed the draft
+    // since, and classmates may have read that post, so it stays and the draft becomes a new one.
     if (matchesDraft(post, draft, text)) {
       return post;
     }
-    // An attempt whose response was lost created this post, and the user edited the draft since.
-    await api.deletePost(post.id);
   } catch (error) {
     // The server deletes an upload that stays unattached for a day.
     if (error.code !== 'attachment_invalid') {

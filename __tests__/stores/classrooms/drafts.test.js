@@ -1,0 +1,163 @@
+import {MAX_ATTACHMENT_BYTES} from '@scrawlback/common/limits.js';
+import {
+  countRequests,
+  createPickedImage,
+  fillDraft,
+  getDraft,
+  listFilePaths,
+  pollFeed,
+  pollPostTexts,
+  restartDevice,
+  sendPost,
+  startClassroom,
+} from '../../../test/classrooms';
+import {seedNote} from '../../../test/repositories';
+
+let server, owner, member, classroom;
+
+beforeEach(async () => {
+  ({server, owner, member, classroom} = await startClassroom());
+});
+
+async function sendWithFailure(mode, content) {
+  const draft = await fillDraft(member, classroom, content);
+  await server.failRequests({method: 'POST', path: '/posts', mode, count: 1});
+  await draft.sendPost();
+  return draft;
+}
+
+describe('sending', () => {
+  it('uploads only the remainder, and creates one post, after the third of five uploads failed', async () => {
+    const draft = await fillDraft(member, classroom, {imageCount: 5});
+    await server.failRequests({path: '/media', skipCount: 2, count: 1});
+    await draft.sendPost();
+    await server.clearRequests();
+
+    await draft.sendPost();
+
+    expect(await countRequests(server, 'POST', '/media')).toBe(3);
+    const posts = await pollFeed(owner, classroom);
+    expect(posts.map(post => post.attachments.length)).toEqual([5]);
+  });
+
+  it('creates one post when a response is lost and the app restarts', async () => {
+    await sendWithFailure('lost_response', {text: 'Once', imageCount: 1});
+
+    const post = await getDraft(
+      await restartDevice(member),
+      classroom,
+    ).sendPost();
+
+    expect(await pollFeed(owner, classroom)).toEqual([post]);
+  });
+
+  it('keeps the earlier post and sends the new text when the draft changes after a lost response', async () => {
+    const draft = await sendWithFailure('lost_response', {
+      text: 'First',
+      imageCount: 1,
+    });
+
+    draft.setText('Second');
+    await draft.sendPost();
+
+    expect(await pollFeed(owner, classroom)).toMatchObject([
+      {text: 'First'},
+      {text: 'Second', attachments: [{kind: 'image'}]},
+    ]);
+  });
+
+  it('uploads again what the server no longer has', async () => {
+    const draft = await fillDraft(member, classroom, {imageCount: 1});
+    draft.recordUpload(
+      draft.attachments[0].path,
+      `/media/${member.services.crypto.createUuid()}`,
+    );
+
+    const post = await draft.sendPost();
+
+    expect(post.attachments).toHaveLength(1);
+  });
+
+  it('keeps a failed draft across a restart and a purge of the cache', async () => {
+    await sendWithFailure('disconnect', {text: 'Kept', imageCount: 1});
+    await member.services.files.deletePath('cache');
+
+    const draft = getDraft(await restartDevice(member), classroom);
+
+    expect(draft.text).toBe('Kept');
+    expect(listFilePaths(member)).toEqual([draft.attachments[0].path]);
+  });
+
+  it('keeps what the user types while the post is being sent', async () => {
+    const draft = await fillDraft(member, classroom, {text: 'First'});
+
+    const sending = draft.sendPost();
+    draft.setText('First Second');
+    await sending;
+
+    expect(draft.text).toBe('Second');
+  });
+
+  it('posts the same text twice when it is written twice', async () => {
+    await sendPost(member, classroom, {text: 'Yes'});
+    await sendPost(member, classroom, {text: 'Yes'});
+
+    expect(await pollPostTexts(owner, classroom)).toEqual(['Yes', 'Yes']);
+  });
+
+  it('deletes the files of a sent draft', async () => {
+    await sendPost(member, classroom, {imageCount: 2});
+
+    expect(listFilePaths(member)).toEqual([]);
+  });
+
+  it('refuses text of 2,001 characters before uploading anything', async () => {
+    const draft = await fillDraft(member, classroom, {
+      text: 'a'.repeat(2001),
+      imageCount: 1,
+    });
+
+    await draft.sendPost();
+
+    expect(draft.failure.error.code).toBe('post_too_long');
+    expect(await countRequests(server, 'POST', '/media')).toBe(0);
+  });
+});
+
+describe('attaching', () => {
+  it('refuses a sixth attachment', async () => {
+    const draft = await fillDraft(member, classroom, {imageCount: 5});
+
+    await draft.attachImages();
+
+    expect(draft.attachments).toHaveLength(5);
+    expect(draft.failure.error.code).toBe('too_many_attachments');
+  });
+
+  it('refuses an oversized image and keeps the others', async () => {
+    const draft = getDraft(member, classroom);
+    const image = createPickedImage();
+    member.services.imagePicker.chooseImages = async () => [
+      {...image, bytes: new Uint8Array(MAX_ATTACHMENT_BYTES + 1)},
+      image,
+    ];
+
+    await draft.attachImages();
+
+    expect(draft.attachments).toHaveLength(1);
+    expect(draft.failure.error.code).toBe('file_too_large');
+  });
+
+  it('posts a note as a PDF that is named after it', async () => {
+    const draft = getDraft(member, classroom);
+    const {noteId} = seedNote(member.repositories);
+    member.store.notifyDataChanged();
+
+    await draft.attachNote(noteId);
+
+    expect(draft.failure).toBeNull();
+    expect((await draft.sendPost()).attachments).toMatchObject([
+      {kind: 'pdf', fileName: 'Week 1.pdf'},
+    ]);
+  });
+});

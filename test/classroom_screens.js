@@ -1,0 +1,32 @@
+import {notifyManager} from '@tanstack/react-query';
+import {act, screen} from '@testing-library/react-native';
+import {
+  openTab,
+  PHONE_SIZE,
+  pressButton,
+  pressControl,
+  renderApp,
+} from './screens';
+import {terminateStore} from './store';
+
+// A poll can finish at any point of a test, so its render gets its own act scope.
+notifyManager.setNotifyFunction(act);
+
+// Relaunches a device of test/classrooms.js with its screens.
+export function renderDevice({store, services}, windowSize = PHONE_SIZE) {
+  terminateStore(store);
+  return renderApp(services, windowSize);
+}
+
+export async function renderClassroom(device) {
+  const app = await renderDevice(device);
+  await openTab('Classrooms');
+  await pressButton(/^Physics, /);
+  await screen.findByLabelText('Write a post');
+  return app;
+}
+
+export async function chooseMenuAction(buttonName, actionTitle) {
+  await pressButton(buttonName);
+  await pressControl('menuitem', actionTitle);
+}
