@@ -18,7 +18,7 @@ function convertToPageBounds([left, bottom, right, top], [width, height]) {
 export function readPdfPages(pdfBytes, scale = 1) {
   const output = execFileSync(
     process.execPath,
-    [path.join(__dirname, 'pdf_reader.mjs'), String(scale)],
+    [path.join(__dirname, 'pdf_reader.js'), String(scale)],
     {input: pdfBytes, encoding: 'utf8', maxBuffer: Infinity},
   );
   return JSON.parse(output).map(({size, imageCount, links, png}) => ({

@@ -108,15 +108,25 @@ function intersectsSegment(bounds, start, end) {
 // Whether bounds overlaps the area of the closed polygon lassoPoints. The non-zero rule keeps
 // an area that the lasso circles twice inside.
 export function intersectsLassoPolygon(bounds, lassoPoints) {
+  const top = bounds.y;
+  const bottom = bounds.y + bounds.h;
+  const pointCount = lassoPoints.length;
   let windingNumber = 0;
-  for (let index = 0; index < lassoPoints.length; index++) {
-    const start = lassoPoints[index];
-    const end = lassoPoints[(index + 1) % lassoPoints.length];
+  let end = lassoPoints[pointCount - 1];
+  for (let index = 0; index < pointCount; index++) {
+    const start = end;
+    end = lassoPoints[index];
+    if (
+      (start.y < top && end.y < top) ||
+      (start.y > bottom && end.y > bottom)
+    ) {
+      continue;
+    }
     if (intersectsSegment(bounds, start, end)) {
       return true;
     }
-    const direction = Number(end.y > bounds.y) - Number(start.y > bounds.y);
-    if (direction && direction * computeCrossProduct(start, end, bounds) > 0) {
+    const direction = Number(end.y > top) - Number(start.y > top);
+    if (direction * computeCrossProduct(start, end, bounds) > 0) {
       windingNumber += direction;
     }
   }

@@ -1,9 +1,9 @@
-import {getUnionBounds, inflateBounds} from '../ink/item_bounds';
+import {getUnionBounds} from '../ink/item_bounds';
 import {PAGE_BOUNDS} from '../ink/page_size';
 import {
-  beginLayer,
   clipToBounds,
   createOutlinePath,
+  expandToPixels,
   getPaint,
 } from './skia_objects';
 import {getStrokeStyle} from './stroke_style';
@@ -41,18 +41,23 @@ export class LiveStrokeRenderer {
     const path = createOutlinePath(outline);
     const saveCount = canvas.save();
     clipToBounds(canvas, PAGE_BOUNDS);
+    clipToBounds(canvas, expandToPixels(this.getBoundsWith(path), this.scale));
     // A translucent stroke's parts are joined in an opaque layer, or their overlaps would be darker.
     const needsLayer = this.style.opacity < 1 && this.finishedCount > 0;
     if (needsLayer) {
-      const bounds = getUnionBounds([this.finishedBounds, getPathBounds(path)]);
-      const layerBounds = inflateBounds(bounds, 1 / this.scale);
-      beginLayer(canvas, getPaint(this.style), layerBounds);
+      canvas.saveLayer(getPaint(this.style));
     }
     this.tiles.forEach(tile => tile.drawImage(canvas, {isOpaque: false}));
     const paint = needsLayer ? this.getOpaquePaint() : getPaint(this.style);
     canvas.drawPath(path, paint);
     canvas.restoreToCount(saveCount);
     path.dispose();
+  }
+
+  // The bounds of the finished parts and path together.
+  getBoundsWith(path) {
+    const bounds = getPathBounds(path);
+    return getUnionBounds([bounds, this.finishedBounds ?? bounds]);
   }
 
   getOpaquePaint() {
@@ -72,10 +77,7 @@ export class LiveStrokeRenderer {
           canvas.drawPath(path, this.getOpaquePaint()),
         );
     });
-    this.finishedBounds = getUnionBounds([
-      this.finishedBounds ?? bounds,
-      bounds,
-    ]);
+    this.finishedBounds = this.getBoundsWith(path);
     path.dispose();
   }
 

@@ -15,7 +15,12 @@ import {
 import {ImageCache} from './image_cache';
 import {getItemOpacity} from './page_content';
 import {layoutParagraph} from './paragraph';
-import {beginLayer, getPaint, getStrokePath, getSvgPath} from './skia_objects';
+import {
+  clipToBounds,
+  getPaint,
+  getStrokePath,
+  getSvgPath,
+} from './skia_objects';
 import {getStrokeStyle} from './stroke_style';
 
 // Covers borders and shadows, in page points.
@@ -96,8 +101,9 @@ class PageRenderer {
   drawElement(canvas, element, opacity) {
     const saveCount = canvas.save();
     if (opacity < 1) {
-      const paint = getPaint({color: '#000000', opacity});
-      beginLayer(canvas, paint, this.getPaintBounds(element));
+      // The clip sizes the layer. The native saveLayer reads its own bounds argument after freeing it.
+      clipToBounds(canvas, this.getPaintBounds(element));
+      canvas.saveLayer(getPaint({color: '#000000', opacity}));
     }
     canvas.translate(element.x, element.y);
     canvas.rotate(element.rotation, element.w / 2, element.h / 2);

@@ -39,13 +39,6 @@ export function clipToBounds(canvas, bounds) {
   canvas.clipRect(toSkiaRect(bounds), ClipOp.Intersect, false);
 }
 
-// Starts a layer that is composited with paint on restore. The clip limits its size because the
-// native saveLayer reads a plain rectangle argument after freeing it.
-export function beginLayer(canvas, paint, bounds) {
-  clipToBounds(canvas, bounds);
-  canvas.saveLayer(paint);
-}
-
 // Converts a flat x, y polygon in one native call. The caller disposes the path.
 export function createOutlinePath(outline) {
   const {length} = outline;

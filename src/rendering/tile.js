@@ -4,11 +4,12 @@ import {
   MipmapMode,
   Skia,
 } from '@shopify/react-native-skia';
-import {getIntersectionBounds, getUnionBounds} from '../ink/item_bounds';
+import {getIntersectionBounds} from '../ink/item_bounds';
 import {PAGE_HEIGHT, PAGE_WIDTH} from '../ink/page_size';
 import {clipToBounds, expandToPixels, toSkiaRect} from './skia_objects';
 
 const TILE_SIZE_PX = 256;
+const TILE_RECT = {x: 0, y: 0, width: TILE_SIZE_PX, height: TILE_SIZE_PX};
 
 let workspace;
 
@@ -63,8 +64,6 @@ export class Tile {
     this.leftPx = column * TILE_SIZE_PX;
     this.topPx = row * TILE_SIZE_PX;
     this.bounds = {x: column * size, y: row * size, w: size, h: size};
-    // The part of bounds that has been drawn on.
-    this.paintedBounds = null;
     this.image = null;
   }
 
@@ -92,25 +91,14 @@ export class Tile {
     }
     this.image?.dispose();
     this.image = surface.makeImageSnapshot();
-    this.paintedBounds = getUnionBounds([
-      this.paintedBounds ?? clipBounds,
-      clipBounds,
-    ]);
   }
 
   drawImage(canvas, {isOpaque}) {
     const {copyPaint, blendPaint} = getWorkspace();
-    const {scale, paintedBounds} = this;
-    const sourceRect = {
-      x: Math.round(paintedBounds.x * scale) - this.leftPx,
-      y: Math.round(paintedBounds.y * scale) - this.topPx,
-      width: Math.round(paintedBounds.w * scale),
-      height: Math.round(paintedBounds.h * scale),
-    };
     canvas.drawImageRectOptions(
       this.image,
-      sourceRect,
-      toSkiaRect(paintedBounds),
+      TILE_RECT,
+      toSkiaRect(this.bounds),
       FilterMode.Linear,
       MipmapMode.None,
       isOpaque ? copyPaint : blendPaint,

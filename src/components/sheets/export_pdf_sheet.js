@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {parsePageNumber} from '../../export/page_range';
@@ -15,6 +15,8 @@ import {createThemedStyles} from '../theme/theme';
 import {Sheet, useCloseSheet} from './sheet';
 
 const THUMBNAIL_WIDTH = 64;
+// In a shorter window, the summary would push the page range out of view.
+const MIN_SUMMARY_WINDOW_HEIGHT = 520;
 
 function NoteSummary({title, pages}) {
   const {t} = useTranslation();
@@ -56,7 +58,10 @@ export function ExportPdfSheet({payload: {noteId}}) {
       lastPageText: String(pages.length),
     },
   });
+  const {height} = useWindowDimensions();
   const isExporting = progress !== null;
+  const showsRange = !isExporting && pages.length > 1;
+  const showsSummary = !showsRange || height >= MIN_SUMMARY_WINDOW_HEIGHT;
 
   const submitForm = handleSubmit(async values => {
     const range = values.hasRange
@@ -81,7 +86,7 @@ export function ExportPdfSheet({payload: {noteId}}) {
 
   return (
     <Sheet title={t('library.exportPdf')} footer={footer}>
-      <NoteSummary title={note.title} pages={pages} />
+      {showsSummary && <NoteSummary title={note.title} pages={pages} />}
       {errorMessage && <Banner isError icon="warning" message={errorMessage} />}
       {isExporting && (
         <View style={styles.progress}>
@@ -91,7 +96,7 @@ export function ExportPdfSheet({payload: {noteId}}) {
           <ProgressLine fraction={progress} label={t('export.creating')} />
         </View>
       )}
-      {!isExporting && pages.length > 1 && (
+      {showsRange && (
         <PageRangeFields control={control} pageCount={pages.length} />
       )}
     </Sheet>

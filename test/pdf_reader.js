@@ -1,13 +1,13 @@
-// node pdf_reader.mjs SCALE < file.pdf prints each page as JSON. pdf.js is an ES module that Jest cannot load.
-import {buffer} from 'node:stream/consumers';
-import {
-  getDocument,
-  OPS,
-  VerbosityLevel,
-} from 'pdfjs-dist/legacy/build/pdf.mjs';
+// node pdf_reader.js SCALE < file.pdf prints each page as JSON. pdf.js is an ES module that Jest cannot load.
+const {buffer} = require('node:stream/consumers');
+
+const PAGE_WIDTH = 768;
+const pdfJsImport = import('pdfjs-dist/legacy/build/pdf.mjs');
 
 async function rasterizePage(pdfDocument, page, scale) {
-  const viewport = page.getViewport({scale: (768 * scale) / page.view[2]});
+  const viewport = page.getViewport({
+    scale: (PAGE_WIDTH * scale) / page.view[2],
+  });
   const {canvas, context} = pdfDocument.canvasFactory.create(
     Math.round(viewport.width),
     Math.round(viewport.height),
@@ -17,6 +17,7 @@ async function rasterizePage(pdfDocument, page, scale) {
 }
 
 async function readPage(pdfDocument, page, scale) {
+  const {OPS} = await pdfJsImport;
   const annotations = await page.getAnnotations();
   const {fnArray: operators} = await page.getOperatorList();
   return {
@@ -28,6 +29,7 @@ async function readPage(pdfDocument, page, scale) {
 }
 
 async function printPages(scale) {
+  const {getDocument, VerbosityLevel} = await pdfJsImport;
   const pdfDocument = await getDocument({
     data: new Uint8Array(await buffer(process.stdin)),
     stopAtErrors: true,
