@@ -29,6 +29,7 @@
         display: flex;
         flex: 1;
         min-height: 0;
+        overflow: clip;
       }
       #root :is(input, textarea):focus {
         outline: none;

@@ -94,5 +94,5 @@ export const Main = observer(function Main({store}) {
 });
 
 const styles = StyleSheet.create({
-  layer: {flex: 1, overflow: 'hidden'},
+  layer: {flex: 1},
 });
