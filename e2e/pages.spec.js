@@ -61,6 +61,20 @@ test('7. Page management', async ({page}) => {
   expect(await listPageIds(page)).toEqual([thirdId]);
 });
 
+test('a page can be dragged in a scrolled page panel', async ({page}) => {
+  await pressButton(page, 'Pages');
+  for (let pageCount = 1; pageCount < 12; pageCount++) {
+    await pressButton(page, 'New page');
+  }
+  const lastId = (await listPageIds(page)).at(-1);
+
+  await dragThumbnail(page, 12, 11);
+
+  await expect
+    .poll(async () => (await listPageIds(page)).indexOf(lastId))
+    .toBe(10);
+});
+
 test('8. Background change', async ({page}) => {
   const strokeQuery = 'SELECT hex(points) FROM strokes';
   await drawRectangle(page, {x: 100, y: 100, w: 200, h: 100});
