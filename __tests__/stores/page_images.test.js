@@ -93,10 +93,13 @@ describe('page images', () => {
     expect(listCachedPaths(app)).toEqual([]);
   });
 
-  it('waits for the pen to lift before rendering', async () => {
+  it.each([
+    ['during a stroke', editor => editor.setWriting(true)],
+    ['between two strokes', editor => addLine(editor)],
+  ])('postpones rendering %s', async (_, startWriting) => {
     const app = await openTestEditor();
+    startWriting(app.editor);
     const listItems = jest.spyOn(app.repositories.items, 'listItems');
-    app.editor.setWriting(true);
 
     const request = loadImageUri(app);
     await yieldToEventLoop();

@@ -193,6 +193,9 @@ export const ElementStore = types
 
       // Editing restarts at the cell, so that it scrolls into view and gets its own undo entry.
       selectCell(cell) {
+        if (!self.is_editing) {
+          return;
+        }
         const {page_id, element_id} = self.editor.editing_target;
         const point = getCellCenter(self.edited_element, cell, fonts);
         self.editor.beginElementEditing(page_id, element_id, point);

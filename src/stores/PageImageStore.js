@@ -6,6 +6,8 @@ import {forEachInTimeSlices, yieldToEventLoop} from '../rendering/time_slicing';
 
 const CACHE_DIRECTORY = 'cache/page_images';
 const CLEANUP_DELAY_MS = 5000;
+// Longer than the pause between two strokes or keystrokes.
+const EDIT_IDLE_TIMEOUT_MS = 800;
 // Widths are rounded up to a step, so that similar sizes share a file.
 const WIDTH_STEP_PX = 128;
 const MAX_WIDTH_PX = 1280;
@@ -29,7 +31,12 @@ function roundWidth(widthPx) {
 // Thumbnails and crops of saved pages, rendered on demand and cached on disk by page revision.
 export const PageImageStore = types
   .model('PageImageStore', {})
+  .volatile(() => ({has_recent_edit: false}))
   .views(self => ({
+    get is_user_editing() {
+      const {editor} = getRoot(self).workspace;
+      return editor !== null && (editor.is_writing || self.has_recent_edit);
+    },
     canShowPage(pageId) {
       const {pages, notes} = getEnv(self).repositories;
       const page = pages.getPage(pageId);
@@ -43,18 +50,17 @@ export const PageImageStore = types
     const {files, fonts, repositories} = getEnv(self);
     let lastTask = Promise.resolve();
     let cleanupTimer = null;
+    let idleTimer = null;
 
-    // Tasks run one at a time, and none starts during a stroke.
+    // Tasks run one at a time, and none starts while the user writes or types.
     function enqueueTask(task, signal) {
+      const isNeeded = () => isAlive(self) && !signal?.aborted;
       const result = lastTask.then(async () => {
-        if (signal?.aborted) {
-          return null;
+        if (isNeeded()) {
+          await yieldToEventLoop();
+          await when(() => !isAlive(self) || !self.is_user_editing);
         }
-        await yieldToEventLoop();
-        await when(
-          () => !isAlive(self) || !getRoot(self).workspace.editor?.is_writing,
-        );
-        return isAlive(self) ? task() : null;
+        return isNeeded() ? task() : null;
       });
       // The caller receives the rejection through result.
       lastTask = result.catch(() => {});
@@ -94,6 +100,17 @@ export const PageImageStore = types
       return path;
     }
 
+    function handleSaveCountChange(saveCount, previousSaveCount) {
+      if (saveCount > previousSaveCount) {
+        self.setRecentEdit(true);
+        clearTimeout(idleTimer);
+        idleTimer = setTimeout(
+          () => self.setRecentEdit(false),
+          EDIT_IDLE_TIMEOUT_MS,
+        );
+      }
+    }
+
     function scheduleCleanup() {
       clearTimeout(cleanupTimer);
       cleanupTimer = setTimeout(
@@ -108,7 +125,21 @@ export const PageImageStore = types
           self,
           reaction(() => getRoot(self).data_revision, scheduleCleanup),
         );
-        addDisposer(self, () => clearTimeout(cleanupTimer));
+        addDisposer(
+          self,
+          reaction(
+            () => getRoot(self).workspace.editor?.save_count,
+            handleSaveCountChange,
+          ),
+        );
+        addDisposer(self, () => {
+          clearTimeout(cleanupTimer);
+          clearTimeout(idleTimer);
+        });
+      },
+
+      setRecentEdit(hasRecentEdit) {
+        self.has_recent_edit = hasRecentEdit;
       },
 
       // Resolves to null if the page is gone, its notebook is locked, or signal aborts the render.

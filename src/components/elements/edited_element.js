@@ -18,7 +18,7 @@ const ARTWORK_MARGIN = 32;
 function getBoxStyle({x, y, w, h}, scale) {
   return {
     position: 'absolute',
-    start: x * scale,
+    left: x * scale,
     top: y * scale,
     width: w * scale,
     height: h * scale,

@@ -36,7 +36,7 @@ export function ElementTextInput({
         isHighlighted && styles.highlighted,
         isRightToLeftText(text) ? styles.rightToLeft : styles.leftToRight,
         {
-          start: box.x * scale,
+          left: box.x * scale,
           top: box.y * scale,
           width: box.w * scale,
           height: box.h * scale,

@@ -52,7 +52,7 @@ export const Toolbar = observer(function Toolbar({
         <>
           <ToolButtons />
           {hasInsertButton && <InsertSheetButton editor={editor} />}
-          <QuickStyles />
+          {placement !== 'header' && <QuickStyles />}
         </>
       )}
       <TimestampButton />
@@ -65,11 +65,12 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: 8,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     borderColor: colors.divider,
   },
   top: {height: TOOLBAR_HEIGHT, borderBottomWidth: StyleSheet.hairlineWidth},
   bottom: {height: TOOLBAR_HEIGHT, borderTopWidth: StyleSheet.hairlineWidth},
-  header: {flexBasis: 352},
+  header: {paddingHorizontal: 4},
   headerWithoutTitle: {flexBasis: '100%', flexShrink: 1},
   doneButton: {backgroundColor: colors.accent},
   options: {flex: 1, marginHorizontal: 6},
