@@ -1,6 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 import {
   COURSE_ID,
+  createVideos,
   importLink,
   PLAYLIST_ID,
   PLAYLIST_URL,
@@ -51,6 +52,16 @@ describe('Add link', () => {
     await pressButton('Paste');
 
     expect(await screen.findByText('Lesson 2')).toBeOnTheScreen();
+  });
+
+  it('keeps the typed text when there is nothing to paste', async () => {
+    await renderCourses();
+    await pressButton('Add link');
+    await typeText('YouTube link', 'youtu.be/lesson');
+
+    await pressButton('Paste');
+
+    expect(screen.getByDisplayValue('youtu.be/lesson')).toBeOnTheScreen();
   });
 
   it('keeps an unsupported link in the field, beside the error', async () => {
@@ -116,6 +127,39 @@ describe('a shared link', () => {
     await pressButton('Close');
 
     expect(await screen.findByText('Lesson 2')).toBeOnTheScreen();
+  });
+
+  it('replaces the error of the link shared before it', async () => {
+    const {services} = await renderCourses();
+    await shareIntoApp(services, 'https://www.youtube.com/@example');
+    await screen.findByText(UNSUPPORTED_MESSAGE);
+
+    await shareIntoApp(services, 'https://youtu.be/lesson00002');
+
+    expect(await screen.findByText('Lesson 2')).toBeOnTheScreen();
+  });
+
+  it('replaces the summary of the link shared before it', async () => {
+    const {services} = await renderCourses();
+    await shareIntoApp(services, 'https://youtu.be/lesson00001');
+    await pressButton('Import');
+    await screen.findByText('1 lecture added.');
+
+    await shareIntoApp(services, 'https://youtu.be/lesson00002');
+
+    expect(await screen.findByText('Lesson 2')).toBeOnTheScreen();
+  });
+
+  it('says in the summary that a 730-video playlist was cut at 500', async () => {
+    const {services} = await startLectureServer(createVideos(730));
+    await renderApp(services);
+    await shareIntoApp(services, PLAYLIST_URL);
+
+    await pressButton('Import');
+
+    expect(
+      await screen.findByText(/Only the first 500 videos/),
+    ).toBeOnTheScreen();
   });
 
   it('is queued once when shared twice offline', async () => {

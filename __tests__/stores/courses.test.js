@@ -139,6 +139,31 @@ describe('provider metadata', () => {
     });
   });
 
+  it('takes one request for a playlist whose last refresh failed', async () => {
+    const app = await launchWithLectureNote();
+    await app.server.failRequests({
+      status: 403,
+      code: 'lecture_private',
+      count: 1,
+    });
+    await app.store.imports.importAgain(COURSE_ID);
+    await app.server.clearRequests();
+
+    await refreshAfterDays(app, 31);
+
+    expect(await app.server.getRequests()).toHaveLength(1);
+  });
+
+  it('marks a single video unavailable when Refresh finds it removed', async () => {
+    const {store, server, repositories} = await launchWithPlaylist();
+    await importLink(store, `https://youtu.be/${VIDEO_ID}`);
+    await server.deleteLecture(VIDEO_ID);
+
+    await store.imports.importAgain(`video:${VIDEO_ID}`);
+
+    expect(repositories.videos.getVideo(VIDEO_ID).available).toBe(0);
+  });
+
   it('marks no video unavailable when the server fails', async () => {
     const app = await launchWithLectureNote();
     await app.server.failRequests({count: 10});

@@ -191,6 +191,48 @@ describe('the attempts of a queued import', () => {
     expect(repositories.pendingImports.getImport(COURSE_ID).attempts).toBe(0);
   });
 
+  it('are used once per connection on a network without Internet access', async () => {
+    const app = await launchWithPlaylist();
+    await app.server.failRequests({mode: 'disconnect', count: 10});
+    await importLink(app.store);
+
+    await app.store.imports.processQueue();
+    await reconnectDevice(app);
+    await app.store.imports.processQueue();
+
+    expect(app.repositories.pendingImports.getImport(COURSE_ID).attempts).toBe(
+      2,
+    );
+  });
+
+  it('continue a minute after a failure', async () => {
+    const {store, server} = await launchWithPlaylist();
+    await server.failRequests({count: 1});
+    jest.useFakeTimers();
+    await importLink(store);
+
+    jest.advanceTimersByTime(60000);
+    jest.useRealTimers();
+    await when(() => getImportState(store) === 'done');
+
+    expect(listLectureTitles(store)).toHaveLength(3);
+  });
+
+  it('continue after a failure that could not be recorded', async () => {
+    const {store, server, repositories} = await launchWithPlaylist();
+    await server.failRequests({count: 1});
+    jest
+      .spyOn(repositories.pendingImports, 'recordFailure')
+      .mockImplementationOnce(() => {
+        throw Object.assign(new Error('disk is full'), {code: 'SQLITE_FULL'});
+      });
+    await importLink(store);
+
+    await store.imports.importAgain(COURSE_ID);
+
+    expect(getImportState(store)).toBe('done');
+  });
+
   it.each([
     [4, 'queued'],
     [5, 'failed'],

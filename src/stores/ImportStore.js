@@ -29,6 +29,8 @@ export const ImportStore = types
     const {repositories, i18n} = getEnv(self);
     const {courses, pendingImports, videos} = repositories;
     const lecturesApi = new LecturesApi(getEnv(self));
+    // The imports that have found the server unreachable since the device last connected.
+    const unreachableIds = new Set();
     let lastQueueRun = Promise.resolve();
     let retryTimeoutId = null;
 
@@ -39,16 +41,13 @@ export const ImportStore = types
       return root.library.createNotebook({title});
     }
 
-    function completeImport({id, url, notebook_id}, content) {
+    function completeImport({id, url}, content) {
       const {videoId, startSeconds} = parseLectureLink(url);
       const previousCount = courses.listLectures(id).length;
       writeData(self, () => {
         saveCourseContent(repositories, id, content);
-        if (notebook_id || (previousCount === 0 && content.videos.length > 0)) {
-          courses.setNotebook(
-            id,
-            notebook_id ?? createCourseNotebook(content.title),
-          );
+        if (!courses.getCourse(id).notebook_id && content.videos.length > 0) {
+          courses.setNotebook(id, createCourseNotebook(content.title));
         }
         if (startSeconds) {
           videos.setFirstPosition(videoId, startSeconds);
@@ -59,7 +58,7 @@ export const ImportStore = types
 
       const addedCount = courses.listLectures(id).length - previousCount;
       const summaryLines = describeImportResult(i18n, {...content, addedCount});
-      if (self.draft?.is_open && self.draft.course_id === id) {
+      if (self.draft?.isShowingImport(id)) {
         self.draft.setSummary(summaryLines);
       } else {
         root.feedback.showToast([content.title, ...summaryLines].join('\n'));
@@ -67,16 +66,32 @@ export const ImportStore = types
       root.courses.refreshMetadata();
     }
 
-    function failImport({id, attempts: previousAttempts}, error) {
-      const attempts = previousAttempts + (root.device.is_online ? 1 : 0);
-      const hasFailed =
-        isPermanentLectureError(error) || attempts >= MAX_ATTEMPTS;
+    // A network without Internet access, such as one behind a sign-in page, counts as online. It
+    // uses one attempt, however long the device stays on it.
+    function countAttempts({id, attempts}, error) {
+      const isOffline =
+        !root.device.is_online ||
+        (error.code === 'network_unreachable' && unreachableIds.has(id));
+      return isOffline ? attempts : attempts + 1;
+    }
+
+    function failImport(pendingImport, error) {
+      const {id, source_kind, source_id} = courses.getCourse(pendingImport.id);
+      const attempts = countAttempts(pendingImport, error);
+      const isPermanent = isPermanentLectureError(error);
+      const hasFailed = isPermanent || attempts >= MAX_ATTEMPTS;
+      if (error.code === 'network_unreachable') {
+        unreachableIds.add(id);
+      }
+      clearTimeout(retryTimeoutId);
+      retryTimeoutId = setTimeout(self.processQueue, RETRY_INTERVAL_MS);
       writeData(self, () => {
         pendingImports.recordFailure(id, attempts, error.code ?? 'unexpected');
         courses.setImportState(id, hasFailed ? 'failed' : 'queued');
+        if (isPermanent && source_kind === 'video') {
+          videos.markUnavailable(source_id);
+        }
       });
-      clearTimeout(retryTimeoutId);
-      retryTimeoutId = setTimeout(self.processQueue, RETRY_INTERVAL_MS);
     }
 
     // The user can remove the import or change its notebook while a request runs.
@@ -103,12 +118,17 @@ export const ImportStore = types
     }
 
     async function runQueuedImports() {
-      for (const courseId of pendingImports.listQueuedIds()) {
+      for (const courseId of pendingImports.listUnfinishedIds()) {
         const pendingImport = getCurrentImport(courseId);
         if (pendingImport && root.device.is_online) {
           await runImport(pendingImport);
         }
       }
+    }
+
+    function handleReconnection() {
+      unreachableIds.clear();
+      self.processQueue();
     }
 
     return {
@@ -118,7 +138,7 @@ export const ImportStore = types
           self,
           reaction(
             () => root.device.is_online,
-            isOnline => isOnline && self.processQueue(),
+            isOnline => isOnline && handleReconnection(),
           ),
         );
         // A failed write, as on a full disk, must not stop the launch.
@@ -138,16 +158,15 @@ export const ImportStore = types
         self.progress = progress;
       },
 
-      // A null notebookId asks for a new notebook, unless the course is already imported.
-      queueImport({link, notebookId = null, title = ''}) {
+      // A null notebookId asks for a new notebook, and an omitted one keeps the course's notebook.
+      queueImport({link, notebookId, title = ''}) {
         const source = getCourseSource(link);
         writeData(self, () => {
           courses.queueCourse({...source, title});
-          pendingImports.saveImport({
-            id: source.id,
-            url: formatLectureLink(link),
-            notebook_id: notebookId,
-          });
+          pendingImports.saveImport(source.id, formatLectureLink(link));
+          if (notebookId !== undefined) {
+            courses.setNotebook(source.id, notebookId);
+          }
         });
         return self.processQueue();
       },
@@ -159,7 +178,6 @@ export const ImportStore = types
           link: pendingImport
             ? parseLectureLink(pendingImport.url)
             : getCourseLink(courses.getCourse(courseId)),
-          notebookId: pendingImport?.notebook_id,
         });
       },
 

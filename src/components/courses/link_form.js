@@ -18,8 +18,11 @@ export const LinkForm = observer(function LinkForm({
 
   async function pasteLink() {
     const pastedText = await clipboard.readText();
-    onChangeText(pastedText);
-    draft.submitText(pastedText);
+    // The text is also empty when the user declines the system's paste prompt.
+    if (pastedText !== '') {
+      onChangeText(pastedText);
+      draft.submitText(pastedText);
+    }
   }
 
   return (

@@ -7,6 +7,7 @@ import {AppText} from '../controls/app_text';
 import {NotebookChoice, ScopeChoice} from '../courses/import_options';
 import {ImportStatus} from '../courses/import_status';
 import {LinkForm} from '../courses/link_form';
+import {useCloseOnNewShare} from '../courses/use_close_on_new_share';
 import {VideoThumbnail} from '../courses/video_thumbnail';
 import {Banner} from '../feedback/banner';
 import {LoadingState} from '../feedback/loading_state';
@@ -60,12 +61,14 @@ export const ImportSheet = observer(function ImportSheet({payload: {draft}}) {
   const closeSheet = useCloseSheet();
   const [typedText, setTypedText] = useState(draft.text);
   useEffect(() => draft.closeDraft, [draft]);
+  const hasUnsavedInput = typedText !== draft.text;
+  useCloseOnNewShare(draft, hasUnsavedInput);
   const {step, first_page: firstPage} = draft;
 
   return (
     <Sheet
       title={step === 'entry' ? t('courses.addLink') : t('import.title')}
-      hasUnsavedInput={typedText !== draft.text}>
+      hasUnsavedInput={hasUnsavedInput}>
       {step === 'summary' ? (
         <ImportSummary draft={draft} />
       ) : (

@@ -24,9 +24,12 @@ export function createCourseRepository({database, clock}) {
       );
     },
 
+    // Omits a course whose first import has not finished.
     listCoursesRefreshedBefore(timeMs) {
       return database.getAllSync(
-        "SELECT * FROM courses WHERE import_state = 'done' AND refreshed_at < ?",
+        `SELECT * FROM courses
+         WHERE refreshed_at < ?
+           AND (import_state = 'done' OR id IN (SELECT course_id FROM course_videos))`,
         [timeMs],
       );
     },

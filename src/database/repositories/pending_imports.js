@@ -26,12 +26,12 @@ export function createPendingImportRepository({database, clock}) {
       );
     },
 
-    // A null notebook_id asks for a new notebook named after the course. Attempts start at 0.
-    saveImport({id, url, notebook_id}) {
+    // Attempts start at 0. The course's row holds the target notebook.
+    saveImport(id, url) {
       database.runSync(
-        `INSERT OR REPLACE INTO pending_imports (id, url, notebook_id, state, created_at)
-         VALUES (?, ?, ?, 'confirmed', ?)`,
-        [id, url, notebook_id, clock.getWallTimeMs()],
+        `INSERT OR REPLACE INTO pending_imports (id, url, state, created_at)
+         VALUES (?, ?, 'confirmed', ?)`,
+        [id, url, clock.getWallTimeMs()],
       );
     },
 
@@ -42,11 +42,12 @@ export function createPendingImportRepository({database, clock}) {
       );
     },
 
-    listQueuedIds() {
+    // Includes an import that a failed write left in state 'importing'.
+    listUnfinishedIds() {
       return database
         .getAllSync(
           `SELECT id FROM pending_imports JOIN courses USING (id)
-           WHERE import_state = 'queued' ORDER BY created_at`,
+           WHERE import_state IN ('queued', 'importing') ORDER BY created_at`,
           [],
         )
         .map(row => row.id);

@@ -37,12 +37,18 @@ export const ImportDraft = types
     get course() {
       return getRoot(self).courses.getCourse(self.course_id);
     },
+    get has_pending_import() {
+      return Boolean(self.course) && self.course.import_state !== 'done';
+    },
     // undefined stands for a new notebook named after the course.
     get notebook() {
-      const notebookId = self.chosen_notebook_id ?? self.course?.notebook_id;
-      return notebookId
-        ? getRoot(self).library.getNotebook(notebookId)
-        : undefined;
+      const {courses, library} = getRoot(self);
+      const isSingleVideo = self.link?.playlistId === null;
+      const course =
+        self.course ??
+        (isSingleVideo ? courses.findCourseOfVideo(self.link.videoId) : null);
+      const notebookId = self.chosen_notebook_id ?? course?.notebook_id;
+      return notebookId ? library.getNotebook(notebookId) : undefined;
     },
     get step() {
       if (self.summary_lines) {
@@ -52,13 +58,24 @@ export const ImportDraft = types
         return 'entry';
       }
       if (self.is_queued) {
-        const wasRemoved = !self.course || self.course.import_state === 'done';
-        return wasRemoved ? 'entry' : 'queued';
+        // The user can remove a failed import from within the sheet.
+        return self.has_pending_import ? 'queued' : 'entry';
       }
       return self.first_page ? 'confirmation' : 'loading';
     },
+    // Whether the link needs no further answer from the user.
+    get has_outcome() {
+      return self.is_queued || self.error_code !== null;
+    },
+    isShowingImport(courseId) {
+      return self.is_open && self.is_queued && self.course_id === courseId;
+    },
   }))
   .actions(self => {
+    let lookupCount = 0;
+    // The course whose import this draft added to the queue, rather than found there.
+    let addedCourseId = null;
+
     function applyLookup({firstPage, error}) {
       if (firstPage) {
         self.first_page = firstPage;
@@ -71,6 +88,7 @@ export const ImportDraft = types
 
     async function lookUpLink() {
       const {url} = self;
+      const lookupNumber = ++lookupCount;
       self.first_page = null;
       self.is_queued = false;
       self.error_code = url ? null : 'unsupported_link';
@@ -81,7 +99,7 @@ export const ImportDraft = types
           firstPage => ({firstPage}),
           error => ({error}),
         );
-        if (isAlive(self) && self.is_open && self.url === url) {
+        if (isAlive(self) && self.is_open && lookupNumber === lookupCount) {
           self.applyLookup(result);
         }
       }
@@ -101,8 +119,11 @@ export const ImportDraft = types
       },
 
       selectScope(scope) {
-        if (self.is_queued) {
-          getRoot(self).imports.removeImport(self.course_id);
+        if (scope === self.scope) {
+          return;
+        }
+        if (addedCourseId === self.course_id) {
+          getRoot(self).imports.removeImport(addedCourseId);
         }
         self.scope = scope;
         return startLookup();
@@ -116,9 +137,12 @@ export const ImportDraft = types
       },
 
       queueImport() {
+        if (!self.has_pending_import) {
+          addedCourseId = self.course_id;
+        }
         const completion = getRoot(self).imports.queueImport({
           link: self.link,
-          notebookId: self.notebook?.id,
+          notebookId: self.notebook?.id ?? null,
           title: self.first_page?.title,
         });
         self.is_queued = true;
