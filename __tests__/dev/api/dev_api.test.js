@@ -25,7 +25,10 @@ describe('the development API', () => {
     youTube = await startFakeYouTube({
       videos: {[VIDEO_ID]: {title: 'Vectors', duration: 'PT1M'}},
     });
-    devApi = await createDevApi({OEMBED_URL: `${youTube.url}/oembed`});
+    devApi = await createDevApi({
+      OEMBED_URL: `${youTube.url}/oembed`,
+      LOG_LEVEL: 'silent',
+    });
   });
 
   afterEach(() => youTube.close());

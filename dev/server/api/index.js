@@ -52,7 +52,10 @@ export async function createDevApi(environment) {
       lectureProvider: createDevLectureProvider(environment),
       tokenService: createTokenService(randomUUID()),
     },
-    {logger: createLoggerOptions('warn'), forceCloseConnections: true},
+    {
+      logger: createLoggerOptions(environment.LOG_LEVEL ?? 'warn'),
+      forceCloseConnections: true,
+    },
   );
   app.addHook('onClose', store.close);
   return {
