@@ -147,6 +147,17 @@ export function addNotes(device, noteCount) {
   );
 }
 
+// Returns the id of the new notebook.
+export function moveToLockedNotebook(
+  {repositories: {notebooks, notes}},
+  noteId,
+) {
+  const notebook_id = notebooks.createNotebook({title: 'Diary'});
+  notebooks.setLocked(notebook_id, true);
+  notes.updateNote(noteId, {notebook_id});
+  return notebook_id;
+}
+
 // Stores an image file and resolves to an element that shows it.
 export async function createImageElement({crypto, files}, bytes) {
   const fileName = `${await crypto.computeSha256(bytes)}.png`;

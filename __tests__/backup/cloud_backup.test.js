@@ -20,6 +20,8 @@ import {
   listNoteContents,
   listVisibleNotes,
 } from '../../test/backup_devices';
+import {generateHandwriting} from '../../test/generated_handwriting';
+import {createStoredStroke} from '../../test/item_factories';
 
 let cloud;
 let deviceA;
@@ -70,6 +72,21 @@ describe('a library with every element kind', () => {
 
   it('uploads nothing when nothing changed', async () => {
     expect(await listUploads(deviceA)).toEqual([]);
+  });
+});
+
+describe('a note of many compression steps and stroke batches', () => {
+  it('restores equal', async () => {
+    const items = generateHandwriting({seed: 1, strokeCount: 2001}).map(
+      createStoredStroke,
+    );
+    addNote(deviceA, {items});
+
+    await backUpToCloud(deviceA);
+
+    expect(dumpTables(await createRestoredDevice(cloud))).toEqual(
+      dumpTables(deviceA),
+    );
   });
 });
 

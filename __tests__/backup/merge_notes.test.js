@@ -11,6 +11,7 @@ import {
   interceptCalls,
   listNoteContents,
   listVisibleNotes,
+  moveToLockedNotebook,
   transferBackup,
 } from '../../test/backup_devices';
 
@@ -221,10 +222,7 @@ describe('a conflict over a locked note', () => {
   });
 
   it('locks both versions when one moved into a locked notebook', async () => {
-    const {notebooks, notes} = deviceA.repositories;
-    const notebook_id = notebooks.createNotebook({title: 'Diary'});
-    notebooks.setLocked(notebook_id, true);
-    notes.updateNote(noteId, {notebook_id});
+    moveToLockedNotebook(deviceA, noteId);
     addStroke(deviceB, noteId, 'b');
 
     await transferBackup(deviceB, deviceA);
@@ -232,6 +230,31 @@ describe('a conflict over a locked note', () => {
 
     expect(listLockStates(deviceA)).toEqual([true, true]);
     expect(listLockStates(deviceB)).toEqual([true, true]);
+  });
+
+  it('does not hide the edit in a locked notebook that was then deleted', async () => {
+    const id = moveToLockedNotebook(deviceA, noteId);
+    deviceA.repositories.deletedItems.markDeleted({kind: 'notebook', id});
+    addStroke(deviceB, noteId, 'b');
+
+    await transferBackup(deviceB, deviceA);
+
+    expect(listNoteContents(deviceA)).toContain('b first');
+  });
+
+  it('ends locked on a device that had purged the locked notebook', async () => {
+    const id = moveToLockedNotebook(deviceA, noteId);
+    addStroke(deviceB, noteId, 'b');
+    await backUpToCloud(deviceA);
+    await backUpToCloud(deviceB);
+    const deviceC = await createRestoredDevice(cloud);
+    deviceA.repositories.deletedItems.purgeItems([{kind: 'notebook', id}]);
+    await restoreFromCloud(deviceA);
+
+    await exchangeBackups(deviceA, deviceB, deviceC);
+
+    expect(listLockStates(deviceA)).not.toContain(false);
+    expect(dumpTables(deviceA)).toEqual(dumpTables(deviceC));
   });
 });
 

@@ -10,6 +10,7 @@ import {
   dumpTables,
   exchangeBackups,
   listVisibleNotes,
+  moveToLockedNotebook,
 } from '../../test/backup_devices';
 import {runCleanupTasks} from '../../test/cleanup';
 import {openTestRepositories} from '../../test/repositories';
@@ -21,12 +22,7 @@ const NOTE_ACTIONS = {
   write: ({device, note, strokeId}) => addStroke(device, note.id, strokeId),
   rename: ({device, note, strokeId}) =>
     device.repositories.notes.updateNote(note.id, {title: strokeId}),
-  moveToLockedNotebook({device, note}) {
-    const {notes, notebooks} = device.repositories;
-    const notebook_id = notebooks.createNotebook({title: 'Diary'});
-    notebooks.setLocked(notebook_id, true);
-    notes.updateNote(note.id, {notebook_id});
-  },
+  lockNote: ({device, note}) => moveToLockedNotebook(device, note.id),
   deleteNote: ({device, note}) =>
     device.repositories.deletedItems.markDeleted({kind: 'note', id: note.id}),
   purgeNote: ({device, note}) =>

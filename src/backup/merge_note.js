@@ -54,14 +54,21 @@ function needsCopy(context, {loser, isConflict}) {
 
 // When one of two conflicting versions is in a locked notebook, the other joins it there. A device
 // that holds the same version outside that notebook follows, as the move changes no vector.
-function findLockedNotebookId(context, {winner, loser, isConflict}) {
+function findLockedNotebookId(
+  context,
+  {manifest},
+  {winner, loser, isConflict},
+) {
   const isSameVersion =
     loser && areVectorsEqual(getContentVector(winner), getContentVector(loser));
   if (!isConflict && !isSameVersion) {
     return undefined;
   }
+  const getNotebook = id =>
+    context.repositories.notebooks.getNotebook(id) ??
+    manifest.notebooks.find(notebook => notebook.id === id);
   const lockedIds = [winner.notebook_id, loser.notebook_id].filter(
-    id => context.repositories.notebooks.getNotebook(id)?.locked,
+    id => getNotebook(id)?.locked,
   );
   return lockedIds.length === 1 ? lockedIds[0] : undefined;
 }
@@ -107,7 +114,7 @@ export async function mergeNote(context, snapshot, remote, isProtected) {
   const hasLocalNote = local !== undefined && !isTombstone(local);
   const comparison = compareNotes(local, remote);
   const {winner, loser} = comparison;
-  const lockedNotebookId = findLockedNotebookId(context, comparison);
+  const lockedNotebookId = findLockedNotebookId(context, snapshot, comparison);
   const isCopyNeeded = needsCopy(context, comparison);
   if (
     winner === local &&

@@ -38,14 +38,14 @@ async function writeLibrary(context, directory, entriesById) {
   await context.yieldControl();
   const library = context.repositories.snapshots.readLibrary();
   const notebookIds = new Set(library.notebooks.map(({id}) => id));
-  const notes = [];
-  for (const note of library.notes) {
+  const {notes} = library;
+  for (const [index, note] of notes.entries()) {
     const previousEntry = entriesById.get(note.id);
     if (isEntryCurrent(previousEntry, note, directory)) {
-      notes.push({...note, file: previousEntry.file});
+      note.file = previousEntry.file;
       continue;
     }
-    context.onProgress(notes.length / library.notes.length);
+    context.onProgress(index / notes.length);
     await context.yieldControl();
     const entry = await writeNote(context, directory, note.id);
     entriesById.set(note.id, entry);
@@ -53,9 +53,9 @@ async function writeLibrary(context, directory, entriesById) {
       // The note was purged, or moved to a new notebook, after library was read.
       return writeLibrary(context, directory, entriesById);
     }
-    notes.push(entry);
+    notes[index] = entry;
   }
-  return {...library, notes};
+  return library;
 }
 
 // Resolves to the size of each image that directory now holds, by path. An image whose local file

@@ -87,7 +87,7 @@ export const RestoreOfferSheet = observer(function RestoreOfferSheet({
         <AppText color="secondaryText">{offer.message}</AppText>
       )}
       {offerKind === 'restore' && (
-        <RowGroup footer={t('backup.offerLater')}>
+        <RowGroup footer={!isAccepting && t('backup.offerLater')}>
           {isAccepting ? (
             <TaskProgress activity="restore" />
           ) : (
