@@ -28,8 +28,10 @@ describe('10. Classrooms', () => {
     await pressControl('tab', 'Feed');
     await screen.findByText('No posts yet');
 
-    const classroom = await deviceB.store.classrooms.joinClassroom(code);
-    await sendPost(deviceB, classroom, {text: 'My graph', imageCount: 1});
+    await act(async () => {
+      const classroom = await deviceB.store.classrooms.joinClassroom(code);
+      await sendPost(deviceB, classroom, {text: 'My graph', imageCount: 1});
+    });
 
     expect(await screen.findByText('My graph')).toBeOnTheScreen();
     expect(await screen.findByTestId('post-image')).toBeOnTheScreen();
@@ -50,7 +52,7 @@ describe('10. Classrooms', () => {
     await pressButton('Post');
     await screen.findByTestId('post-image');
 
-    expect(await pollFeed(deviceA, classroom)).toMatchObject([
+    expect(await act(() => pollFeed(deviceA, classroom))).toMatchObject([
       {authorName: 'B', attachments: [{kind: 'image'}]},
     ]);
   });

@@ -179,17 +179,17 @@ describe('lecture links', () => {
   it('posts the moment of a chip with "Ask in classroom"', async () => {
     seedNote(member.repositories, {
       video: TEST_VIDEO,
-      items: [createChip({seconds: 125})],
+      items: [createChip({seconds: 125, label: 'Why?'})],
     });
     await renderDevice(member, TABLET_SIZE);
     await openNoteFromLibrary('Algebra', 'Week 1');
 
-    await chooseLongPressAction('2:05', 'Ask in classroom');
+    await chooseLongPressAction('2:05, Why?', 'Ask in classroom');
     await pressButton('Post');
 
     await screen.findByText('Posted in Physics.');
     expect(await act(() => pollPostTexts(owner, classroom))).toContain(
-      buildVideoUrl(TEST_VIDEO.provider_video_id, 125),
+      `${buildVideoUrl(TEST_VIDEO.provider_video_id, 125)}\nWhy?`,
     );
   });
 });

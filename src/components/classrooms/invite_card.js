@@ -13,6 +13,7 @@ export const InviteCard = observer(function InviteCard({
   const {classrooms} = useStore();
   const runIfConfirmed = useConfirmedAction();
   const {id, name, inviteCode} = classroom;
+  const canRegenerate = classrooms.isActionAllowed('regenerateInviteCode', id);
 
   function confirmRegeneration() {
     runIfConfirmed(
@@ -31,7 +32,7 @@ export const InviteCard = observer(function InviteCard({
       label={t('members.inviteCode')}
       code={inviteCode}
       shareText={t('members.inviteMessage', {name, code: inviteCode})}>
-      {classrooms.isActionAllowed('regenerateInviteCode', id) && (
+      {canRegenerate && (
         <ActionButton
           variant="plain"
           icon="refresh"

@@ -84,6 +84,7 @@ export function PostAttachments({post}) {
   const navigation = useNavigation();
   const styles = useStyles();
   const imageIndexes = listAttachmentIndexes(post, 'image');
+  const pdfIndexes = listAttachmentIndexes(post, 'pdf');
 
   function openAttachment(attachmentIndex) {
     navigation.navigate('Attachment', {post, attachmentIndex});
@@ -108,7 +109,7 @@ export function PostAttachments({post}) {
           ))}
         </View>
       )}
-      {listAttachmentIndexes(post, 'pdf').map(index => (
+      {pdfIndexes.map(index => (
         <PdfCard
           key={index}
           attachment={post.attachments[index]}

@@ -21,6 +21,7 @@ const Report = observer(function Report({
   const {t} = useTranslation();
   const {classrooms, feedback} = useStore();
   const {deleteAction} = usePostActions(post, classroom);
+  const canDismiss = classrooms.isActionAllowed('dismissReports', post.id);
   return (
     <>
       <PostCell post={post} />
@@ -28,7 +29,7 @@ const Report = observer(function Report({
         <AppText variant="label" color="danger" style={styles.count}>
           {t('members.reportCount', {count: reportCount})}
         </AppText>
-        {classrooms.isActionAllowed('dismissReports', post.id) && (
+        {canDismiss && (
           <ActionButton
             variant="plain"
             label={t('members.keepPost')}

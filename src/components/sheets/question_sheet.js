@@ -2,6 +2,7 @@ import {useWindowDimensions} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {Composer} from '../classrooms/composer';
 import {useStore} from '../hooks/store_context';
+import {useCloseWithNote} from '../timestamps/use_close_with_note';
 import {Sheet, useCloseSheet} from './sheet';
 
 const MIN_WINDOW_HEIGHT_FOR_TALL_INPUT = 500;
@@ -12,6 +13,7 @@ export function QuestionSheet({payload: {classroom, draft}}) {
   const {feedback} = useStore();
   const {height} = useWindowDimensions();
   const closeSheet = useCloseSheet();
+  useCloseWithNote();
 
   function handlePosted() {
     closeSheet();

@@ -67,7 +67,10 @@ export const ClassroomData = types
           self,
           queryClient.getQueryCache().subscribe(handleQueryEvent),
         );
-        addDisposer(self, () => stopPersisting?.());
+        addDisposer(self, () => {
+          stopPersisting?.();
+          queryClient.clear();
+        });
         await persistStore(self.drafts, 'classroom_drafts');
 
         const {session} = getRoot(self).account;
