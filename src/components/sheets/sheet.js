@@ -1,4 +1,4 @@
-import {useEffect, useRef} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import ActionSheet, {
@@ -11,6 +11,8 @@ import {useStore} from '../hooks/store_context';
 import {createThemedStyles} from '../theme/theme';
 
 const resolversBySheetId = new Map();
+// The library gives every sheet the same zIndex, which would stack them in registration order.
+let nextZIndex = 1000;
 
 // Resolves to the value given to closeSheet, or to undefined when the sheet is dismissed. Only the
 // latest call for a sheetId resolves, so a double tap does not act on the result twice.
@@ -51,6 +53,7 @@ export function Sheet({
   const {feedback} = useStore();
   const {height} = useWindowDimensions();
   const closeSheet = useCloseSheet();
+  const [zIndex] = useState(() => nextZIndex++);
   const styles = useStyles();
 
   useEffect(() => {
@@ -87,6 +90,7 @@ export function Sheet({
   return (
     <ActionSheet
       isModal={false}
+      zIndex={zIndex}
       defaultOverlayOpacity={0.45}
       onRequestClose={handleRequestClose}
       containerStyle={styles.container}
