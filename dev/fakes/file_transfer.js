@@ -13,7 +13,7 @@ export function createFakeFileTransfer({files, fetch, FormData, Blob}) {
       body.append(
         'file',
         new Blob([await files.readBytes(path)], {type: mimeType}),
-        fileName,
+        encodeURIComponent(fileName),
       );
       const response = await fetch(url, {
         method: 'POST',

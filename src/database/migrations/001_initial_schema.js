@@ -123,7 +123,6 @@ CREATE INDEX course_videos_by_video ON course_videos (provider_video_id);
 CREATE TABLE pending_imports (
   id TEXT PRIMARY KEY,
   url TEXT NOT NULL,
-  notebook_id TEXT,
   state TEXT NOT NULL,
   attempts INTEGER NOT NULL DEFAULT 0,
   error_code TEXT,
