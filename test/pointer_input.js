@@ -1,9 +1,7 @@
+import {DeviceEventEmitter} from 'react-native';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {State} from 'react-native-gesture-handler';
-import {
-  fireGestureHandler,
-  getByGestureTestId,
-} from 'react-native-gesture-handler/jest-utils';
+import {getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 import {toScreenPoint} from '../src/ink/viewport_geometry';
 
 // These act on the mounted PageViewport. A point is [x, y, pressure?] in page points.
@@ -14,13 +12,14 @@ const GESTURE_INTERVAL_MS = 1000;
 let pointerCount = 0;
 let timeMs = 0;
 
-// Returns {camera, painter, input}.
+// Returns {camera, painter, input, transformer}.
 export function getViewport() {
   return screen.UNSAFE_root.findAll(node => node.props.viewport?.camera)[0]
     .props.viewport;
 }
 
-// Puts a pointer down and returns {movePointer(...points), liftPointer(phase?)}.
+// Puts a pointer down and returns {movePointer(...points), liftPointer(phase?, delayMs?)}.
+// delayMs is the time until the next pointer event.
 export function pressPointer(point, {pointerType = 'pen', pageIndex = 0} = {}) {
   const {camera} = getViewport();
   const pointerId = ++pointerCount;
@@ -49,9 +48,9 @@ export function pressPointer(point, {pointerType = 'pen', pageIndex = 0} = {}) {
   sendPoints('down', [point]);
   return {
     movePointer: (...points) => sendPoints('move', points),
-    liftPointer(phase = 'up') {
+    liftPointer(phase = 'up', delayMs = GESTURE_INTERVAL_MS) {
       sendPoints(phase, [lastPoint]);
-      timeMs += GESTURE_INTERVAL_MS;
+      timeMs += delayMs;
     },
   };
 }
@@ -67,6 +66,12 @@ export async function drawStroke([firstPoint, ...otherPoints], options) {
 
 export function tapPage(point, options) {
   return drawStroke([point], options);
+}
+
+export function tapWithTwoFingers() {
+  [400, 460]
+    .map(x => pressPointer([x, 400], {pointerType: 'touch'}))
+    .forEach(finger => finger.liftPointer('up', 0));
 }
 
 export function drawRectangle({x, y, w, h}, options) {
@@ -94,16 +99,41 @@ export function pinchPage({center: [x, y], zoomFactor, dy = 0}) {
   fingers.forEach(finger => finger.liftPointer());
 }
 
-// mode is 'move', 'resize' or 'rotate', and dx and dy are in page points.
-export async function dragSelection(mode, {dx, dy}) {
+function createPanPosition(x, y) {
+  return {absoluteX: x, absoluteY: y, translationX: x, translationY: y};
+}
+
+// Starts dragging the selection and returns {moveDrag(offset, overrides?), endDrag(state?)}. mode is
+// 'move', 'resize' or 'rotate', and offset is {dx, dy} in page points from the start.
+export function beginSelectionDrag(mode) {
   const {scale} = getViewport().camera.view;
-  const endPoint = {absoluteX: dx * scale, absoluteY: dy * scale};
-  await act(async () =>
-    fireGestureHandler(getByGestureTestId(`selection-${mode}`), [
-      {state: State.BEGAN, absoluteX: 0, absoluteY: 0},
-      {state: State.ACTIVE, absoluteX: 0, absoluteY: 0},
-      {state: State.ACTIVE, ...endPoint},
-      {state: State.END, ...endPoint},
-    ]),
-  );
+  const {handlerTag} = getByGestureTestId(`selection-${mode}`);
+  let position = createPanPosition(0, 0);
+
+  function emitEvent(eventName, states) {
+    act(() =>
+      DeviceEventEmitter.emit(eventName, {handlerTag, ...position, ...states}),
+    );
+  }
+
+  function changeState(oldState, state) {
+    emitEvent('onGestureHandlerStateChange', {oldState, state});
+  }
+
+  changeState(State.UNDETERMINED, State.BEGAN);
+  changeState(State.BEGAN, State.ACTIVE);
+  return {
+    moveDrag({dx, dy}, overrides) {
+      position = {...createPanPosition(dx * scale, dy * scale), ...overrides};
+      emitEvent('onGestureHandlerEvent', {state: State.ACTIVE});
+    },
+    endDrag: (state = State.END) => changeState(State.ACTIVE, state),
+  };
+}
+
+export async function dragSelection(mode, offset) {
+  const drag = beginSelectionDrag(mode);
+  drag.moveDrag(offset);
+  drag.endDrag();
+  await act(async () => {});
 }

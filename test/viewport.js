@@ -1,7 +1,7 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {seedPages} from './editor';
 import {openNoteFromLibrary} from './library';
-import {drawBitmap} from './pixels';
+import {countDarkPixels, drawBitmap} from './pixels';
 import {getViewport} from './pointer_input';
 import {renderApp} from './screens';
 
@@ -40,5 +40,15 @@ export function captureCanvas() {
   return drawBitmap(canvas => {
     canvas.drawPicture(pagesPicture.get());
     canvas.drawPicture(livePicture.get());
+  });
+}
+
+export function hasInkAt(x, y) {
+  return countDarkPixels(captureCanvas(), {x: x - 2, y: y - 2, w: 4, h: 4}) > 0;
+}
+
+export function performAccessibilityAction(label, actionName) {
+  fireEvent(screen.getByLabelText(label), 'accessibilityAction', {
+    nativeEvent: {actionName},
   });
 }

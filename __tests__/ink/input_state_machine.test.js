@@ -15,6 +15,7 @@ function createInput({canFingerDraw = false, ...overrides} = {}) {
     cancelDrawing: jest.fn(),
     handleTap: jest.fn(() => false),
     handleLongPress: jest.fn(() => false),
+    handleTwoFingerDoubleTap: jest.fn(),
     moveViewport: jest.fn(),
     releaseViewport: jest.fn(),
     stopViewport: () => false,
@@ -102,6 +103,15 @@ describe.each([false, true])('a palm, with canFingerDraw %s', canFingerDraw => {
 
     expect(strokes).toHaveLength(1);
     expect(handler.moveViewport).not.toHaveBeenCalled();
+  });
+
+  it('that rests leaves no dot when the gesture is interrupted', () => {
+    const {pressPointer, strokes, machine} = createInput({canFingerDraw});
+    pressPointer('touch', 300, 300);
+
+    machine.interruptGesture();
+
+    expect(strokes).toEqual([]);
   });
 
   it('that rests and lifts is neither ink nor a tap', () => {
@@ -259,5 +269,28 @@ describe('a finger that scrolls', () => {
       to: {x: 100, y: 200},
       zoomFactor: 1,
     });
+  });
+});
+
+describe('two touches with two fingers', () => {
+  it.each([
+    ['quick taps', 1, {}],
+    ['slow taps', 0, {intervalMs: 600}],
+    ['swipes', 0, {distance: 50}],
+    ['contacts that the system cancels', 0, {phase: 'cancel'}],
+  ])('that are %s make %i double tap', (_, expectedCount, options) => {
+    const {intervalMs = 100, distance = 0, phase} = options;
+    const {pressPointer, handler, advanceTime} = createInput();
+
+    for (let index = 0; index < 2; index++) {
+      const fingers = [100, 160].map(x => pressPointer('touch', x, 100));
+      fingers[0].moveTo(100, 100 + distance);
+      fingers.forEach(finger => finger.liftPointer(phase));
+      advanceTime(intervalMs);
+    }
+
+    expect(handler.handleTwoFingerDoubleTap).toHaveBeenCalledTimes(
+      expectedCount,
+    );
   });
 });

@@ -31,6 +31,12 @@ export class NoteChanges {
     this.itemChangesByPage.set(pageId, changes);
   }
 
+  retainPageEdits(pages) {
+    this.listEditedPageIds()
+      .filter(pageId => !pages.some(page => page.id === pageId))
+      .forEach(pageId => this.itemChangesByPage.delete(pageId));
+  }
+
   listEditedPageIds() {
     return [...this.itemChangesByPage.keys()];
   }

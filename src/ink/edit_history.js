@@ -21,16 +21,29 @@ export function hasChanges({before, after}) {
   return before.length > 0 || after.length > 0;
 }
 
-export function recordUndo({undoEdits, redoEdits}) {
-  return {
-    undoEdits: undoEdits.slice(0, -1),
-    redoEdits: [...redoEdits, undoEdits.at(-1)],
-  };
+// A step is {edit, history}: the edit to apply, and the history after it. Undefined if there is none.
+export function getUndoStep({undoEdits, redoEdits}) {
+  const edit = undoEdits.at(-1);
+  return (
+    edit && {
+      edit: {...edit, before: edit.after, after: edit.before},
+      history: {
+        undoEdits: undoEdits.slice(0, -1),
+        redoEdits: [...redoEdits, edit],
+      },
+    }
+  );
 }
 
-export function recordRedo({undoEdits, redoEdits}) {
-  return {
-    undoEdits: [...undoEdits, redoEdits.at(-1)],
-    redoEdits: redoEdits.slice(0, -1),
-  };
+export function getRedoStep({undoEdits, redoEdits}) {
+  const edit = redoEdits.at(-1);
+  return (
+    edit && {
+      edit,
+      history: {
+        undoEdits: [...undoEdits, edit],
+        redoEdits: redoEdits.slice(0, -1),
+      },
+    }
+  );
 }

@@ -4,6 +4,7 @@ export const LONG_PRESS_DURATION_MS = 500;
 // A touch that lands this soon after the stylus lifts is the writing hand settling.
 const PALM_GUARD_MS = 250;
 const RESTING_DURATION_MS = 1000;
+const DOUBLE_TAP_INTERVAL_MS = 400;
 const NO_VELOCITY = {x: 0, y: 0};
 
 // The midpoint of one or two tracks, and the distance between them.
@@ -29,6 +30,7 @@ function measureTracks(tracks) {
 //   canDraw(pointerType)
 //   beginDrawing(pointerType, sample), continueDrawing(samples, hasMoved), finishDrawing(), cancelDrawing()
 //   handleTap(point, pointerType), handleLongPress(point, pointerType): return whether they used it
+//   handleTwoFingerDoubleTap()
 //   moveViewport({from, to, zoomFactor}), releaseViewport(velocity)
 //   stopViewport(): ends momentum, and returns whether there was any
 export class InputStateMachine {
@@ -40,6 +42,7 @@ export class InputStateMachine {
     this.canTap = false;
     this.lastMeasurement = null;
     this.stylusUpTimeMs = -Infinity;
+    this.twoFingerTapTimeMs = -Infinity;
   }
 
   handlePointerInput({pointerId, pointerType, phase, samples: values}) {
@@ -79,9 +82,14 @@ export class InputStateMachine {
     }
   }
 
-  // Ends the gesture when its pointers may never report again. A stroke in progress is kept.
+  // Ends the gesture when its pointers may never report again. A stroke in progress is kept, and
+  // a resting touch leaves no dot.
   interruptGesture() {
-    this.endGesture({keepsDrawing: true});
+    this.endGesture({
+      keepsDrawing: this.listTracks().some(
+        track => !track.isTouch || track.hasMoved,
+      ),
+    });
   }
 
   listTracks() {
@@ -112,7 +120,8 @@ export class InputStateMachine {
   }
 
   addFinger(pointerId, track) {
-    // A touch that has long been still is the palm, and must not pinch with the new finger.
+    // A touch that has long been still is the palm, and must not pinch with the new finger. This is
+    // also true when no touch is down.
     const hasOnlyRestingTouches = this.listTracks().every(
       other =>
         !other.isDragging &&
@@ -173,9 +182,26 @@ export class InputStateMachine {
     }
   }
 
+  // timeMs is when the first of the two fingers lifted.
+  detectTwoFingerTap(timeMs) {
+    const isTap = this.listTracks().every(
+      ({hasMoved, firstSample}) =>
+        !hasMoved && timeMs - firstSample.timeMs < LONG_PRESS_DURATION_MS,
+    );
+    const isSecondTap =
+      isTap && timeMs - this.twoFingerTapTimeMs < DOUBLE_TAP_INTERVAL_MS;
+    this.twoFingerTapTimeMs = isTap && !isSecondTap ? timeMs : -Infinity;
+    if (isSecondTap) {
+      this.handler.handleTwoFingerDoubleTap();
+    }
+  }
+
   handleEnd(pointerId, isCancelled) {
     const track = this.tracks.get(pointerId);
     if (this.tracks.size > 1) {
+      if (!isCancelled) {
+        this.detectTwoFingerTap(track.lastSample.timeMs);
+      }
       this.tracks.delete(pointerId);
       this.lastMeasurement = measureTracks(this.listTracks());
       return;

@@ -74,6 +74,13 @@ function getDraggedSize(frame, drag) {
   return {w: frame.w + end.x - start.x, h: frame.h + end.y - start.y};
 }
 
+// The drag that has the effect of step, which is {dx, dy}, {scale} or {rotation}.
+export function createStepDrag(frame, step) {
+  const [topLeft, , start] = getFrameCorners(frame);
+  const origin = step.scale ? topLeft : getCenter(frame);
+  return {start, end: createPointMapper({...step, origin})(start.x, start.y)};
+}
+
 export function computeMoveTransform(frame, {start, end}) {
   const offset = {dx: end.x - start.x, dy: end.y - start.y};
   return {

@@ -1,10 +1,11 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {toPagePoint} from '../../../src/ink/viewport_geometry';
 import {createElement} from '../../../test/item_factories';
 import {drawStroke, getViewport, pinchPage} from '../../../test/pointer_input';
 import {pressButton} from '../../../test/screens';
 import {
   layoutViewport,
+  performAccessibilityAction,
   renderViewport,
   VIEWPORT_SIZE,
   waitForPainting,
@@ -12,12 +13,6 @@ import {
 
 function listLoadedPageIndices(editor) {
   return editor.pages.flatMap((page, index) => (page.is_loaded ? [index] : []));
-}
-
-function performAccessibilityAction(actionName) {
-  fireEvent(screen.getByLabelText('Note pages'), 'accessibilityAction', {
-    nativeEvent: {actionName},
-  });
 }
 
 function scrollToPage(editor, pageIndex, pageY) {
@@ -64,8 +59,8 @@ describe('scrolling', () => {
   it('reaches the next page through a screen reader’s actions', async () => {
     await renderViewport({pageCount: 3});
 
-    performAccessibilityAction('increment');
-    performAccessibilityAction('increment');
+    performAccessibilityAction('Note pages', 'increment');
+    performAccessibilityAction('Note pages', 'increment');
 
     expect(screen.getByLabelText('Note pages')).toHaveAccessibilityValue({
       text: 'Page 2 of 3',
@@ -86,6 +81,19 @@ describe('scrolling', () => {
     pinchPage({center: [300, 800], zoomFactor: 1, dy: 30});
 
     expect(editor.current_page_index).toBe(1);
+  });
+
+  it('follows an undo to ink that is beside the zoomed view', async () => {
+    const {editor, pageId} = await renderViewport();
+    await drawStroke([
+      [20, 280],
+      [60, 280],
+    ]);
+    act(() => getViewport().camera.zoomAtCenter(5));
+
+    act(() => editor.undoEdit());
+
+    expect(editor.getVisibleBounds(pageId).x).toBeLessThan(20);
   });
 
   it('shows the page that "Add page" appends', async () => {
@@ -123,6 +131,14 @@ describe('resizing', () => {
     layoutViewport(VIEWPORT_SIZE);
 
     expect(editor.visible_areas).toEqual(expectedAreas);
+  });
+
+  it('keeps the page fitted to the width through a very narrow layout', async () => {
+    await renderViewport();
+
+    [390, 40, 844, 390].forEach(width => layoutViewport({width, height: 600}));
+
+    expect(getViewport().camera.zoom).toBe(1);
   });
 
   it('keeps the edited element visible when the keyboard shrinks the viewport', async () => {

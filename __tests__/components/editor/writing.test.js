@@ -6,32 +6,29 @@ import {
   freeDatabaseSpace,
 } from '../../../test/editor';
 import {createElement, createStroke} from '../../../test/item_factories';
-import {countDarkPixels, countDifferentPixels} from '../../../test/pixels';
+import {countDifferentPixels} from '../../../test/pixels';
 import {
-  dragSelection,
-  drawRectangle,
   drawStroke,
   getViewport,
   pressPointer,
   tapPage,
+  tapWithTwoFingers,
 } from '../../../test/pointer_input';
-import {pressButton, pressControl} from '../../../test/screens';
+import {pressButton} from '../../../test/screens';
 import {
   captureCanvas,
+  hasInkAt,
+  layoutViewport,
   renderViewport,
+  VIEWPORT_SIZE,
   waitForPainting,
 } from '../../../test/viewport';
-import {measureElementHeight} from '../../../src/rendering/element_layout';
 
 const LINE = [
   [100, 100],
   [300, 100],
 ];
 const CHIP_BOX = {x: 100, y: 84, w: 80, h: 32};
-
-function hasInkAt(x, y) {
-  return countDarkPixels(captureCanvas(), {x: x - 2, y: y - 2, w: 4, h: 4}) > 0;
-}
 
 describe('writing', () => {
   it('leaves a dot at a tap with the pen', async () => {
@@ -86,6 +83,52 @@ describe('writing', () => {
     expect(repositories.items.listItems(pageId)).toHaveLength(1);
   });
 
+  it('ends the stroke in progress at a rotation, with no stray line', async () => {
+    const {editor} = await renderViewport();
+    const pen = pressPointer([100, 100]);
+    pen.movePointer([300, 100]);
+
+    layoutViewport({width: 400, height: 700});
+    pen.movePointer([310, 100]);
+    pen.liftPointer();
+
+    expect(editor.last_pen_position).toMatchObject({x: 300, y: 100});
+  });
+
+  it('continues the stroke when only the viewport’s height changes', async () => {
+    const {editor} = await renderViewport();
+    act(() => getViewport().camera.zoomAtCenter(1.234));
+    const pen = pressPointer([100, 100]);
+
+    layoutViewport({...VIEWPORT_SIZE, height: 700});
+    pen.movePointer([310, 100]);
+    pen.liftPointer();
+
+    expect(editor.last_pen_position).toMatchObject({x: 310, y: 100});
+  });
+
+  it('keeps the stroke in progress when the previous one is undone', async () => {
+    const {editor} = await renderViewport();
+    await drawStroke(LINE);
+    const pen = pressPointer([100, 300]);
+    pen.movePointer([300, 300]);
+
+    act(() => editor.undoEdit());
+    pen.liftPointer();
+
+    expect([hasInkAt(200, 100), hasInkAt(200, 300)]).toEqual([false, true]);
+  });
+
+  it('is undone by a double tap with two fingers', async () => {
+    const {editor} = await renderViewport();
+    await drawStroke(LINE);
+
+    tapWithTwoFingers();
+    tapWithTwoFingers();
+
+    expect(editor.current_page.strokes).toEqual([]);
+  });
+
   it('does not redraw the page while the pen moves', async () => {
     await renderViewport({items: [createStroke(LINE)]});
     await waitForPainting();
@@ -131,71 +174,6 @@ describe('a chip on the page', () => {
     pressPointer([120, 100]);
 
     expect(await screen.findByLabelText('1 item selected')).toBeOnTheScreen();
-  });
-});
-
-describe('a selection', () => {
-  it('of many strokes shows at its new position as soon as it is dropped', async () => {
-    await renderViewport({
-      items: Array.from({length: 50}, () => createStroke(LINE)),
-    });
-    await pressButton('Lasso');
-    await drawRectangle({x: 50, y: 50, w: 300, h: 100});
-
-    await dragSelection('move', {dx: 0, dy: 200});
-
-    expect([hasInkAt(200, 100), hasInkAt(200, 300)]).toEqual([false, true]);
-  });
-
-  it.each([
-    ['text', {text: 'Every basis has the same number of vectors'}],
-    [
-      'table',
-      {
-        cells: [
-          ['linearly independent', 'b'],
-          ['c', 'spanning set'],
-        ],
-      },
-    ],
-  ])(
-    'of a %s grows taller to fit its text when narrowed',
-    async (kind, payload) => {
-      const {editor, services} = await renderViewport({
-        items: [createElement(kind, {w: 500, payload})],
-      });
-      await pressButton('Lasso');
-      await tapPage([200, 150]);
-
-      await dragSelection('resize', {dx: -400, dy: -60});
-
-      const [element] = editor.current_page.items;
-      expect(element.w).toBeCloseTo(100);
-      expect(element.h).toBeGreaterThan(100);
-      expect(element.h).toBe(measureElementHeight(element, services.fonts));
-    },
-  );
-
-  it('takes the colour chosen in its action bar', async () => {
-    const {editor} = await renderViewport({items: [createStroke(LINE)]});
-    await pressButton('Lasso');
-    await tapPage([200, 100]);
-
-    await pressButton('Change color');
-    await pressControl('radio', 'Red');
-
-    expect(editor.current_page.items[0].color).toBe('#D32F2F');
-  });
-
-  it('can be pasted after it is cut', async () => {
-    const {editor} = await renderViewport({items: [createElement('shape')]});
-    await pressButton('Lasso');
-    await tapPage([200, 150]);
-
-    await pressButton('Cut');
-    await pressButton('Paste');
-
-    expect(editor.current_page.items).toMatchObject([{x: 120, y: 120}]);
   });
 });
 

@@ -77,11 +77,18 @@ const ITEM_OPERATIONS = {
     );
     editor.transformSelection(
       transformItems(editor.selection.items, transform),
+      editor.current_page.id,
     );
   }),
 };
 
 const PAGE_OPERATIONS = {
+  moveToPage: createSelectionOperation((editor, {index}) =>
+    editor.transformSelection(
+      editor.selection.items,
+      pickValue(editor.pages, index).id,
+    ),
+  ),
   addPage: (editor, {index}) => editor.addPage(index % editor.pages.length),
   duplicatePage: editor => editor.duplicatePage(editor.current_page.id),
   deletePage: (editor, {index}) =>

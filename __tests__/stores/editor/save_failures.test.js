@@ -137,6 +137,48 @@ describe('the recovery copy', () => {
     expect(await listRecoveryFiles(app)).toHaveLength(0);
   });
 
+  it('is deleted when saves alternately fail and succeed while it is written', async () => {
+    const app = await failFourthStroke();
+    app.editor.flushChanges();
+    freeDatabaseSpace(app.services);
+    addLine(app.editor);
+    fillDatabase(app.services);
+    app.editor.addStroke(app.pageId, createStroke(createZigzagPoints()));
+    freeDatabaseSpace(app.services);
+
+    await runAllRetries();
+
+    expect(await listRecoveryFiles(app)).toHaveLength(0);
+  });
+
+  it('does not block saving when it outlives the page that it edits', async () => {
+    const app = await failFourthStroke();
+    await runAllRetries();
+    freeDatabaseSpace(app.services);
+    app.editor.addPage();
+    app.editor.deletePage(app.pageId);
+
+    const {editor} = await restartTestEditor(app);
+
+    expect(editor.save_state).toBe('saved');
+  });
+
+  it('does not bring back a page that was deleted with its unsaved stroke', async () => {
+    const app = await failFourthStroke();
+    const {id: expectedPageId} = app.editor.addPage();
+    jest.spyOn(app.repositories.pages, 'deletePage').mockImplementation(() => {
+      throw new Error('database or disk is full');
+    });
+    app.editor.deletePage(app.pageId);
+    await runAllRetries();
+    freeDatabaseSpace(app.services);
+
+    const {editor} = await restartTestEditor(app);
+
+    expect(editor.save_state).toBe('saved');
+    expect(editor.pages.map(page => page.id)).toEqual([expectedPageId]);
+  });
+
   it('does not prevent the launch when it is unreadable', async () => {
     const app = await openTestEditor();
     const logError = jest

@@ -1,21 +1,22 @@
 import {comparer, reaction, untracked} from 'mobx';
-import {getItemBounds, inflateBounds} from '../../ink/item_bounds';
-import {
-  getPageTop,
-  listPageAreas,
-  revealBounds,
-} from '../../ink/viewport_geometry';
+import {getItemBounds} from '../../ink/item_bounds';
+import {getPageTop, listPageAreas} from '../../ink/viewport_geometry';
+import {REVEAL_MARGIN} from './viewport_camera';
 
 // In page points: the space above a requested page, and above a requested line.
 const PAGE_TOP_MARGIN = 14;
 const LINE_TOP_MARGIN = 140;
-// In screen points: the space around the element being edited.
-const EDITING_MARGIN = 24;
 
-function applyScrollRequest(editor, camera, {page_id, page_y}) {
+function applyScrollRequest(editor, camera, {page_id, page_y, page_x}) {
+  const {view} = camera;
   const pageY = Math.max(page_y - LINE_TOP_MARGIN, -PAGE_TOP_MARGIN);
   const top = getPageTop(editor.getPageIndex(page_id)) + pageY;
-  camera.jumpToView({top: top < 0 ? -Infinity : top});
+  camera.jumpToView({
+    left:
+      page_x === undefined ? view.left : page_x - REVEAL_MARGIN / view.scale,
+    // The camera clamps -Infinity to the start of the note, at any view size.
+    top: top < 0 ? -Infinity : top,
+  });
 }
 
 // Keeps the current page still when pages before it are added, moved or deleted.
@@ -31,15 +32,13 @@ function revealEditedElement(editor, camera) {
   const {page_id, point} = editor.editing_target;
   const elementBounds = getItemBounds(editor.editing_element);
   const isTooTall =
-    elementBounds.h * view.scale + 2 * EDITING_MARGIN > view.height;
+    elementBounds.h * view.scale + 2 * REVEAL_MARGIN > view.height;
   // Without a tapped point, the caret is at the end of the text.
   const caretY = point?.y ?? elementBounds.y + elementBounds.h;
-  const bounds = inflateBounds(
+  camera.revealPageBounds(
+    page_id,
     isTooTall ? {...elementBounds, y: caretY, h: 0} : elementBounds,
-    EDITING_MARGIN / view.scale,
   );
-  const pageTop = getPageTop(editor.getPageIndex(page_id));
-  camera.jumpToView(revealBounds(view, {...bounds, y: pageTop + bounds.y}));
 }
 
 // A small scroll does not move undo to another page than the one just written on.

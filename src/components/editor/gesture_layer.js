@@ -10,7 +10,7 @@ export class GestureLayer {
       gesture.recorder && new LiveStrokeRenderer(gesture.recorder, pixelScale);
   }
 
-  getHiddenIds() {
+  get erasedIds() {
     return this.gesture.erasedIds;
   }
 

@@ -22,8 +22,9 @@ export const PageCanvas = memo(function PageCanvas({camera, painter}) {
     ];
   });
 
+  // The tiles are sRGB. In the default Display P3, a highlight would change colour at pen-up.
   return (
-    <Canvas style={styles.canvas}>
+    <Canvas colorSpace="srgb" style={styles.canvas}>
       <Group transform={transform}>
         <Picture picture={pagesPicture} />
         <Picture picture={livePicture} />

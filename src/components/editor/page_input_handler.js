@@ -32,6 +32,10 @@ export class PageInputHandler {
   }
 
   handlePointerInput(event) {
+    // The hand that drags a selection with the stylus slides over the page.
+    if (this.editor.is_selection_lifted) {
+      return;
+    }
     if (event.phase === 'down') {
       if (event.pointerType === 'pen' || event.pointerType === 'eraser') {
         this.tools.recordStylusUse();
@@ -53,7 +57,6 @@ export class PageInputHandler {
   canDraw(pointerType) {
     return (
       !this.playback.is_review_mode &&
-      !this.editor.is_selection_lifted &&
       (pointerType !== 'touch' || this.tools.can_finger_draw)
     );
   }
@@ -196,11 +199,14 @@ export class PageInputHandler {
     return isUsed;
   }
 
-  // The hand that drags a selection with the stylus slides over the page.
-  moveViewport(movement) {
-    if (!this.editor.is_selection_lifted) {
-      this.camera.moveByGesture(movement);
+  handleTwoFingerDoubleTap() {
+    if (!this.playback.is_review_mode) {
+      this.editor.undoEdit();
     }
+  }
+
+  moveViewport(movement) {
+    this.camera.moveByGesture(movement);
   }
 
   releaseViewport(velocity) {

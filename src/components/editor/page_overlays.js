@@ -4,7 +4,8 @@ import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {PAGE_HEIGHT, PAGE_WIDTH} from '../../ink/page_size';
 import {getPageTop} from '../../ink/viewport_geometry';
 
-// Laid out at layoutScale, and scaled by a transform during a pinch.
+// The children are laid out at layoutScale. The inner view cancels that scale in the same commit as
+// their layout; in the animated style it would arrive a frame later, and they would jump.
 function PageOverlay({camera, pageIndex, layoutScale, children}) {
   const {left, top, scale} = camera.sharedView;
   const pageTop = getPageTop(pageIndex);
@@ -12,18 +13,21 @@ function PageOverlay({camera, pageIndex, layoutScale, children}) {
     transform: [
       {translateX: -left.get() * scale.get()},
       {translateY: (pageTop - top.get()) * scale.get()},
-      {scale: scale.get() / layoutScale},
+      {scale: scale.get()},
     ],
   }));
-  const size = {
+  const layoutStyle = {
     width: PAGE_WIDTH * layoutScale,
     height: PAGE_HEIGHT * layoutScale,
+    transform: [{scale: 1 / layoutScale}],
   };
   return (
     <Animated.View
       testID={`page-${pageIndex}`}
-      style={[styles.page, size, positionStyle]}>
-      {children}
+      style={[styles.page, positionStyle]}>
+      <View collapsable={false} style={[styles.page, layoutStyle]}>
+        {children}
+      </View>
     </Animated.View>
   );
 }
@@ -62,6 +66,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: 0,
     top: 0,
+    width: PAGE_WIDTH,
+    height: PAGE_HEIGHT,
     transformOrigin: 'left top',
     pointerEvents: 'box-none',
   },

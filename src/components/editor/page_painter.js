@@ -4,11 +4,11 @@ import {inflateBounds} from '../../ink/item_bounds';
 import {PAGE_BOUNDS} from '../../ink/page_size';
 import {getPageTop, listPageAreas} from '../../ink/viewport_geometry';
 import {getBackground} from '../../rendering/backgrounds';
-import {FrameRecorder} from '../../rendering/frame_recorder';
 import {getPaint, toSkiaRect} from '../../rendering/skia_objects';
 import {TileCache} from '../../rendering/tile_cache';
 import {LIGHT_COLORS} from '../theme/palette';
 import {drawSelectionOutline} from './outlines';
+import {SharedPicture} from './shared_picture';
 import {OVERSCAN} from './viewport_camera';
 
 const TILE_BUDGET_MS = 6;
@@ -21,7 +21,7 @@ const EXTRA_PAPER_COUNT = 2;
 // Both pictures are relative to originTop, because Skia's 32-bit coordinates are too coarse for
 // the last pages of a long note.
 export class PagePainter {
-  constructor({editor, camera, services, playback, sharedFrame}) {
+  constructor({editor, camera, services, playback, sharedFrame, emptyPicture}) {
     this.editor = editor;
     this.camera = camera;
     this.playback = playback;
@@ -29,11 +29,13 @@ export class PagePainter {
     this.tiles = new TileCache(services, {
       onInvalidate: () => this.requestFrame(),
     });
-    this.pagesRecorder = new FrameRecorder();
-    this.liveRecorder = new FrameRecorder();
-    // The gesture in progress: {page, drawLayer(canvas, scale), getHiddenIds(), dispose?()}.
+    this.pagesPicture = new SharedPicture(
+      sharedFrame.pagesPicture,
+      emptyPicture,
+    );
+    this.livePicture = new SharedPicture(sharedFrame.livePicture, emptyPicture);
+    // The gesture in progress: {page, drawLayer(canvas, scale), erasedIds?, dispose?()}.
     this.liveLayer = null;
-    this.isLivePictureEmpty = true;
     this.tileScale = this.getPixelScale();
     this.originTop = 0;
     this.drawnView = null;
@@ -56,10 +58,9 @@ export class PagePainter {
       stopReaction();
       cancelAnimationFrame(this.frameRequestId);
       this.frameRequestId = null;
-      this.isLivePictureEmpty = false;
       this.tiles.dispose();
-      this.pagesRecorder.dispose();
-      this.liveRecorder.dispose();
+      this.pagesPicture.clearPicture();
+      this.livePicture.clearPicture();
     };
   }
 
@@ -67,7 +68,7 @@ export class PagePainter {
   setLiveLayer(layer) {
     const previousLayer = this.liveLayer;
     this.liveLayer = layer;
-    if (previousLayer || layer?.getHiddenIds()) {
+    if (previousLayer || this.editor.is_selection_lifted) {
       this.drawPages({isUrgent: true});
     }
     this.drawLiveLayer();
@@ -96,12 +97,11 @@ export class PagePainter {
   getContent(page) {
     const {editor, liveLayer, playback} = this;
     const timeMs = playback.fade_time_ms;
-    const gestureIds =
-      liveLayer?.page === page ? liveLayer.getHiddenIds() : null;
+    const erasedIds = liveLayer?.page === page ? liveLayer.erasedIds : null;
     return {
       background: page.background,
       items: page.items,
-      hiddenIds: gestureIds ?? editor.editing_element_ids,
+      hiddenIds: erasedIds?.size ? erasedIds : editor.hidden_item_ids,
       fade: timeMs === null ? null : {videoId: playback.video_id, timeMs},
     };
   }
@@ -171,7 +171,8 @@ export class PagePainter {
   recordPages(areas) {
     this.drawnView = this.camera.view;
     this.originTop = getPageTop(this.camera.firstPageIndex);
-    const picture = this.pagesRecorder.recordFrame(canvas => {
+    this.sharedFrame.originTop.set(this.originTop);
+    this.pagesPicture.drawPicture(canvas => {
       this.drawPaper(canvas);
       areas.forEach(({pageId, pageIndex, bounds}) =>
         this.drawOnPage(canvas, pageIndex, () =>
@@ -179,20 +180,17 @@ export class PagePainter {
         ),
       );
     });
-    this.sharedFrame.originTop.set(this.originTop);
-    this.sharedFrame.pagesPicture.set(picture);
   }
 
   drawLiveLayer() {
     const {editor, liveLayer} = this;
     const {scale} = this.camera.view;
     const selection = editor.is_selection_lifted ? null : editor.selection;
-    const isEmpty = !liveLayer && !selection;
-    if (isEmpty && this.isLivePictureEmpty) {
+    if (!liveLayer && !selection) {
+      this.livePicture.clearPicture();
       return;
     }
-    this.isLivePictureEmpty = isEmpty;
-    const picture = this.liveRecorder.recordFrame(canvas => {
+    this.livePicture.drawPicture(canvas => {
       if (selection) {
         this.drawOnPage(canvas, editor.getPageIndex(selection.page_id), () =>
           drawSelectionOutline(canvas, editor.selection_frame, scale),
@@ -204,6 +202,5 @@ export class PagePainter {
         );
       }
     });
-    this.sharedFrame.livePicture.set(picture);
   }
 }

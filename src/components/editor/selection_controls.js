@@ -1,25 +1,22 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
-import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {
   getItemBounds,
   inflateBounds,
   intersectsBounds,
 } from '../../ink/item_bounds';
-import {clampValue, getCenter} from '../../ink/item_transforms';
+import {getCenter} from '../../ink/item_transforms';
 import {getFrameCorners, getOutlineFrame} from '../../ink/selection_geometry';
-import {toPagePoint, toScreenPoint} from '../../ink/viewport_geometry';
-import {Icon} from '../controls/icon';
+import {toScreenPoint} from '../../ink/viewport_geometry';
 import {LeftToRight} from '../playback/left_to_right';
 import {TOUCH_TARGET} from '../theme/theme';
-import {FloatingBar} from './floating_bar';
 import {SelectionActionBar} from './selection_action_bar';
-import {useSelectionPan} from './use_selection_pan';
+import {SelectionBody} from './selection_body';
+import {SelectionHandle} from './selection_handle';
 
 // Handles sit outside the corners, so that their targets leave a small selection draggable.
 const HANDLE_OFFSET = 8;
-const HANDLE_SIZE = 28;
 
 // The selection's outline in screen points, grown to at least one touch target.
 function getScreenFrame(editor, view, pageIndex) {
@@ -34,66 +31,6 @@ function getScreenFrame(editor, view, pageIndex) {
     h,
     rotation: frame.rotation,
   };
-}
-
-function SelectionHandle({mode, label, corner, editor, viewport, pageIndex}) {
-  const view = viewport.camera.restingView;
-  const radius = TOUCH_TARGET / 2;
-  // The handle stays reachable when its corner is off screen.
-  const x = clampValue(corner.x, radius, view.width - radius);
-  const y = clampValue(corner.y, radius, view.height - radius);
-  const start = toPagePoint(view, pageIndex, {x, y});
-  const pan = useSelectionPan({mode, editor, viewport, start});
-  return (
-    <GestureDetector gesture={pan}>
-      <View
-        accessible
-        role="img"
-        aria-label={label}
-        style={[styles.handleTarget, {left: x - radius, top: y - radius}]}>
-        <FloatingBar style={styles.handle}>
-          <Icon name={mode} size={16} color="accent" />
-        </FloatingBar>
-      </View>
-    </GestureDetector>
-  );
-}
-
-function SelectionBody({label, bounds, editor, viewport, pageIndex}) {
-  const pan = useSelectionPan({
-    mode: 'move',
-    editor,
-    viewport,
-    start: {x: 0, y: 0},
-  });
-
-  function handleTap({x, y}) {
-    // A selection that fills the screen leaves no page to tap for deselecting.
-    if (!editor.can_edit_selection) {
-      editor.clearSelection();
-      return;
-    }
-    const screenPoint = {x: bounds.x + x, y: bounds.y + y};
-    editor.editSelection(
-      toPagePoint(viewport.camera.view, pageIndex, screenPoint),
-    );
-  }
-
-  const tap = Gesture.Tap()
-    .withTestId('selection-tap')
-    .runOnJS(true)
-    .onStart(handleTap);
-  const {x: left, y: top, w: width, h: height} = bounds;
-  return (
-    <GestureDetector gesture={Gesture.Race(pan, tap)}>
-      <View
-        accessible
-        role="img"
-        aria-label={label}
-        style={[styles.body, {left, top, width, height}]}
-      />
-    </GestureDetector>
-  );
 }
 
 // The drag area, the handles and the action bar. PagePainter draws the outline.
@@ -119,6 +56,7 @@ export const SelectionControls = observer(function SelectionControls({
     ...inflateBounds(frame, HANDLE_OFFSET),
   });
   const canRotate = selection.items.every(item => item.kind !== 'timestamp');
+  const {w, h, rotation} = editor.selection_frame;
   const sharedProps = {editor, viewport, pageIndex};
 
   return (
@@ -134,6 +72,7 @@ export const SelectionControls = observer(function SelectionControls({
         <SelectionHandle
           mode="rotate"
           label={t('selection.rotate')}
+          valueText={t('selection.angle', {degrees: Math.round(rotation)})}
           corner={rotateCorner}
           {...sharedProps}
         />
@@ -141,14 +80,21 @@ export const SelectionControls = observer(function SelectionControls({
       <SelectionHandle
         mode="resize"
         label={t('selection.resize')}
+        valueText={t('selection.size', {
+          width: Math.round(w),
+          height: Math.round(h),
+        })}
         corner={resizeCorner}
         {...sharedProps}
       />
-      <SelectionActionBar
-        editor={editor}
-        selectionBounds={bounds}
-        view={view}
-      />
+      {/* On Android, a transparent button still takes the dragging hand's touches. */}
+      {!editor.is_selection_lifted && (
+        <SelectionActionBar
+          editor={editor}
+          selectionBounds={bounds}
+          view={view}
+        />
+      )}
     </LeftToRight>
   );
 });
@@ -156,18 +102,4 @@ export const SelectionControls = observer(function SelectionControls({
 const styles = StyleSheet.create({
   layer: {position: 'absolute', inset: 0, pointerEvents: 'box-none'},
   hidden: {opacity: 0},
-  body: {position: 'absolute'},
-  handleTarget: {
-    position: 'absolute',
-    width: TOUCH_TARGET,
-    height: TOUCH_TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  handle: {
-    width: HANDLE_SIZE,
-    height: HANDLE_SIZE,
-    borderRadius: HANDLE_SIZE / 2,
-    justifyContent: 'center',
-  },
 });

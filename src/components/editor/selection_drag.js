@@ -1,4 +1,8 @@
+import {PixelRatio} from 'react-native';
+import {FilterMode, MipmapMode} from '@shopify/react-native-skia';
 import {
+  clampValue,
+  getCenter,
   moveItemsWithinPage,
   transformBox,
   transformItems,
@@ -11,6 +15,7 @@ import {
   isFreelyResizable,
   resizeElement,
 } from '../../ink/selection_geometry';
+import {getPageTop, toScreenPoint} from '../../ink/viewport_geometry';
 import {measureElementHeight} from '../../rendering/element_layout';
 import {renderSelectionImage} from '../../rendering/page_images';
 import {getPageRenderer} from '../../rendering/page_renderer';
@@ -18,32 +23,33 @@ import {getPaint, toSkiaRect} from '../../rendering/skia_objects';
 import {LIGHT_COLORS} from '../theme/palette';
 import {drawSelectionOutline} from './outlines';
 
+// Each class here is a live layer of PagePainter. updateDrag({start, end}) takes points on the
+// selection's page, and getResultItems() returns the items as they would be dropped on `page`.
+
 // A larger selection is dragged as one image, so a frame's cost does not grow with it.
 const MAX_VECTOR_ITEM_COUNT = 40;
 
-const TRANSFORM_FUNCTIONS = {
-  move: computeMoveTransform,
-  resize: computeScaleTransform,
-  rotate: computeRotateTransform,
-};
+function drawSnapshot(canvas, {image, bounds}) {
+  canvas.drawImageRectOptions(
+    image,
+    {x: 0, y: 0, width: image.width(), height: image.height()},
+    toSkiaRect(bounds),
+    FilterMode.Linear,
+    MipmapMode.None,
+    getPaint({color: LIGHT_COLORS.text}),
+  );
+}
 
-// Moves, scales or rotates the whole selection. Both drag classes are live layers of PagePainter.
+// Moves, scales or rotates the whole selection.
 class TransformDrag {
-  constructor(editor, services, computeTransform, pixelScale) {
-    const {page_id, items} = editor.selection;
-    const usesImage = items.length > MAX_VECTOR_ITEM_COUNT;
-    this.editor = editor;
-    this.page = editor.getPage(page_id);
-    this.items = items;
+  constructor({editor, services}, computeTransform) {
+    this.services = services;
+    this.page = editor.getPage(editor.selection.page_id);
+    this.items = editor.selection.items;
+    this.chips = this.items.filter(item => item.kind === 'timestamp');
     this.frame = editor.selection_frame;
     this.computeTransform = computeTransform;
-    this.renderer = getPageRenderer(services);
-    this.snapshot = usesImage
-      ? renderSelectionImage(services, items, pixelScale)
-      : null;
-    this.vectorItems = usesImage
-      ? items.filter(item => item.kind === 'timestamp')
-      : items;
+    this.snapshot = null;
   }
 
   updateDrag(drag) {
@@ -54,8 +60,17 @@ class TransformDrag {
     return transformItems(this.items, this.transform);
   }
 
-  getHiddenIds() {
-    return this.editor.lifted_item_ids;
+  drawItems(canvas, viewScale) {
+    const {services, items} = this;
+    const renderer = getPageRenderer(services);
+    if (items.length <= MAX_VECTOR_ITEM_COUNT) {
+      renderer.drawItems(canvas, items);
+      return;
+    }
+    const pixelScale = viewScale * PixelRatio.get();
+    this.snapshot ??= renderSelectionImage(services, items, pixelScale);
+    drawSnapshot(canvas, this.snapshot);
+    renderer.drawItems(canvas, this.chips);
   }
 
   drawLayer(canvas, viewScale) {
@@ -65,22 +80,7 @@ class TransformDrag {
     canvas.rotate(rotation, 0, 0);
     canvas.scale(scale, scale);
     canvas.translate(-origin.x, -origin.y);
-    if (this.snapshot) {
-      const {image, bounds} = this.snapshot;
-      const sourceRect = {
-        x: 0,
-        y: 0,
-        width: image.width(),
-        height: image.height(),
-      };
-      canvas.drawImageRect(
-        image,
-        sourceRect,
-        toSkiaRect(bounds),
-        getPaint({color: LIGHT_COLORS.text}),
-      );
-    }
-    this.renderer.drawItems(canvas, this.vectorItems);
+    this.drawItems(canvas, viewScale);
     canvas.restore();
     drawSelectionOutline(
       canvas,
@@ -94,14 +94,37 @@ class TransformDrag {
   }
 }
 
+// Keeps the selection inside the visible page that is nearest to its dragged centre.
+class MoveDrag extends TransformDrag {
+  constructor({editor, camera, services}) {
+    super({editor, services}, computeMoveTransform);
+    this.camera = camera;
+    this.pages = editor.pages;
+    this.sourceIndex = this.pages.indexOf(this.page);
+  }
+
+  updateDrag({start, end}) {
+    const {camera, sourceIndex} = this;
+    const {x, y} = getCenter(this.frame);
+    const center = toScreenPoint(camera.view, sourceIndex, {
+      x,
+      y: y + end.y - start.y,
+    });
+    const targetIndex = camera.findPageIndex(
+      clampValue(center.y, 0, camera.view.height),
+    );
+    const pageOffset = getPageTop(targetIndex) - getPageTop(sourceIndex);
+    this.page = this.pages[targetIndex];
+    super.updateDrag({start, end: {x: end.x, y: end.y - pageOffset}});
+  }
+}
+
 // Changes one element's width and height independently. Its text rewraps and always fits.
 class ElementResizeDrag {
-  constructor(editor, services) {
-    const {page_id, items} = editor.selection;
-    this.editor = editor;
+  constructor({editor, services}) {
     this.services = services;
-    this.page = editor.getPage(page_id);
-    this.element = items[0];
+    this.page = editor.getPage(editor.selection.page_id);
+    this.element = editor.selection.items[0];
   }
 
   updateDrag(drag) {
@@ -122,24 +145,21 @@ class ElementResizeDrag {
     return this.resultItems;
   }
 
-  getHiddenIds() {
-    return this.editor.lifted_item_ids;
-  }
-
   drawLayer(canvas, viewScale) {
     getPageRenderer(this.services).drawItems(canvas, this.resultItems);
     drawSelectionOutline(canvas, this.resultItems[0], viewScale);
   }
 }
 
-// mode is 'move', 'resize' or 'rotate'. Call updateDrag({start, end}) before drawing the result.
-export function createSelectionDrag(mode, editor, services, pixelScale) {
-  return mode === 'resize' && isFreelyResizable(editor.selection.items)
-    ? new ElementResizeDrag(editor, services)
-    : new TransformDrag(
-        editor,
-        services,
-        TRANSFORM_FUNCTIONS[mode],
-        pixelScale,
-      );
+// mode is 'move', 'resize' or 'rotate', and context is {editor, camera, services}.
+export function createSelectionDrag(mode, context) {
+  if (mode === 'move') {
+    return new MoveDrag(context);
+  }
+  if (mode === 'rotate') {
+    return new TransformDrag(context, computeRotateTransform);
+  }
+  return isFreelyResizable(context.editor.selection.items)
+    ? new ElementResizeDrag(context)
+    : new TransformDrag(context, computeScaleTransform);
 }

@@ -1,79 +1,65 @@
-import {useEffect, useRef} from 'react';
+import {useRef} from 'react';
 import {Gesture} from 'react-native-gesture-handler';
-import {useServices} from '../hooks/store_context';
-import {createSelectionDrag} from './selection_drag';
 
 // In screen points. Gesture Handler's default is too coarse for nudging a word.
 const MIN_DRAG_DISTANCE = 3;
 
-function endDrag(dragRef, editor, painter) {
-  if (dragRef.current) {
-    dragRef.current = null;
-    editor.setSelectionLifted(false);
-    painter.setLiveLayer(null);
-  }
-}
-
 // Returns the pan gesture that drags the selection in mode, from the page point `start`.
 export function useSelectionPan({mode, editor, viewport, start}) {
-  const services = useServices();
-  const dragRef = useRef(null);
+  const {camera, input, transformer} = viewport;
   const downPointRef = useRef(null);
-  const {camera, painter, input} = viewport;
+  // The movement before activation, which the event's translation leaves out. The absolute position
+  // is no substitute, because it jumps when the hand lands on the selection as a second pointer.
+  const offsetRef = useRef(null);
 
-  // The event's translation starts at activation, so the selection would lag behind the pointer.
+  function getDrag({translationX, translationY}) {
+    const {scale} = camera.view;
+    const end = {
+      x: start.x + (offsetRef.current.x + translationX) / scale,
+      y: start.y + (offsetRef.current.y + translationY) / scale,
+    };
+    return {start, end};
+  }
+
   function handleBegin({absoluteX, absoluteY}) {
     downPointRef.current = {x: absoluteX, y: absoluteY};
   }
 
-  function updateDrag({absoluteX, absoluteY}) {
-    const {scale} = camera.view;
-    const end = {
-      x: start.x + (absoluteX - downPointRef.current.x) / scale,
-      y: start.y + (absoluteY - downPointRef.current.y) / scale,
-    };
-    dragRef.current.updateDrag({start, end});
-  }
-
   function handleStart(event) {
     // A palm that lands on the selection must not take over from the pen.
-    if (input.gesture || editor.is_selection_lifted || !editor.selection) {
+    if (input.gesture || transformer.mode || !editor.selection) {
       return;
     }
+    offsetRef.current = {
+      x: event.absoluteX - event.translationX - downPointRef.current.x,
+      y: event.absoluteY - event.translationY - downPointRef.current.y,
+    };
     input.interruptGesture();
-    dragRef.current = createSelectionDrag(
-      mode,
-      editor,
-      services,
-      painter.getPixelScale(),
-    );
-    updateDrag(event);
-    editor.setSelectionLifted(true);
-    painter.setLiveLayer(dragRef.current);
+    transformer.beginDrag(mode, getDrag(event));
   }
 
   function handleUpdate(event) {
-    if (dragRef.current) {
-      updateDrag(event);
-      painter.drawLiveLayer();
+    if (transformer.mode === mode) {
+      transformer.continueDrag(getDrag(event));
     }
   }
 
   function handleEnd(event, isSuccessful) {
-    if (dragRef.current && isSuccessful && editor.is_selection_lifted) {
-      updateDrag(event);
-      editor.transformSelection(dragRef.current.getResultItems());
+    if (transformer.mode !== mode) {
+      return;
     }
-    endDrag(dragRef, editor, painter);
+    if (isSuccessful) {
+      transformer.finishDrag(getDrag(event));
+    } else {
+      transformer.removeDrag();
+    }
   }
-
-  // Undo can remove the selection, and this gesture with it, in the middle of a drag.
-  useEffect(() => () => endDrag(dragRef, editor, painter), [editor, painter]);
 
   return Gesture.Pan()
     .withTestId(`selection-${mode}`)
     .runOnJS(true)
     .minDistance(MIN_DRAG_DISTANCE)
+    .averageTouches(true)
     .onBegin(handleBegin)
     .onStart(handleStart)
     .onUpdate(handleUpdate)

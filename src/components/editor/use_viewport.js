@@ -1,21 +1,54 @@
 import {useCallback, useLayoutEffect, useState} from 'react';
-import {reaction} from 'mobx';
+import {comparer, reaction} from 'mobx';
 import {useAnimatedReaction, useSharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
-import {FrameRecorder} from '../../rendering/frame_recorder';
 import {useServices, useStore} from '../hooks/store_context';
 import {connectCamera} from './camera_reactions';
 import {PageInputHandler} from './page_input_handler';
 import {PagePainter} from './page_painter';
+import {SelectionTransformer} from './selection_transformer';
+import {recordPicture} from './shared_picture';
 import {ViewportCamera} from './viewport_camera';
 
 function createEmptyPicture() {
-  return new FrameRecorder().recordFrame(() => {});
+  return recordPicture(() => {});
 }
 
-// Returns the {camera, painter, input} of one editor, which must not change while mounted.
+// Ends a stroke or a drag that cannot continue. Returns disposers, the first of which ends it too.
+function connectGestures({camera, input, transformer}, editor, store) {
+  const {device, playback} = store;
+
+  function interruptGestures() {
+    input.interruptGesture();
+    transformer.removeDrag();
+  }
+
+  return [
+    interruptGestures,
+    reaction(
+      () => [device.app_state, editor.scroll_request, editor.pages],
+      interruptGestures,
+    ),
+    // When the page moves under a pointer, as in a rotation, the next sample would draw a stray line.
+    reaction(
+      () => [camera.view.scale, camera.view.left, camera.view.top],
+      () => (input.gesture || transformer.mode) && interruptGestures(),
+      {equals: comparer.shallow},
+    ),
+    reaction(
+      () => editor.is_selection_lifted,
+      isLifted => !isLifted && transformer.removeDrag(),
+    ),
+    reaction(
+      () => playback.is_review_mode,
+      () => input.dismissFocus(),
+    ),
+  ];
+}
+
+// Returns the {camera, painter, input, transformer} of one editor, which must not change while mounted.
 export function useViewport(editor, {width, height}) {
-  const {tools, playback, device} = useStore();
+  const store = useStore();
   const services = useServices();
   const [emptyPicture] = useState(createEmptyPicture);
   const left = useSharedValue(0);
@@ -28,6 +61,7 @@ export function useViewport(editor, {width, height}) {
   };
 
   const [viewport] = useState(() => {
+    const {tools, playback} = store;
     const camera = new ViewportCamera(
       editor,
       {left, top, scale},
@@ -39,6 +73,7 @@ export function useViewport(editor, {width, height}) {
       services,
       playback,
       sharedFrame,
+      emptyPicture,
     });
     const input = new PageInputHandler({
       editor,
@@ -47,29 +82,25 @@ export function useViewport(editor, {width, height}) {
       tools,
       playback,
     });
-    return {camera, painter, input};
+    const transformer = new SelectionTransformer({
+      editor,
+      camera,
+      painter,
+      services,
+    });
+    return {camera, painter, input, transformer};
   });
 
   useLayoutEffect(() => {
-    const {camera, painter, input} = viewport;
+    const {camera, painter} = viewport;
     const disposers = [
       ...connectCamera(editor, camera),
-      reaction(
-        () => [device.app_state, editor.scroll_request],
-        () => input.interruptGesture(),
-      ),
-      reaction(
-        () => playback.is_review_mode,
-        () => input.dismissFocus(),
-      ),
+      ...connectGestures(viewport, editor, store),
+      () => camera.stopMomentum(),
       painter.startPainting(),
     ];
-    return () => {
-      input.interruptGesture();
-      camera.stopMomentum();
-      disposers.forEach(dispose => dispose());
-    };
-  }, [viewport, editor, device, playback]);
+    return () => disposers.forEach(dispose => dispose());
+  }, [viewport, editor, store]);
 
   useLayoutEffect(() => {
     viewport.camera.resizeView({width, height});

@@ -1,20 +1,25 @@
 import {PixelRatio} from 'react-native';
 import {action, computed, makeObservable, observable} from 'mobx';
-import {withDecay} from 'react-native-reanimated';
+import {ReduceMotion, withDecay} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
+import {getItemBounds, inflateBounds} from '../../ink/item_bounds';
 import {clampValue} from '../../ink/item_transforms';
 import {
   clampView,
   findPageIndex,
   getFitScale,
+  getPageTop,
   getScrollRanges,
   MAX_ZOOM,
   moveView,
   PAGE_PITCH,
+  revealBounds,
 } from '../../ink/viewport_geometry';
 
 // Pages are drawn this many screen points beyond the view.
 export const OVERSCAN = 160;
+// In screen points: the space around something that is scrolled into view.
+export const REVEAL_MARGIN = 24;
 // In screen points per second.
 const MIN_MOMENTUM_SPEED = 120;
 const DECELERATION = 0.9992;
@@ -26,11 +31,16 @@ function snapScale(scale) {
   return PixelRatio.roundToNearestPixel(scale * PAGE_PITCH) / PAGE_PITCH;
 }
 
+// The scale at 100%.
+function getMinScale(width) {
+  return snapScale(getFitScale(width));
+}
+
 // Scrolling and zooming. `view` (see viewport_geometry.js) is the JavaScript thread's copy of the
 // shared values {left, top, scale}, which move the pages on the UI thread.
 export class ViewportCamera {
   constructor(editor, sharedView, {width, height}) {
-    const scale = snapScale(getFitScale(width));
+    const scale = getMinScale(width);
     this.editor = editor;
     this.sharedView = sharedView;
     this.view = clampView(
@@ -80,8 +90,12 @@ export class ViewportCamera {
     return this.restingView.scale;
   }
 
+  get zoom() {
+    return this.view.scale / getMinScale(this.view.width);
+  }
+
   get zoomPercent() {
-    return Math.round((100 * this.view.scale) / getFitScale(this.view.width));
+    return Math.round(100 * this.zoom);
   }
 
   findPageIndex(screenY) {
@@ -89,12 +103,8 @@ export class ViewportCamera {
   }
 
   clampScale(scale) {
-    const fitScale = getFitScale(this.view.width);
-    return clampValue(
-      scale,
-      snapScale(fitScale),
-      snapScale(fitScale * MAX_ZOOM),
-    );
+    const minScale = getMinScale(this.view.width);
+    return clampValue(scale, minScale, minScale * MAX_ZOOM);
   }
 
   // Writing a shared value also cancels its momentum.
@@ -117,8 +127,23 @@ export class ViewportCamera {
 
   // Keeps the zoom and the content at the top edge.
   resizeView({width, height}) {
-    const scale = (getFitScale(width) * this.zoomPercent) / 100;
+    const scale = getMinScale(width) * this.zoom;
     this.jumpToView({width, height, scale, top: this.anchorTop});
+  }
+
+  // bounds is in page points.
+  revealPageBounds(pageId, bounds) {
+    const {view} = this;
+    const y = getPageTop(this.editor.getPageIndex(pageId)) + bounds.y;
+    const margin = REVEAL_MARGIN / view.scale;
+    this.jumpToView(revealBounds(view, inflateBounds({...bounds, y}, margin)));
+  }
+
+  revealSelection() {
+    const {selection, selection_frame} = this.editor;
+    if (selection) {
+      this.revealPageBounds(selection.page_id, getItemBounds(selection_frame));
+    }
   }
 
   zoomAtCenter(zoomFactor) {
@@ -164,6 +189,8 @@ export class ViewportCamera {
     const config = {
       velocity: -pointerVelocity / this.view.scale,
       deceleration: DECELERATION,
+      // The system's scroll views also keep their momentum under Reduce Motion.
+      reduceMotion: ReduceMotion.Never,
       clamp: getScrollRanges(this.view, this.editor.pages.length)[axis],
     };
     this.momentumAxes.add(axis);

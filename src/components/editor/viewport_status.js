@@ -64,7 +64,7 @@ const ZoomButton = observer(function ZoomButton({camera}) {
           variant="plain"
           label={t('viewport.zoom', {zoom})}
           accessibilityHint={t('viewport.fitWidth')}
-          onPress={() => camera.zoomAtCenter(0)}
+          onPress={() => camera.zoomAtCenter(1 / camera.zoom)}
         />
       </FloatingBar>
     )
@@ -80,7 +80,10 @@ const PageCounter = observer(function PageCounter({editor}) {
       <View
         aria-hidden
         style={[styles.counter, {backgroundColor: colors.surface}]}>
-        <AppText variant="caption" color="secondaryText">
+        <AppText
+          variant="caption"
+          color="secondaryText"
+          style={styles.counterText}>
           {t('viewport.pageCounter', {
             number: editor.current_page_index + 1,
             total,
@@ -99,7 +102,7 @@ export const ViewportStatus = observer(function ViewportStatus({
   return (
     <View style={styles.layer}>
       <SaveStateBanner editor={editor} />
-      {!editor.selection && (
+      {!editor.is_selection_visible && (
         <>
           <View style={styles.buttons}>
             <PasteButton editor={editor} />
@@ -129,4 +132,5 @@ const styles = StyleSheet.create({
     borderRadius: 8,
     pointerEvents: 'none',
   },
+  counterText: {writingDirection: 'ltr'},
 });

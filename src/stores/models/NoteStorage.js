@@ -6,7 +6,7 @@ import {
   writeRecoveryCopy,
 } from '../../database/recovery_copies';
 
-export const RETRY_DELAYS_MS = [200, 500, 1000];
+const RETRY_DELAYS_MS = [200, 500, 1000];
 
 // retrying: a save failed and a retry is scheduled. recovery_copy: the retries failed, and a file
 // holds the changes. failed: the file failed too, so the changes are only in memory.
@@ -57,33 +57,37 @@ export const NoteStorage = types
       self.save_state = 'saved';
       self.save_count += 1;
       if (self.has_recovery_file) {
-        queueRecoveryFileUpdate();
+        queueRecoveryDeletion();
       }
       return true;
     }
 
-    async function updateRecoveryFile() {
-      if (!isAlive(self)) {
-        return;
-      }
-      const {changes} = self;
-      if (changes.isEmpty()) {
-        await deleteRecoveryCopy(files, changes.noteId).catch(console.error);
-        return;
-      }
-      const saveState = await writeRecoveryCopy(files, changes).then(
-        () => 'recovery_copy',
-        () => 'failed',
+    // File operations run in order, so an older copy never replaces a newer one.
+    function queueFileOperation(operation) {
+      self.file_operation = self.file_operation.then(
+        () => isAlive(self) && operation(),
       );
-      if (isAlive(self) && self.changes === changes) {
-        self.setSaveState(saveState);
-      }
     }
 
-    // File operations run in order, so an older copy never replaces a newer one.
-    function queueRecoveryFileUpdate() {
-      self.has_recovery_file = !self.changes.isEmpty();
-      self.file_operation = self.file_operation.then(updateRecoveryFile);
+    function queueRecoveryWrite() {
+      const {changes} = self;
+      self.has_recovery_file = true;
+      queueFileOperation(async () => {
+        const saveState = await writeRecoveryCopy(files, changes).then(
+          () => 'recovery_copy',
+          () => 'failed',
+        );
+        if (isAlive(self) && self.changes === changes) {
+          self.setSaveState(saveState);
+        }
+      });
+    }
+
+    function queueRecoveryDeletion() {
+      self.has_recovery_file = false;
+      queueFileOperation(() =>
+        deleteRecoveryCopy(files, self.note_id).catch(console.error),
+      );
     }
 
     function scheduleRetry(retryIndex) {
@@ -98,7 +102,7 @@ export const NoteStorage = types
         return;
       }
       if (self.has_recovery_file) {
-        queueRecoveryFileUpdate();
+        queueRecoveryWrite();
       } else if (self.save_state === 'saved') {
         self.save_state = 'retrying';
         scheduleRetry(0);
@@ -116,12 +120,12 @@ export const NoteStorage = types
         return self.changes.pages ?? storedPages;
       },
 
-      // Takes {pageId, edit} for items, recordPageList's properties for pages, or both.
-      saveChange({pageId, edit, ...pageList}) {
+      // Takes pageEdits, [{pageId, edit}], for items, recordPageList's properties for pages, or both.
+      saveChange({pageEdits = [], ...pageList}) {
         if (pageList.pages) {
           self.changes.recordPageList(pageList);
         }
-        if (edit) {
+        for (const {pageId, edit} of pageEdits) {
           self.changes.recordItems(pageId, edit);
         }
         saveChanges();
@@ -134,19 +138,23 @@ export const NoteStorage = types
         if (retryIndex + 1 < RETRY_DELAYS_MS.length) {
           scheduleRetry(retryIndex + 1);
         } else {
-          queueRecoveryFileUpdate();
+          queueRecoveryWrite();
         }
       },
 
       // Saves at once, to the recovery copy if need be. Resolves when save_state has the result.
       flushChanges() {
         if (!self.changes.isEmpty() && !writeChanges()) {
-          queueRecoveryFileUpdate();
+          queueRecoveryWrite();
         }
         return self.file_operation;
       },
 
+      // A copy that outlived its deletion can edit a page that is gone, which would fail every save.
       restoreChanges(changes) {
+        changes.retainPageEdits(
+          changes.pages ?? repositories.pages.listPageSummaries(self.note_id),
+        );
         self.changes = changes;
         self.has_recovery_file = true;
         self.save_state = 'recovery_copy';

@@ -21,10 +21,6 @@ export const EditorElements = types
         (target && self.getItem(target.page_id, target.element_id)) ?? null
       );
     },
-    // The overlay shows the element being edited, so the page's tiles leave it out.
-    get editing_element_ids() {
-      return self.editing_target && new Set([self.editing_target.element_id]);
-    },
     // Edits with the coalesce option share one undo entry per element and editing session.
     getCoalescingKey(elementId) {
       return `${self.editing_session_count} ${elementId}`;

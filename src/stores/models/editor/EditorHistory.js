@@ -2,10 +2,10 @@ import {observable} from 'mobx';
 import {getEnv, types} from 'mobx-state-tree';
 import {
   EMPTY_HISTORY,
+  getRedoStep,
+  getUndoStep,
   hasChanges,
   recordEdit,
-  recordRedo,
-  recordUndo,
 } from '../../../ink/edit_history';
 import {intersectsBounds} from '../../../ink/item_bounds';
 import {findItemsByIds, getNextZ} from '../../../ink/item_list';
@@ -34,62 +34,96 @@ export const EditorHistory = types
   .actions(self => {
     const {storage, crypto} = getEnv(self);
 
-    // Every edit, undo and redo passes through here, and is one transaction.
-    function commitEdit(pageId, edit, history) {
-      self.getPage(pageId).replaceItems(edit.before, edit.after);
-      self.histories.set(pageId, history);
-      storage.saveChange({pageId, edit});
+    // Every edit, undo and redo passes through here, and is one transaction. steps is
+    // [{pageId, edit, history}].
+    function commitSteps(steps) {
+      for (const {pageId, edit, history} of steps) {
+        self.getPage(pageId).replaceItems(edit.before, edit.after);
+        self.histories.set(pageId, history);
+      }
+      storage.saveChange({pageEdits: steps});
     }
 
-    // Scrolls to a change that is off screen, so that undo never removes ink unseen.
-    function commitHistoryStep(edit, history) {
+    function createEditStep(pageId, edit) {
+      return {pageId, edit, history: recordEdit(self.getHistory(pageId), edit)};
+    }
+
+    // The two halves of a transfer step together, unless the other page has a later edit.
+    function listLinkedSteps(getStep, transferId) {
+      return [...self.histories]
+        .map(([pageId, history]) => ({pageId, ...getStep(history)}))
+        .filter(({edit}) => edit?.transferId === transferId);
+    }
+
+    // getStep is getUndoStep or getRedoStep. Scrolls to a change that is off screen, so that undo
+    // never removes ink unseen.
+    function commitHistoryStep(getStep) {
       const pageId = self.current_page_id;
-      commitEdit(pageId, edit, history);
+      const step = getStep(self.getHistory(pageId));
+      if (!step) {
+        return;
+      }
+      const {before, after, transferId} = step.edit;
+      commitSteps(
+        transferId ? listLinkedSteps(getStep, transferId) : [{pageId, ...step}],
+      );
       self.clearSelection();
       self.endElementEditing();
-      const bounds = getItemsBounds(edit.before.concat(edit.after));
+      const bounds = getItemsBounds(before.concat(after));
       if (!intersectsBounds(bounds, self.getVisibleBounds(pageId))) {
-        self.scrollToPage(pageId, bounds.y);
+        self.scrollToPage(pageId, bounds.y, bounds.x);
       }
+    }
+
+    // The copies have new ids, and are above all items of the page.
+    function copyItemsToPage(pageId, items) {
+      const firstZ = getNextZ(self.getPage(pageId).items);
+      return items.map((item, index) => ({
+        ...item,
+        id: crypto.createUuid(),
+        z: firstZ + index,
+      }));
     }
 
     return {
       // edit is {op, before, after}. Its page becomes current, so that undo reverses this edit.
       applyEdit(pageId, edit) {
         if (hasChanges(edit) && self.getPage(pageId)) {
-          commitEdit(pageId, edit, recordEdit(self.getHistory(pageId), edit));
+          commitSteps([createEditStep(pageId, edit)]);
           self.setCurrentPage(pageId);
         }
       },
 
       undoEdit() {
-        const history = self.getHistory(self.current_page_id);
-        if (self.can_undo) {
-          const {before, after} = history.undoEdits.at(-1);
-          commitHistoryStep(
-            {before: after, after: before},
-            recordUndo(history),
-          );
-        }
+        commitHistoryStep(getUndoStep);
       },
 
       redoEdit() {
-        const history = self.getHistory(self.current_page_id);
-        if (self.can_redo) {
-          commitHistoryStep(history.redoEdits.at(-1), recordRedo(history));
-        }
+        commitHistoryStep(getRedoStep);
       },
 
-      // Adds items above all others, each with a new id and z, and returns the added items.
+      // Adds copies of items, and returns them.
       addItems(pageId, items, {coalesce = false} = {}) {
-        const firstZ = getNextZ(self.getPage(pageId).items);
-        const after = items.map((item, index) => ({
-          ...item,
-          id: crypto.createUuid(),
-          z: firstZ + index,
-        }));
+        const after = copyItemsToPage(pageId, items);
         const coalescingKey = coalesce && self.getCoalescingKey(after[0].id);
         self.applyEdit(pageId, {op: 'add', before: [], after, coalescingKey});
+        return after;
+      },
+
+      // Removes source.items from source.page_id, and adds copies of items to another page.
+      // Returns the copies.
+      transferItems(source, pageId, items) {
+        const after = copyItemsToPage(pageId, items);
+        const transferId = crypto.createUuid();
+        commitSteps([
+          createEditStep(source.page_id, {
+            op: 'remove',
+            before: source.items,
+            after: [],
+            transferId,
+          }),
+          createEditStep(pageId, {op: 'add', before: [], after, transferId}),
+        ]);
         return after;
       },
 

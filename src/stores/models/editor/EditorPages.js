@@ -43,8 +43,7 @@ export const EditorPages = types
       self.pages = insertAtIndex(self.pages, index, page);
       storage.saveChange({
         pages: self.pages,
-        pageId: page.id,
-        edit: {before: [], after},
+        pageEdits: [{pageId: page.id, edit: {before: [], after}}],
       });
       self.scrollToPage(page.id);
       return page;
@@ -89,9 +88,13 @@ export const EditorPages = types
       },
 
       movePage(pageId, toIndex) {
-        const otherPages = self.pages.filter(page => page.id !== pageId);
+        const movedPage = self.getPage(pageId);
+        if (!movedPage) {
+          return;
+        }
+        const otherPages = self.pages.filter(page => page !== movedPage);
         const index = clampValue(toIndex, 0, otherPages.length);
-        self.pages = insertAtIndex(otherPages, index, self.getPage(pageId));
+        self.pages = insertAtIndex(otherPages, index, movedPage);
         storage.saveChange({pages: self.pages});
       },
 

@@ -5,7 +5,7 @@ import {PAGE_BOUNDS} from '../../../ink/page_size';
 export const EditorPosition = types
   .model('EditorPosition', {current_page_id: types.maybeNull(types.string)})
   .volatile(() => ({
-    // {page_id, page_y}. The viewport scrolls whenever this object is replaced.
+    // {page_id, page_y, page_x?}. The viewport scrolls whenever this object is replaced.
     scroll_request: null,
     // The [{pageId, bounds}] that the viewport shows, in page points.
     visible_areas: [],
@@ -39,11 +39,11 @@ export const EditorPosition = types
       }
     },
 
-    // Shows the page's top, or pageY. An unknown pageId shows the first page.
-    scrollToPage(pageId, pageY = null) {
+    // Shows the page's top, or pageY and pageX. An unknown pageId shows the first page.
+    scrollToPage(pageId, pageY = null, pageX) {
       const page = self.getPage(pageId) ?? self.pages[0];
       self.setCurrentPage(page.id);
-      self.scroll_request = {page_id: page.id, page_y: pageY};
+      self.scroll_request = {page_id: page.id, page_y: pageY, page_x: pageX};
     },
 
     setVisibleAreas(areas) {

@@ -1,5 +1,5 @@
 import {getEnv, types} from 'mobx-state-tree';
-import {intersectsBounds} from '../../../ink/item_bounds';
+import {getItemBounds, intersectsBounds} from '../../../ink/item_bounds';
 import {findItemsByIds, listItemIds} from '../../../ink/item_list';
 import {
   getCenter,
@@ -40,7 +40,8 @@ function moveItemsIntoView(items, visibleBounds) {
 
 export const EditorSelection = types
   .model('EditorSelection', {
-    // True while a drag draws the selection on the live layer instead of the page.
+    // True while a drag draws the selection on the live layer instead of the page. Any change of
+    // the selection resets it, which cancels the drag.
     is_selection_lifted: false,
   })
   .volatile(() => ({selected_page_id: null, selected_item_ids: []}))
@@ -56,11 +57,24 @@ export const EditorSelection = types
     get selection_frame() {
       return self.selection && getSelectionFrame(self.selection.items);
     },
+    get is_selection_visible() {
+      return self.visible_areas.some(
+        ({pageId, bounds}) =>
+          pageId === self.selection?.page_id &&
+          intersectsBounds(bounds, getItemBounds(self.selection_frame)),
+      );
+    },
     get can_edit_selection() {
       return Boolean(self.selection && getSingleElement(self.selection.items));
     },
     get lifted_item_ids() {
       return new Set(self.is_selection_lifted ? self.selected_item_ids : []);
+    },
+    // What the tiles leave out, because the overlay or the live layer shows it.
+    get hidden_item_ids() {
+      return self.editing_target
+        ? new Set([self.editing_target.element_id])
+        : self.lifted_item_ids;
     },
     // Highlights that are selected with ink keep their colour, or they would hide that ink.
     get recolorable_items() {
@@ -86,6 +100,7 @@ export const EditorSelection = types
       selectItems(pageId, ids) {
         self.selected_page_id = pageId;
         self.selected_item_ids = ids;
+        self.is_selection_lifted = false;
         self.setCurrentPage(pageId);
       },
 
@@ -98,14 +113,24 @@ export const EditorSelection = types
         self.is_selection_lifted = isLifted;
       },
 
-      // transformedItems are the selected items after a move, a resize or a rotation.
-      transformSelection(transformedItems) {
-        const {page_id, items} = self.selection;
-        self.applyEdit(page_id, {
-          op: 'transform',
-          before: items,
-          after: transformedItems,
-        });
+      // transformedItems are the selected items after a move, a resize or a rotation, in the
+      // coordinates of the page with targetPageId.
+      transformSelection(transformedItems, targetPageId) {
+        const {selection} = self;
+        if (targetPageId === selection.page_id) {
+          self.applyEdit(targetPageId, {
+            op: 'transform',
+            before: selection.items,
+            after: transformedItems,
+          });
+        } else {
+          const items = self.transferItems(
+            selection,
+            targetPageId,
+            transformedItems,
+          );
+          self.selectItems(targetPageId, listItemIds(items));
+        }
       },
 
       // point is the tapped page point, if any.
