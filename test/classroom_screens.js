@@ -12,6 +12,12 @@ import {terminateStore} from './store';
 // A poll can finish at any point of a test, so its render gets its own act scope.
 notifyManager.setNotifyFunction(act);
 
+// On Android, each icon of such a render would update again, outside that scope, once its font loads.
+jest.mock('expo-font', () => ({
+  ...jest.requireActual('expo-font'),
+  loadAsync: () => new Promise(() => {}),
+}));
+
 // Relaunches a device of test/classrooms.js with its screens.
 export function renderDevice({store, services}, windowSize = PHONE_SIZE) {
   terminateStore(store);
