@@ -61,7 +61,9 @@ async function insertPhoto(page) {
 
 // The element kinds that the sample library lacks.
 async function insertOtherElements(page) {
-  for (const name of ['Shape', 'Rectangle', 'Sticker', 'Star']) {
+  await pressButton(page, 'Text box');
+  await page.keyboard.type('Rank and nullity');
+  for (const name of ['Done', 'Shape', 'Rectangle']) {
     await pressButton(page, name);
   }
   await insertPhoto(page);

@@ -69,6 +69,17 @@ describe('a backup starts', () => {
     expect(await hasCloudBackup()).toBe(true);
   });
 
+  it('on "Back up now" after it reconnects a signed-out account', async () => {
+    const {cloudStorage} = device;
+    cloudStorage.setCondition('signed_out');
+    await store.backup.requestBackup();
+    cloudStorage.connectAccount = () => cloudStorage.setCondition('available');
+
+    await store.backup.backUpNow();
+
+    expect(await hasCloudBackup()).toBe(true);
+  });
+
   it('on going to the background', async () => {
     device.lifecycle.setState('background');
 

@@ -58,6 +58,10 @@ export const BackupStore = CloudBackup.named('BackupStore')
     return {
       async backUpNow() {
         const {feedback} = getRoot(self);
+        // On Android, a removed account or a revoked consent needs the account chooser again.
+        if (self.problem_code === 'cloud_signed_out') {
+          await cloudStorage.connectAccount();
+        }
         await self.requestBackup();
         if (!isAlive(self) || self.offer_kind === 'restore') {
           return;
