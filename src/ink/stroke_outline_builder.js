@@ -6,8 +6,8 @@ const MAX_ROUNDING_OFFSET = 2;
 const MAX_ROUNDING_RATIO = 0.8;
 // Largest change of radius per unit of length.
 const MAX_RADIUS_SLOPE = 0.5;
-// Shorter movements are digitizer noise. In page points.
-const MIN_SEGMENT_LENGTH = 0.2;
+// A shorter segment has no reliable direction. In page points.
+const MIN_SEGMENT_LENGTH = 0.01;
 // A turn of about 90° or more is a corner.
 const MAX_CORNER_COSINE = 0.01;
 

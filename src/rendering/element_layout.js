@@ -4,10 +4,10 @@ import {layoutParagraph, measureTextHeight} from './paragraph';
 // All lengths are page points, and boxes are relative to the element's unrotated top left corner.
 
 // The space between the text and the edge of its element or table cell, by element kind.
-export const TEXT_PADDINGS = {text: 6, sticky: 14, table: 8};
+const TEXT_PADDINGS = {text: 6, sticky: 14, table: 8};
 
 // The text colour of sticky notes and tables.
-export const DEFAULT_TEXT_COLOR = '#14181F';
+const DEFAULT_TEXT_COLOR = '#14181F';
 
 // A chip is a pill with an icon and one line of text. A resized chip scales all of this by
 // its h / CHIP_STYLE.height.
