@@ -1,5 +1,6 @@
 import {decodePoints, encodePoints} from '../../ink/stroke_codec';
 import {getElementText, normalizeSearchText} from '../../utils/search_text';
+import {isBlankTextBox} from '../../utils/text_box';
 
 // An item is a stroke or an element.
 export function createItemRepository({database}) {
@@ -67,6 +68,14 @@ export function createItemRepository({database}) {
     );
   }
 
+  function deleteItem(pageId, item) {
+    const tableName = item.kind === 'stroke' ? 'strokes' : 'elements';
+    database.runSync(`DELETE FROM ${tableName} WHERE page_id = ? AND id = ?`, [
+      pageId,
+      item.id,
+    ]);
+  }
+
   return {
     // Returns the page's items from back to front.
     listItems(pageId) {
@@ -78,17 +87,14 @@ export function createItemRepository({database}) {
     saveItem(pageId, item) {
       if (item.kind === 'stroke') {
         saveStroke(pageId, item);
+      } else if (isBlankTextBox(item)) {
+        // If the app were killed while it is edited, it would stay on the page unseen.
+        deleteItem(pageId, item);
       } else {
         saveElement(pageId, item);
       }
     },
 
-    deleteItem(pageId, item) {
-      const tableName = item.kind === 'stroke' ? 'strokes' : 'elements';
-      database.runSync(
-        `DELETE FROM ${tableName} WHERE page_id = ? AND id = ?`,
-        [pageId, item.id],
-      );
-    },
+    deleteItem,
   };
 }
