@@ -8,9 +8,13 @@ export function waitForTimeline({store}) {
   return waitFor(() => expect(store.playback.timeline.is_loaded).toBe(true));
 }
 
-// Launches the app and opens a note of TEST_VIDEO. Takes windowSize and seedPages's options.
-export async function openLectureScreen({windowSize, ...noteOptions} = {}) {
-  const app = await renderApp(undefined, windowSize);
+// Launches the app and opens a note of TEST_VIDEO. Takes renderApp's and seedPages's options.
+export async function openLectureScreen({
+  services,
+  windowSize,
+  ...noteOptions
+} = {}) {
+  const app = await renderApp(services, windowSize);
   const ids = await act(async () =>
     seedPages(app, {video: TEST_VIDEO, ...noteOptions}),
   );

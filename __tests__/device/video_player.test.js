@@ -8,7 +8,8 @@ import {Linking} from 'react-native';
 
 import {VideoPlayer} from '../../src/device/views/video_player';
 import {loadedPages} from '../../test/device/web_view';
-import {Player, PlayerState} from '../../test/device/youtube_player';
+import {advanceTime, loadIframeApi} from '../../test/device/youtube_page';
+import {PlayerState} from '../../test/device/youtube_player';
 
 const playerRef = createRef();
 const callbacks = {
@@ -36,22 +37,6 @@ function ControlledPlayer(props) {
       {...props}
     />
   );
-}
-
-// Advances in steps, so that React renders between the player's events.
-function advanceTime(durationMs = 50, stepMs = 5) {
-  for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += stepMs) {
-    act(() => jest.advanceTimersByTime(stepMs));
-  }
-}
-
-function loadIframeApi() {
-  const {window} = loadedPages.at(-1);
-  window.YT = {Player, PlayerState};
-  window.onYouTubeIframeAPIReady();
-  window.player.emitEvent('onReady');
-  advanceTime();
-  return window.player;
 }
 
 function renderReadyPlayer({isPlaying = false, ...props} = {}) {
@@ -183,9 +168,52 @@ describe('commands', () => {
     expect(playVideo).toHaveBeenCalledTimes(1);
     expect(app.isPlaying).toBe(false);
   });
+
+  it('repeats a pause that the player ignored while it was buffering', () => {
+    const youtubePlayer = renderReadyPlayer({isPlaying: true});
+    youtubePlayer.setState(PlayerState.BUFFERING);
+    act(() => app.setIsPlaying(false));
+
+    youtubePlayer.setState(PlayerState.PLAYING);
+    advanceTime();
+
+    expect(youtubePlayer.state).toBe(PlayerState.PAUSED);
+  });
+
+  it('lets the player’s own button start a video that the app paused', () => {
+    const youtubePlayer = renderReadyPlayer({isPlaying: true});
+    act(() => app.setIsPlaying(false));
+    advanceTime();
+
+    youtubePlayer.playVideo();
+    advanceTime();
+
+    expect(app.isPlaying).toBe(true);
+  });
 });
 
 describe('reports', () => {
+  it('drops a time far from the target of a seek that has just been sent', () => {
+    const youtubePlayer = renderReadyPlayer();
+    playFromTime(125);
+
+    youtubePlayer.currentTime = 400;
+    advanceTime(500);
+
+    expect(callbacks.onProgress).toHaveBeenLastCalledWith(125);
+  });
+
+  it('reports a time far from the target of a seek two seconds later', () => {
+    const youtubePlayer = renderReadyPlayer();
+    playFromTime(125);
+    advanceTime(2000, 100);
+
+    youtubePlayer.currentTime = 400;
+    advanceTime(500);
+
+    expect(callbacks.onProgress).toHaveBeenLastCalledWith(400);
+  });
+
   it('reports the time whenever it has changed', () => {
     const youtubePlayer = renderReadyPlayer({isPlaying: true});
 
@@ -251,7 +279,8 @@ describe('failures', () => {
   it('reports load_failed when the IFrame API script does not load', () => {
     render(<ControlledPlayer />);
 
-    act(() => loadedPages.at(-1).scriptElement.onerror({type: 'error'}));
+    loadedPages.at(-1).scriptElement.onerror({type: 'error'});
+    advanceTime();
 
     expect(callbacks.onError).toHaveBeenCalledWith('load_failed');
   });
@@ -281,7 +310,20 @@ describe('failures', () => {
     },
   );
 
-  it('reports load_failed instead of restarting a fourth time', () => {
+  it('keeps restarting a WebView that plays between its terminations', () => {
+    let youtubePlayer = renderReadyPlayer({isPlaying: true});
+
+    for (const seconds of [100, 200, 300, 400]) {
+      youtubePlayer.currentTime = seconds;
+      advanceTime(500);
+      act(() => getWebViewProps().onRenderProcessGone());
+      youtubePlayer = loadIframeApi();
+    }
+
+    expect(callbacks.onError).not.toHaveBeenCalled();
+  });
+
+  it('reports load_failed instead of restarting a fourth time in a row', () => {
     render(<ControlledPlayer />);
 
     for (let count = 0; count < 4; count++) {

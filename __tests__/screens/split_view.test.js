@@ -1,5 +1,5 @@
 import {DeviceEventEmitter} from 'react-native';
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {State} from 'react-native-gesture-handler';
 import {
   fireGestureHandler,
@@ -58,6 +58,41 @@ describe('the split view', () => {
     await dragDivider(-100);
 
     expect(getPlayer()).toHaveStyle({width: DEFAULT_PLAYER_WIDTH + 100});
+  });
+
+  it('disables the divider during a stroke, so that a palm cannot drag it', async () => {
+    const {editor} = await openLectureScreen();
+
+    await act(async () => editor.setWriting(true));
+
+    await waitFor(() =>
+      expect(getByGestureTestId('split-divider').config.enabled).toBe(false),
+    );
+  });
+
+  it('is adjustable for a screen reader', async () => {
+    await openLectureScreen();
+
+    fireEvent(
+      screen.getByRole('adjustable', {name: 'Player size'}),
+      'accessibilityAction',
+      {nativeEvent: {actionName: 'increment'}},
+    );
+
+    expect(getPlayer()).toHaveStyle({width: DEFAULT_PLAYER_WIDTH + 80});
+  });
+
+  it('cancels a drag of the scrubber when the window rotates', async () => {
+    const {store} = await openLectureScreen();
+    act(() => store.playback.scrubTo(240));
+
+    fireEvent(screen.getByTestId('note-workspace'), 'layout', {
+      nativeEvent: {layout: PHONE_SIZE},
+    });
+
+    expect(screen.getByLabelText('Lecture position')).toHaveAccessibilityValue({
+      text: '0:00',
+    });
   });
 
   it('resizes from the menu, without dragging', async () => {

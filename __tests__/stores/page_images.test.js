@@ -1,5 +1,6 @@
 import {addLine, openTestEditor} from '../../test/editor';
 import {countDarkPixels, decodeBitmap} from '../../test/pixels';
+import {createChip} from '../../test/playback';
 import {yieldToEventLoop} from '../../src/rendering/time_slicing';
 
 function loadImageUri({store, pageId}, options) {
@@ -27,15 +28,21 @@ describe('page images', () => {
     expect(countDarkPixels(bitmap, {x: 100, y: 100, w: 100, h: 1})).toBe(100);
   });
 
-  it('crops to a region', async () => {
-    const app = await openTestEditor();
+  it('crops to the ink next to a chip', async () => {
+    const chip = createChip({seconds: 125}, 84);
+    const app = await openTestEditor({items: [chip]});
     addLine(app.editor, 100);
 
-    const region = {x: 100, y: 90, w: 128, h: 32};
-    const bitmap = await loadBitmap(app, {region, widthPx: 128});
+    const bitmap = await loadBitmap(app, {chipId: chip.id, widthPx: 384});
 
-    expect(bitmap).toMatchObject({width: 128, height: 32});
-    expect(countDarkPixels(bitmap, {x: 0, y: 10, w: 100, h: 1})).toBe(100);
+    expect(bitmap).toMatchObject({width: 384, height: 64});
+    expect(countDarkPixels(bitmap, {x: 12, y: 32, w: 100, h: 1})).toBe(100);
+  });
+
+  it('has no crop for a chip that was deleted', async () => {
+    const app = await openTestEditor();
+
+    expect(await loadImageUri(app, {chipId: 'deleted'})).toBeNull();
   });
 
   it('reads the strokes once for concurrent and later requests', async () => {

@@ -1,11 +1,7 @@
 import fc from 'fast-check';
 import {getItemBounds, intersectsBounds} from '../../src/ink/item_bounds';
 import {PAGE_HEIGHT, PAGE_WIDTH} from '../../src/ink/page_size';
-import {
-  fitChipWidth,
-  getChipCropRegion,
-  placeChip,
-} from '../../src/utils/chip_layout';
+import {fitChipWidth, placeChip} from '../../src/utils/chip_layout';
 import {createElement, createStroke} from '../../test/item_factories';
 
 const SIZE = {w: 80, h: 32};
@@ -80,21 +76,5 @@ describe('fitChipWidth', () => {
       x: 668,
       w: 100,
     });
-  });
-});
-
-describe('getChipCropRegion', () => {
-  it('ends at a chip that follows a long line', () => {
-    const region = getChipCropRegion({x: 660, y: 300, ...SIZE});
-
-    expect(region.x + region.w).toBe(660);
-  });
-
-  it('starts after a chip in the left margin', () => {
-    expect(getChipCropRegion({x: 10, y: 300, ...SIZE}).x).toBe(90);
-  });
-
-  it('includes a short word that precedes the chip', () => {
-    expect(getChipCropRegion({x: 130, y: 300, ...SIZE}).x).toBeLessThan(80);
   });
 });

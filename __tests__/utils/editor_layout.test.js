@@ -1,5 +1,8 @@
 import fc from 'fast-check';
-import {computeEditorLayout} from '../../src/utils/editor_layout';
+import {
+  computeEditorLayout,
+  computePaneLayout,
+} from '../../src/utils/editor_layout';
 
 function computeLayout(
   width,
@@ -9,7 +12,6 @@ function computeLayout(
   return computeEditorLayout({
     size: {width, height},
     keyboardOverlap,
-    controlsHeight: 44,
     hasVideo: true,
     getPreferredSize: () => preferredSize,
   });
@@ -77,5 +79,17 @@ describe('computeEditorLayout', () => {
     const {split} = computeLayout(820, 1136, {keyboardOverlap: 400});
 
     expect(split.playerLayout).toBe('top');
+  });
+});
+
+describe('computePaneLayout', () => {
+  it.each([
+    [390, 844, {videoHeight: 219, isStacked: false, hasList: false}],
+    [844, 390, {videoHeight: 200, isStacked: true, hasList: false}],
+    [1180, 820, {videoHeight: 266, isStacked: true, hasList: true}],
+  ])('at %i × %i gives %o', (width, height, expectedLayout) => {
+    const {split} = computeLayout(width, height);
+
+    expect(computePaneLayout(split, false)).toMatchObject(expectedLayout);
   });
 });

@@ -4,6 +4,7 @@ import {getCenter} from '../ink/item_transforms';
 import {PAGE_BOUNDS, PAGE_WIDTH} from '../ink/page_size';
 import {measureElementHeight} from '../rendering/element_layout';
 import {AppError} from '../utils/app_error';
+import {isBlankTextBox} from '../utils/text_box';
 import {
   createImageDraft,
   createShapeDraft,
@@ -26,6 +27,7 @@ export const ElementStore = types
     selected_cell: FIRST_CELL,
     // Why the latest change was refused. A toast would be behind the keyboard.
     editing_error: null,
+    is_picking_image: false,
   }))
   .views(self => ({
     get editor() {
@@ -45,7 +47,7 @@ export const ElementStore = types
 
     function removeBlankTextBox(editor, {page_id, element_id}) {
       const element = editor.getItem(page_id, element_id);
-      if (element?.kind === 'text' && element.payload.text.trim() === '') {
+      if (element && isBlankTextBox(element)) {
         editor.removeItems(page_id, [element_id], {coalesce: true});
       }
     }
@@ -92,6 +94,7 @@ export const ElementStore = types
     // Resolves to null if no photo was chosen, or if the note closed while the picker was open.
     async function pickImage() {
       const {editor} = self;
+      self.setPickingImage(true);
       try {
         const image = await importImage(getEnv(self));
         return isAlive(self) && self.editor === editor ? image : null;
@@ -101,6 +104,10 @@ export const ElementStore = types
         }
         await offerPhotoSettings();
         return null;
+      } finally {
+        if (isAlive(self)) {
+          self.setPickingImage(false);
+        }
       }
     }
 
@@ -142,6 +149,10 @@ export const ElementStore = types
 
       insertSticker(stickerId) {
         insertAndSelect(createStickerDraft(stickerId));
+      },
+
+      setPickingImage(isPickingImage) {
+        self.is_picking_image = isPickingImage;
       },
 
       async insertImage() {

@@ -3,6 +3,7 @@ import {addDisposer, getEnv, getRoot, isAlive, types} from 'mobx-state-tree';
 import {PAGE_BOUNDS} from '../ink/page_size';
 import {renderPagePng} from '../rendering/page_images';
 import {forEachInTimeSlices, yieldToEventLoop} from '../rendering/time_slicing';
+import {computeChipCrop} from '../utils/chip_crop';
 
 const CACHE_DIRECTORY = 'cache/page_images';
 const CLEANUP_DELAY_MS = 5000;
@@ -16,11 +17,18 @@ function getPageDirectory(pageId) {
   return `${CACHE_DIRECTORY}/${pageId}`;
 }
 
-function getCachePath(page, {widthPx, region, hidesChips}) {
-  const regionParts = [region.x, region.y, region.w, region.h].map(Math.round);
-  const variant = hidesChips ? 'ink' : 'all';
-  const name = [page.revision, variant, widthPx, ...regionParts].join('_');
+function getCachePath(page, {widthPx, chipId = 'page'}) {
+  const name = [page.revision, widthPx, encodeURIComponent(chipId)].join('_');
   return `${getPageDirectory(page.id)}/${name}.png`;
+}
+
+// Returns the {background, items, bounds} to draw, or null if the chip is gone.
+function selectContent({background}, items, chipId) {
+  if (!chipId) {
+    return {background, items, bounds: PAGE_BOUNDS};
+  }
+  const chip = items.find(item => item.id === chipId);
+  return chip ? {background: 'plain', ...computeChipCrop(chip, items)} : null;
 }
 
 function roundWidth(widthPx) {
@@ -89,11 +97,14 @@ export const PageImageStore = types
       // Both are read in one tick, so that the revision describes these items.
       const page = repositories.pages.getPage(request.pageId);
       const items = repositories.items.listItems(page.id);
-      const bytes = await renderPagePng(
-        {files, fonts},
-        {background: page.background, items, hidesChips: request.hidesChips},
-        {widthPx: request.widthPx, bounds: request.region},
-      );
+      const content = selectContent(page, items, request.chipId);
+      if (!content) {
+        return null;
+      }
+      const bytes = await renderPagePng({files, fonts}, content, {
+        widthPx: request.widthPx,
+        bounds: content.bounds,
+      });
       const path = getCachePath(page, request);
       await files.writeBytes(path, bytes);
       await deleteOtherRevisions(page);
@@ -142,23 +153,13 @@ export const PageImageStore = types
         self.has_recent_edit = hasRecentEdit;
       },
 
-      // Resolves to null if the page is gone, its notebook is locked, or signal aborts the render.
-      async loadImageUri({
-        pageId,
-        region = PAGE_BOUNDS,
-        widthPx,
-        hidesChips,
-        signal,
-      }) {
+      // With chipId, the image is a crop of the writing next to that chip. Resolves to null if the
+      // page or chip is gone, its notebook is locked, or signal aborts the render.
+      async loadImageUri({pageId, chipId, widthPx, signal}) {
         if (!self.canShowPage(pageId)) {
           return null;
         }
-        const request = {
-          pageId,
-          region,
-          hidesChips,
-          widthPx: roundWidth(widthPx),
-        };
+        const request = {pageId, chipId, widthPx: roundWidth(widthPx)};
         const path =
           (await findCachedPath(request)) ??
           (await enqueueTask(

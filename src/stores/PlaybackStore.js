@@ -4,8 +4,10 @@ import {buildVideoUrl} from '@scrawlback/common/lecture_link.js';
 import {ChipEditing} from './models/ChipEditing';
 import {LectureProgress} from './models/LectureProgress';
 import {NoteTimeline} from './models/NoteTimeline';
+import {OverlayPause} from './models/OverlayPause';
 import {PageFollowing} from './models/PageFollowing';
 import {Player} from './models/Player';
+import {ReviewTip} from './models/ReviewTip';
 import {WritingPause} from './models/WritingPause';
 import {readData} from './repository_access';
 
@@ -17,11 +19,13 @@ export const PlaybackStore = types
     timeline: types.optional(NoteTimeline, {}),
     chips: types.optional(ChipEditing, {}),
     writing_pause: types.optional(WritingPause, {}),
+    overlay_pause: types.optional(OverlayPause, {}),
     page_following: types.optional(PageFollowing, {}),
+    review_tip: types.optional(ReviewTip, {}),
     is_review_mode: false,
     is_collapsed: false,
   })
-  .volatile(() => ({scrub_seconds: null, has_shown_review_hint: false}))
+  .volatile(() => ({scrub_seconds: null}))
   .views(self => ({
     // The loaded video: the note's, or another lecture after one of its chips was tapped.
     get video_id() {
@@ -37,9 +41,13 @@ export const PlaybackStore = types
       const {courses} = getRoot(self);
       return self.note_video_id && courses.getNextVideo(self.note_video_id);
     },
-    // True also while writing has paused the video, which then resumes by itself.
+    // True also while writing or an overlay has paused the video, which then resumes by itself.
     get is_play_requested() {
-      return self.player.is_playing || self.writing_pause.is_active;
+      return (
+        self.player.is_playing ||
+        self.writing_pause.is_active ||
+        self.overlay_pause.is_active
+      );
     },
     get displayed_seconds() {
       return self.scrub_seconds ?? self.player.whole_seconds;
@@ -94,12 +102,18 @@ export const PlaybackStore = types
       );
       addDisposer(
         self,
-        reaction(() => device.is_online, self.retryFailedLoad),
+        // A load can time out while the app is suspended.
+        reaction(
+          () => device.is_online && device.app_state === 'active',
+          canLoad => canLoad && self.retryFailedLoad(),
+        ),
       );
       self.progress.observePlayer();
       self.timeline.observeEditor();
       self.writing_pause.observeEditor();
+      self.overlay_pause.observeOverlays();
       self.page_following.observePlayback();
+      return self.review_tip.loadDismissal();
     },
 
     handleNoteChange() {
@@ -113,7 +127,7 @@ export const PlaybackStore = types
     },
     loadVideo(videoId) {
       self.scrub_seconds = null;
-      self.writing_pause.cancelResume();
+      self.cancelResume();
       self.page_following.resumeFollowing();
       self.player.loadVideo(videoId);
       self.timeline.reloadTimeline();
@@ -124,20 +138,31 @@ export const PlaybackStore = types
       }
     },
 
-    playVideo() {
+    cancelResume() {
       self.writing_pause.cancelResume();
+      self.overlay_pause.cancelResume();
+    },
+    playVideo() {
+      self.cancelResume();
       self.is_collapsed = false;
       self.retryFailedLoad();
-      self.player.setPlaying(true);
+      if (self.player.has_ended) {
+        self.seekTo(0);
+      }
+      if (self.overlay_pause.has_overlay) {
+        self.overlay_pause.deferPlayback();
+      } else {
+        self.player.setPlaying(true);
+      }
     },
     pauseVideo() {
-      self.writing_pause.cancelResume();
+      self.cancelResume();
       self.player.setPlaying(false);
     },
     // The view reports the controls inside the video, and also echoes each command.
     handlePlayingChange(isPlaying) {
       if (isPlaying) {
-        self.writing_pause.cancelResume();
+        self.cancelResume();
       }
       self.player.setPlaying(isPlaying);
     },
@@ -186,11 +211,8 @@ export const PlaybackStore = types
     toggleReviewMode() {
       self.is_review_mode = !self.is_review_mode;
       self.timeline.refreshTimeline();
-      if (self.video_id && !self.has_shown_review_hint) {
-        self.has_shown_review_hint = true;
-        getRoot(self).feedback.showToast(
-          getEnv(self).i18n.t('playback.reviewHint'),
-        );
+      if (self.video_id) {
+        self.review_tip.dismissTip();
       }
     },
     exitReviewMode() {

@@ -11,12 +11,6 @@ const PAGE_MARGIN = 8;
 const PEN_GAP = 12;
 // Keeps one chip's touch target off the next chip when the page is fitted to a phone.
 const CHIP_GAP = 30;
-// The chip's line and the line below it.
-export const CROP_SIZE = {w: 500, h: 92};
-const CROP_HEIGHT_ABOVE_CHIP = 42;
-// A chip with less room than this on its left precedes its handwriting.
-const MIN_WRITING_WIDTH = 80;
-const CROP_MIN_X = 24;
 
 function clampToPage({x, y, w, h}) {
   return {
@@ -87,14 +81,4 @@ export function fitChipWidth(chip, fullSize, minSize) {
     PAGE_WIDTH,
   );
   return {x: clampValue(chip.x, 0, PAGE_WIDTH - w), w};
-}
-
-// The part of the page that holds the handwriting next to chip.
-export function getChipCropRegion(chip) {
-  const x =
-    chip.x < MIN_WRITING_WIDTH
-      ? chip.x + chip.w
-      : Math.max(chip.x - CROP_SIZE.w, CROP_MIN_X);
-  const y = chip.y + chip.h / 2 - CROP_HEIGHT_ABOVE_CHIP;
-  return clampToPage({x, y, ...CROP_SIZE});
 }

@@ -1,14 +1,16 @@
 // All lengths are points.
 export const HEADER_HEIGHT = 48;
 export const TOOLBAR_HEIGHT = 52;
+export const CONTROL_ROW_HEIGHT = 52;
 export const DIVIDER_THICKNESS = 16;
 
 // YouTube requires 200 × 200. Beside the page, the playback controls need more width than that.
-const MIN_PLAYER_HEIGHT = 200;
+export const MIN_PLAYER_SIZE = 200;
 const MIN_SIDE_PLAYER_WIDTH = 280;
 const DEFAULT_SIDE_FRACTION = 0.4;
 const DEFAULT_TOP_PLAYER_HEIGHT = 340;
 const VIDEO_ASPECT_RATIO = 16 / 9;
+const MIN_TIMESTAMP_LIST_HEIGHT = 240;
 
 const MIN_PAGE_WIDTH = 344;
 const MIN_PAGE_HEIGHT = 110;
@@ -17,6 +19,7 @@ const PREFERRED_PAGE_HEIGHT = 240;
 const MIN_WIDE_WIDTH =
   MIN_SIDE_PLAYER_WIDTH + DIVIDER_THICKNESS + MIN_PAGE_WIDTH;
 const MIN_INSERT_TOOLS_WIDTH = 720;
+const MIN_REVIEW_LABEL_WIDTH = 800;
 const MIN_TALL_HEIGHT = 500;
 
 function getToolbarPlacement({width, height}) {
@@ -32,7 +35,7 @@ function getSideLimits(width, bodyHeight) {
     defaultSize: width * DEFAULT_SIDE_FRACTION,
     minSize: MIN_SIDE_PLAYER_WIDTH,
     maxSize: Math.floor(width - DIVIDER_THICKNESS - MIN_PAGE_WIDTH),
-    hasRoomForPlayer: bodyHeight >= MIN_PLAYER_HEIGHT,
+    hasRoomForPlayer: bodyHeight >= MIN_PLAYER_SIZE,
   };
 }
 
@@ -44,9 +47,9 @@ function getTopLimits(width, sharedHeight) {
   return {
     playerLayout: 'top',
     defaultSize: DEFAULT_TOP_PLAYER_HEIGHT,
-    minSize: MIN_PLAYER_HEIGHT,
-    maxSize: Math.max(maxSize, MIN_PLAYER_HEIGHT),
-    hasRoomForPlayer: sharedHeight >= MIN_PLAYER_HEIGHT + MIN_PAGE_HEIGHT,
+    minSize: MIN_PLAYER_SIZE,
+    maxSize: Math.max(maxSize, MIN_PLAYER_SIZE),
+    hasRoomForPlayer: sharedHeight >= MIN_PLAYER_SIZE + MIN_PAGE_HEIGHT,
   };
 }
 
@@ -55,7 +58,6 @@ function getTopLimits(width, sharedHeight) {
 export function computeEditorLayout({
   size,
   keyboardOverlap,
-  controlsHeight,
   hasVideo,
   getPreferredSize,
 }) {
@@ -73,7 +75,7 @@ export function computeEditorLayout({
       ? getSideLimits(size.width, bodyHeight)
       : getTopLimits(
           size.width,
-          bodyHeight - controlsHeight - DIVIDER_THICKNESS - TOOLBAR_HEIGHT,
+          bodyHeight - CONTROL_ROW_HEIGHT - DIVIDER_THICKNESS - TOOLBAR_HEIGHT,
         );
   const preferredSize = getPreferredSize(limits.playerLayout) ?? defaultSize;
   const playerSize = Math.round(
@@ -84,6 +86,36 @@ export function computeEditorLayout({
     hasHeader,
     hasInsertTools:
       toolbarPlacement === 'top' && size.width >= MIN_INSERT_TOOLS_WIDTH,
+    hasReviewLabel:
+      toolbarPlacement === 'top' && size.width >= MIN_REVIEW_LABEL_WIDTH,
     split: {...limits, playerSize, width: size.width, height: bodyHeight},
+  };
+}
+
+// The size of the player pane and of the video in it. split is that of computeEditorLayout.
+// isStacked means that the controls take two rows, and hasList that the timestamps fit below them.
+export function computePaneLayout(split, isCollapsed) {
+  const playerSize = isCollapsed ? 0 : split.playerSize;
+  if (split.playerLayout === 'top') {
+    return {
+      width: split.width,
+      height: playerSize + CONTROL_ROW_HEIGHT,
+      videoHeight: playerSize,
+      isStacked: false,
+      hasList: false,
+    };
+  }
+  const availableHeight = split.height - 2 * CONTROL_ROW_HEIGHT;
+  const videoHeight = Math.max(
+    MIN_PLAYER_SIZE,
+    Math.min(Math.round(playerSize / VIDEO_ASPECT_RATIO), availableHeight),
+  );
+  const freeHeight = availableHeight - videoHeight;
+  return {
+    width: playerSize,
+    height: split.height,
+    videoHeight,
+    isStacked: freeHeight >= 0,
+    hasList: !isCollapsed && freeHeight >= MIN_TIMESTAMP_LIST_HEIGHT,
   };
 }

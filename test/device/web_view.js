@@ -1,5 +1,6 @@
 // Mirrors react-native-webview: it runs the script of `source.html` in its own context, and
-// dispatches messages on the target that the current platform uses.
+// dispatches messages on the target that the current platform uses. The page's own messages arrive
+// asynchronously.
 import {createContext, runInContext} from 'node:vm';
 
 import {createElement, useImperativeHandle, useRef, useState} from 'react';
@@ -44,7 +45,7 @@ export function WebView({ref, ...props}) {
   propsRef.current = props;
   const [window] = useState(() =>
     loadPage(props.source.html, data =>
-      propsRef.current.onMessage({nativeEvent: {data}}),
+      setTimeout(() => propsRef.current.onMessage({nativeEvent: {data}})),
     ),
   );
 

@@ -32,6 +32,17 @@ describe('inserting a chip', () => {
     expect([chip.x, getCenter(chip).y]).toEqual([212, 400]);
   });
 
+  it('puts it beside the text box that is being typed in', async () => {
+    const {store, playback, editor} = await openTestLecture();
+    addLine(editor, 100);
+    store.elements.insertAndEdit('text');
+    const {x, y, w, h} = editor.editing_element;
+
+    const chip = playback.chips.insertChip();
+
+    expect([chip.x, chip.y + chip.h]).toEqual([x + w + 12, y + h]);
+  });
+
   it('puts it at the page centre before anything is written', async () => {
     const {playback} = await openTestLecture();
 

@@ -1,3 +1,4 @@
+import {waitFor} from '@testing-library/react-native';
 import {TIMELINE_REFRESH_DELAY_MS} from '../../../src/stores/models/NoteTimeline';
 import {addLine} from '../../../test/editor';
 import {
@@ -47,6 +48,15 @@ it('orders chips by time, with the note’s own lecture first', async () => {
   expect(timeline.chips.map(chip => chip.payload.seconds)).toEqual([
     20, 300, 10,
   ]);
+});
+
+it('loads the chips of a note that has no lecture', async () => {
+  const {playback} = await openTestLecture({
+    video: null,
+    items: [createChip({seconds: 20})],
+  });
+
+  await waitFor(() => expect(playback.timeline.chips).toHaveLength(1));
 });
 
 it('names the chip that playback passed last', async () => {

@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
-import {CROP_SIZE, getChipCropRegion} from '../../utils/chip_layout';
+import {CROP_ASPECT_RATIO} from '../../utils/chip_crop';
 import {formatTimestamp} from '../../utils/timestamps';
 import {AppText} from '../controls/app_text';
 import {MenuItemTouchable} from '../controls/menus';
@@ -38,8 +38,7 @@ export function TimestampCell({chip, isCurrent, ...touchableProps}) {
         <PageImage
           pageId={chip.page_id}
           revision={chip.revision}
-          region={getChipCropRegion(chip)}
-          hidesChips
+          chipId={chip.id}
           width={CROP_RENDER_WIDTH}
           style={styles.crop}
         />
@@ -62,7 +61,7 @@ const useStyles = createThemedStyles(colors => ({
   crop: {
     width: '100%',
     height: 'auto',
-    aspectRatio: CROP_SIZE.w / CROP_SIZE.h,
+    aspectRatio: CROP_ASPECT_RATIO,
     borderRadius: 8,
     borderWidth: StyleSheet.hairlineWidth,
     borderColor: colors.divider,

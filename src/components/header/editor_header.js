@@ -41,6 +41,7 @@ export const EditorHeader = observer(function EditorHeader({
   editor,
   split,
   isCompact,
+  hasReviewLabel,
   isPagePanelOpen,
   onTogglePagePanel,
   children,
@@ -77,7 +78,7 @@ export const EditorHeader = observer(function EditorHeader({
         disabled={!editor.can_redo}
         onPress={() => editor.redoEdit()}
       />
-      <ReviewModeButton />
+      <ReviewModeButton hasLabel={hasReviewLabel} />
       <IconButton
         icon="pages"
         label={t('pagePanel.title')}

@@ -1,28 +1,28 @@
 import {useEffect, useState} from 'react';
 import {Image, PixelRatio, StyleSheet, View} from 'react-native';
 import {observer} from 'mobx-react';
-import {PAGE_BOUNDS} from '../../ink/page_size';
+import {PAGE_HEIGHT, PAGE_WIDTH} from '../../ink/page_size';
+import {CROP_ASPECT_RATIO} from '../../utils/chip_crop';
 import {Icon} from '../controls/icon';
 import {useStore} from '../hooks/store_context';
 import {createThemedStyles} from '../theme/theme';
 
 // The image of the previous revision stays until the next one is ready.
-function CachedImage({pageId, revision, region, width, hidesChips}) {
+function CachedImage({pageId, revision, chipId, width}) {
   const {page_images: pageImages} = useStore();
   const [{uri, hasFailed}, setResult] = useState({});
   const widthPx = PixelRatio.getPixelSizeForLayoutSize(width);
-  const {x, y, w, h} = region;
 
   useEffect(() => {
     const controller = new AbortController();
     const {signal} = controller;
     pageImages
-      .loadImageUri({pageId, region: {x, y, w, h}, widthPx, hidesChips, signal})
+      .loadImageUri({pageId, chipId, widthPx, signal})
       .then(loadedUri => ({uri: loadedUri}))
       .catch(() => ({hasFailed: true}))
       .then(result => !signal.aborted && setResult(result));
     return () => controller.abort();
-  }, [pageImages, pageId, revision, x, y, w, h, widthPx, hidesChips]);
+  }, [pageImages, pageId, revision, chipId, widthPx]);
 
   if (hasFailed) {
     return <Icon name="note" color="outline" />;
@@ -37,29 +37,28 @@ function CachedImage({pageId, revision, region, width, hidesChips}) {
   ) : null;
 }
 
-// A thumbnail of the page, or a crop if region {x, y, w, h} is given. Its parent labels it.
+// A thumbnail of the page, or with chipId the writing next to that chip. Its parent labels it.
 export const PageImage = observer(function PageImage({
   pageId,
   revision,
-  region = PAGE_BOUNDS,
+  chipId,
   width,
-  hidesChips,
   style,
 }) {
   const {page_images: pageImages} = useStore();
   const styles = useStyles();
-  const height = (width * region.h) / region.w;
+  const height =
+    width / (chipId ? CROP_ASPECT_RATIO : PAGE_WIDTH / PAGE_HEIGHT);
   return (
     <View aria-hidden style={[styles.paper, {width, height}, style]}>
       {pageImages.canShowPage(pageId) && (
         // The key keeps a recycled list cell from showing its previous page.
         <CachedImage
-          key={[pageId, region.x, region.y].join()}
+          key={[pageId, chipId].join()}
           pageId={pageId}
           revision={revision}
-          region={region}
+          chipId={chipId}
           width={width}
-          hidesChips={hidesChips}
         />
       )}
     </View>

@@ -1,13 +1,13 @@
 import {StyleSheet, View} from 'react-native';
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
+import {CONTROL_ROW_HEIGHT} from '../../utils/editor_layout';
 import {Icon} from '../controls/icon';
 import {Touchable} from '../controls/touchable';
 import {useOpenLecture} from '../courses/use_open_lecture';
 import {VideoThumbnail} from '../courses/video_thumbnail';
 import {useStore} from '../hooks/store_context';
 import {LectureTitle} from './lecture_title';
-import {CONTROL_ROW_HEIGHT} from './player_controls';
 
 // Opens the lecture after the note's own, if its course has one. onSelect is called first.
 export const NextLecture = observer(function NextLecture({onSelect, style}) {

@@ -1,12 +1,13 @@
 import {View} from 'react-native';
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
+import {CONTROL_ROW_HEIGHT} from '../../utils/editor_layout';
 import {AppText} from '../controls/app_text';
 import {Touchable} from '../controls/touchable';
 import {useStore} from '../hooks/store_context';
 import {createThemedStyles, TOUCH_TARGET} from '../theme/theme';
 import {LectureTitle} from './lecture_title';
-import {CONTROL_ROW_HEIGHT, PlayButton} from './player_controls';
+import {PlayButton} from './player_controls';
 import {CONTROL_FONT_SCALE_LIMIT} from './time_text';
 
 // Names the lecture that a chip led to. Its button returns to the note's own lecture, or closes

@@ -2,6 +2,7 @@ import {ActivityIndicator, View} from 'react-native';
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
 import {PLAYBACK_RATES} from '../../stores/models/Player';
+import {CONTROL_ROW_HEIGHT} from '../../utils/editor_layout';
 import {AppText} from '../controls/app_text';
 import {IconButton} from '../controls/icon_button';
 import {MenuButton} from '../controls/menus';
@@ -10,10 +11,8 @@ import {useStore} from '../hooks/store_context';
 import {showSheet} from '../sheets/sheet';
 import {createThemedStyles, TOUCH_TARGET, useColors} from '../theme/theme';
 import {LeftToRight} from './left_to_right';
-import {Scrubber, SCRUBBER_HEIGHT, SKIP_SECONDS} from './scrubber';
+import {Scrubber, SKIP_SECONDS} from './scrubber';
 import {CONTROL_FONT_SCALE_LIMIT} from './time_text';
-
-export const CONTROL_ROW_HEIGHT = SCRUBBER_HEIGHT;
 
 export const PlayButton = observer(function PlayButton() {
   const {t} = useTranslation();

@@ -1,7 +1,8 @@
-import {useRef} from 'react';
+import {useEffect, useRef} from 'react';
 import {View} from 'react-native';
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
+import {CONTROL_ROW_HEIGHT} from '../../utils/editor_layout';
 import {formatTimestamp, getSeekSeconds} from '../../utils/timestamps';
 import {useStore} from '../hooks/store_context';
 import {useLayoutSize} from '../hooks/use_layout_size';
@@ -14,7 +15,6 @@ import {
 import {TimeText} from './time_text';
 
 export const SKIP_SECONDS = 10;
-export const SCRUBBER_HEIGHT = 52;
 const THUMB_SIZE = 14;
 const TRACK_INSET = 8;
 const ACCESSIBILITY_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
@@ -30,6 +30,9 @@ export const Scrubber = observer(function Scrubber({style}) {
   const seconds = playback.displayed_seconds;
   const isEnabled = isReady && durationSec !== null;
   const percent = durationSec ? formatTrackPercent(seconds, durationSec) : 0;
+
+  // A rotation or the end of the video can unmount the scrubber during a drag.
+  useEffect(() => () => playback.scrubTo(null), [playback]);
 
   function getTouchSeconds({nativeEvent}) {
     const fraction =
@@ -86,7 +89,7 @@ export const Scrubber = observer(function Scrubber({style}) {
 
 const useStyles = createThemedStyles(colors => ({
   scrubber: {
-    height: SCRUBBER_HEIGHT,
+    height: CONTROL_ROW_HEIGHT,
     paddingHorizontal: TRACK_INSET,
     paddingTop: 20,
     gap: 6,

@@ -9,6 +9,8 @@ export const VideoView = observer(function VideoView({width, height}) {
   const {playback, device} = useStore();
   const {VideoPlayer} = useServices().views;
   const {player, is_play_requested: isPlayRequested} = playback;
+  const isPlaying = player.is_playing;
+  const hasOverlay = playback.overlay_pause.has_overlay;
   const playerRef = useRef(null);
   const [startSeconds] = useState(() =>
     untracked(() => player.position_seconds),
@@ -31,13 +33,15 @@ export const VideoView = observer(function VideoView({width, height}) {
     };
   }, [player, startSeconds]);
 
-  // A media key can start a hidden video. The view obeys only a change of isPlaying, so the pause
-  // has to follow the render that shows it playing.
+  // A media key can start a hidden or covered video. The view obeys only a change of isPlaying, so
+  // the pause has to follow the render that shows it playing.
   useEffect(() => {
     if (isHidden && isPlayRequested) {
       playback.pauseVideo();
+    } else if (hasOverlay && isPlaying) {
+      playback.overlay_pause.deferPlayback();
     }
-  }, [playback, isHidden, isPlayRequested]);
+  }, [playback, isHidden, hasOverlay, isPlayRequested, isPlaying]);
 
   return (
     <VideoPlayer
@@ -46,9 +50,10 @@ export const VideoView = observer(function VideoView({width, height}) {
       startSeconds={startSeconds}
       width={width}
       height={height}
-      isPlaying={player.is_playing}
+      isPlaying={isPlaying}
       playbackRate={player.playback_rate}
       onReady={player.handleReady}
+      onDuration={player.handleDuration}
       onPlayingChange={playback.handlePlayingChange}
       onEnded={player.handleEnded}
       onProgress={player.handleProgress}

@@ -6,6 +6,7 @@ import {EditedElement} from '../elements/edited_element';
 import {EditingErrorBanner} from '../elements/editing_error_banner';
 import {EditorHeader} from '../header/editor_header';
 import {PagePanel} from '../pages/page_panel';
+import {ReviewBanner} from '../timestamps/review_banner';
 import {TimestampChips} from '../timestamps/timestamp_chips';
 import {InsertButtons} from '../toolbar/insert_buttons';
 import {Toolbar} from '../toolbar/toolbar';
@@ -47,6 +48,7 @@ export const NoteWorkspace = observer(function NoteWorkspace({editor}) {
           editor={editor}
           split={split}
           isCompact={isCompact}
+          hasReviewLabel={layout.hasReviewLabel}
           isPagePanelOpen={isPagePanelOpen}
           onTogglePagePanel={() => setIsPagePanelOpen(!isPagePanelOpen)}>
           {toolbarPlacement === 'header' && toolbar}
@@ -72,6 +74,7 @@ export const NoteWorkspace = observer(function NoteWorkspace({editor}) {
             <PagePanel editor={editor} isCompact={isCompact} />
           )}
         </View>
+        <ReviewBanner />
         {toolbarPlacement === 'bottom' && toolbar}
       </SplitView>
     </View>

@@ -14,13 +14,15 @@ const HIT_SLOP = (TOUCH_TARGET - DIVIDER_THICKNESS) / 2;
 // Dragging resizes the player, and a tap hides or shows it.
 export const SplitDivider = observer(function SplitDivider({split}) {
   const {t} = useTranslation();
-  const {playback, settings, split_view: splitView} = useStore();
+  const {playback, settings, workspace, split_view: splitView} = useStore();
   const styles = useStyles();
   const actions = usePlayerSizeActions(split);
   const [isPressed, setIsPressed] = useState(false);
   const dragOffset = useRef(0);
   const isSide = split.playerLayout === 'side';
   const size = playback.is_collapsed ? 0 : split.playerSize;
+  // A palm that landed on the divider would resize the page under the pen and end the stroke.
+  const isEnabled = !workspace.editor?.is_writing;
 
   // Increases as the player grows. It is absolute because the handle moves during the drag.
   function getDragPosition({absoluteX, absoluteY}) {
@@ -32,6 +34,7 @@ export const SplitDivider = observer(function SplitDivider({split}) {
 
   const pan = Gesture.Pan()
     .withTestId('split-divider')
+    .enabled(isEnabled)
     .runOnJS(true)
     .hitSlop(HIT_SLOP)
     .onBegin(event => {
@@ -46,6 +49,7 @@ export const SplitDivider = observer(function SplitDivider({split}) {
       setIsPressed(false);
     });
   const tap = Gesture.Tap()
+    .enabled(isEnabled)
     .runOnJS(true)
     .hitSlop(HIT_SLOP)
     .onStart(() => actions.activate.onSelect());
@@ -54,7 +58,8 @@ export const SplitDivider = observer(function SplitDivider({split}) {
     <GestureDetector gesture={Gesture.Race(pan, tap)}>
       <View
         accessible
-        role="slider"
+        // iOS derives no adjustable trait from role="slider".
+        accessibilityRole="adjustable"
         aria-label={t('splitView.playerSize')}
         aria-valuemin={0}
         aria-valuemax={split.maxSize}

@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {observer} from 'mobx-react';
 import {useLocale} from '@react-navigation/native';
 import {useStore} from '../hooks/store_context';
-import {getPlayerPaneHeight, PlayerPane} from '../playback/player_pane';
+import {PlayerPane} from '../playback/player_pane';
 import {createThemedStyles} from '../theme/theme';
 import {SplitDivider} from './split_divider';
 
@@ -24,7 +24,6 @@ export const SplitView = observer(function SplitView({split, children}) {
   }, [playback, mustCollapse]);
 
   const isSide = split.playerLayout === 'side';
-  const playerSize = playback.is_collapsed ? 0 : split.playerSize;
   const startSide = direction === 'rtl' ? 'right' : 'left';
   const rowStyle =
     settings.player_side === startSide ? styles.row : styles.reversedRow;
@@ -33,11 +32,7 @@ export const SplitView = observer(function SplitView({split, children}) {
     <View style={[styles.split, isSide && rowStyle]}>
       {hasVideo && (
         <>
-          <PlayerPane
-            layout={split.playerLayout}
-            width={isSide ? playerSize : split.width}
-            height={isSide ? split.height : getPlayerPaneHeight(playerSize)}
-          />
+          <PlayerPane split={split} />
           <SplitDivider split={split} />
         </>
       )}

@@ -4,7 +4,6 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {computeEditorLayout} from '../../utils/editor_layout';
 import {useStore} from '../hooks/store_context';
 import {useLayoutSize} from '../hooks/use_layout_size';
-import {getPlayerPaneHeight} from '../playback/player_pane';
 
 const IS_IOS = Platform.OS === 'ios';
 
@@ -38,7 +37,6 @@ export function useEditorLayout() {
   const layout = computeEditorLayout({
     size,
     keyboardOverlap,
-    controlsHeight: getPlayerPaneHeight(0),
     hasVideo: Boolean(playback.video_id),
     getPreferredSize: splitView.getPreferredSize,
   });

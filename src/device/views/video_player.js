@@ -3,7 +3,7 @@ import {useEffect, useEffectEvent, useRef, useState} from 'react';
 
 import {YoutubeEmbed} from './youtube_embed';
 
-const MAX_RESTART_COUNT = 3;
+const MAX_CONSECUTIVE_RESTARTS = 3;
 
 // Restarts the embed at its last position when the system terminates the WebView's process.
 export function VideoPlayer({
@@ -18,6 +18,8 @@ export function VideoPlayer({
     seconds: startSeconds ?? 0,
   });
   const positionSecondsRef = useRef(restart.seconds);
+  // Since the video last moved. iOS routinely terminates the process of a backgrounded WebView.
+  const terminationCountRef = useRef(0);
   // The library interpolates videoId into the page's script unescaped.
   const isValidVideoId = isVideoId(videoId);
 
@@ -29,12 +31,16 @@ export function VideoPlayer({
   }, [isValidVideoId]);
 
   function handleProgress(seconds) {
+    if (Math.floor(seconds) !== Math.floor(restart.seconds)) {
+      terminationCountRef.current = 0;
+    }
     positionSecondsRef.current = seconds;
     onProgress(seconds);
   }
 
   function handleProcessTermination() {
-    if (restart.count >= MAX_RESTART_COUNT) {
+    terminationCountRef.current += 1;
+    if (terminationCountRef.current > MAX_CONSECUTIVE_RESTARTS) {
       onError('load_failed');
       return;
     }

@@ -15,6 +15,9 @@ import YoutubeIframe, {
 // YouTube requires a Referer that identifies the app. Nothing is requested from this host.
 const PAGE_BASE_URL = `https://${applicationId}/`;
 const READY_TIMEOUT_MS = 20000;
+// For this long after a seek, the player can still report the positions that it left.
+const SEEK_SETTLING_MS = 2000;
+const SEEK_TOLERANCE_SECONDS = 5;
 const UNAVAILABLE_VIDEO_ERRORS = [
   PLAYER_ERRORS.INVALID_PARAMETER,
   PLAYER_ERRORS.VIDEO_NOT_FOUND,
@@ -36,6 +39,7 @@ export function YoutubeEmbed({
   isPlaying,
   playbackRate,
   onReady,
+  onDuration,
   onPlayingChange,
   onEnded,
   onProgress,
@@ -45,7 +49,10 @@ export function YoutubeEmbed({
 }) {
   const [status, setStatus] = useState('loading');
   const iframeRef = useRef(null);
-  const pendingSeekSecondsRef = useRef(null);
+  // {seconds, requestedAtMs} of the latest seek.
+  const seekRef = useRef(null);
+  const hasDurationRef = useRef(false);
+  const isPausePendingRef = useRef(false);
   // What the player last reported or was last sent. A prop that only repeats a report is not sent
   // back, because two crossing messages would otherwise toggle the player forever.
   const playerStateRef = useRef({isPlaying: false, playbackRate: 1});
@@ -59,8 +66,9 @@ export function YoutubeEmbed({
   }, [status]);
 
   useEffect(() => {
-    if (status === 'ready' && pendingSeekSecondsRef.current !== null) {
-      iframeRef.current.seekTo(pendingSeekSecondsRef.current, true);
+    if (status === 'ready' && seekRef.current) {
+      seekRef.current.requestedAtMs = performance.now();
+      iframeRef.current.seekTo(seekRef.current.seconds, true);
     }
   }, [status]);
 
@@ -69,6 +77,7 @@ export function YoutubeEmbed({
       return;
     }
     playerStateRef.current.isPlaying = isPlaying;
+    isPausePendingRef.current = !isPlaying;
     if (isPlaying) {
       iframeRef.current.playVideo();
     } else {
@@ -89,16 +98,26 @@ export function YoutubeEmbed({
   useImperativeHandle(ref, () => ({seekTo}));
 
   function seekTo(seconds) {
+    seekRef.current = {seconds, requestedAtMs: performance.now()};
     if (status === 'ready') {
       iframeRef.current.seekTo(seconds, true);
       // Seeking does not resume, and the report of a pause may still be in transit.
       if (isPlaying) {
         iframeRef.current.playVideo();
       }
-    } else {
-      pendingSeekSecondsRef.current = seconds;
     }
     onProgress(seconds);
+  }
+
+  function handleProgress(seconds) {
+    const seek = seekRef.current;
+    const isStale =
+      seek !== null &&
+      performance.now() - seek.requestedAtMs < SEEK_SETTLING_MS &&
+      Math.abs(seconds - seek.seconds) > SEEK_TOLERANCE_SECONDS;
+    if (!isStale) {
+      onProgress(seconds);
+    }
   }
 
   function handleReady({duration}) {
@@ -106,6 +125,7 @@ export function YoutubeEmbed({
       return;
     }
     setStatus('ready');
+    hasDurationRef.current = duration > 0;
     onReady({durationSec: duration || null});
   }
 
@@ -113,8 +133,19 @@ export function YoutubeEmbed({
     if (!REPORTED_STATES.includes(state)) {
       return;
     }
-    playerStateRef.current.isPlaying = state === PLAYER_STATES.PLAYING;
-    onPlayingChange(playerStateRef.current.isPlaying);
+    const hasStarted = state === PLAYER_STATES.PLAYING;
+    if (hasStarted && isPausePendingRef.current) {
+      // The report crossed the pause, or the player ignored the pause while it was buffering.
+      iframeRef.current.pauseVideo();
+      return;
+    }
+    isPausePendingRef.current = false;
+    playerStateRef.current.isPlaying = hasStarted;
+    onPlayingChange(hasStarted);
+    // The duration can be 0 until playback has loaded the video's metadata.
+    if (hasStarted && !hasDurationRef.current) {
+      iframeRef.current.getDuration().then(onDuration);
+    }
     if (state === PLAYER_STATES.ENDED) {
       onEnded();
     }
@@ -156,7 +187,7 @@ export function YoutubeEmbed({
       }}
       onReady={handleReady}
       onChangeState={handleStateChange}
-      onProgress={onProgress}
+      onProgress={handleProgress}
       onPlaybackRateChange={handlePlaybackRateChange}
       onError={handlePlayerError}
     />

@@ -1,5 +1,6 @@
 import {getEnv, getParent, getRoot, types} from 'mobx-state-tree';
-import {measureChipSize} from '../../rendering/element_layout';
+import {getItemBounds} from '../../ink/item_bounds';
+import {CHIP_STYLE, measureChipSize} from '../../rendering/element_layout';
 import {parseChipLabel, parseChipTime} from '../../utils/chip_input';
 import {fitChipWidth, placeChip} from '../../utils/chip_layout';
 import {getSeekSeconds} from '../../utils/timestamps';
@@ -15,6 +16,19 @@ function findPenPosition({last_pen_position, current_page, visible_areas}) {
   return shownPageIds.includes(last_pen_position?.page_id)
     ? last_pen_position
     : null;
+}
+
+// The end of the element that is being edited, or null. While typing, it stands for the pen.
+function findTypingPosition({editing_element, editing_target}) {
+  if (!editing_element) {
+    return null;
+  }
+  const {x, y, w, h} = getItemBounds(editing_element);
+  return {
+    page_id: editing_target.page_id,
+    x: x + w,
+    y: y + h - CHIP_STYLE.height / 2,
+  };
 }
 
 // Inserts, changes and deletes the chips of the open note.
@@ -50,7 +64,7 @@ export const ChipEditing = types.model('ChipEditing', {}).actions(self => {
         label: '',
         tag: null,
       };
-      const penPosition = findPenPosition(editor);
+      const penPosition = findTypingPosition(editor) ?? findPenPosition(editor);
       const page = editor.getPage(penPosition?.page_id) ?? editor.current_page;
       const box = placeChip(
         measureChipSize(payload, fonts),

@@ -110,7 +110,7 @@ export const NoteTimeline = types
         cancelRefresh();
         summariesByPageId.clear();
         self.ink_samples = [];
-        if (getParent(self).video_id) {
+        if (getRoot(self).workspace.editor) {
           scheduleRefresh(0);
         }
       },

@@ -38,10 +38,10 @@ export const WritingPause = types
       },
 
       resumeVideo() {
-        const {player} = getParent(self);
-        self.is_active = false;
+        const playback = getParent(self);
+        const {player} = playback;
         player.seekTo(player.position_seconds - RESUME_REWIND_SECONDS);
-        player.setPlaying(true);
+        playback.playVideo();
       },
 
       cancelResume() {

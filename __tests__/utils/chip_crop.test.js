@@ -1,0 +1,85 @@
+import {getUnionBounds} from '../../src/ink/item_bounds';
+import {getItemsBounds} from '../../src/ink/item_transforms';
+import {computeChipCrop} from '../../src/utils/chip_crop';
+import {createElement, createStroke} from '../../test/item_factories';
+
+const BASELINE_Y = 300;
+// Centred on the baseline, where a word's last stroke usually ends.
+const CHIP = createElement('timestamp', {x: 400, y: 284, w: 80, h: 32});
+
+// Five letters that are each size points wide and tall.
+function createWord({x = 288, baselineY = BASELINE_Y, size = 20} = {}) {
+  return [0, 1, 2, 3, 4].map(index =>
+    createStroke([
+      [x + index * size, baselineY - size],
+      [x + (index + 1) * size, baselineY],
+    ]),
+  );
+}
+
+function cropItems(items) {
+  return computeChipCrop(CHIP, [...items, CHIP]);
+}
+
+it.each([
+  ['a word before the chip', createWord()],
+  ['right-to-left writing after the chip', createWord({x: 492})],
+  [
+    'a word above a chip that had no room beside it',
+    createWord({x: 380, baselineY: 270}),
+  ],
+  ['large finger writing', createWord({x: 20, size: 130})],
+  [
+    'a word and the dot above it',
+    [...createWord(), createStroke([[300, 275]])],
+  ],
+  [
+    'words that were written out of order',
+    [288, 60, 400, 174].flatMap(x => createWord({x: x - 50})),
+  ],
+  ['an image', [createElement('image', {x: 80, y: 150, w: 300, h: 300})]],
+])('holds all of %s', (_, items) => {
+  const crop = cropItems(items);
+
+  const union = getUnionBounds([crop.bounds, getItemsBounds(items)]);
+  expect(crop.items).toEqual(items);
+  expect(union.w * union.h).toBeCloseTo(crop.bounds.w * crop.bounds.h);
+});
+
+it.each([
+  ['the next line', createWord({baselineY: BASELINE_Y + 32})],
+  ['the previous line', createWord({baselineY: BASELINE_Y - 32})],
+  ['another column', createWord({x: 600})],
+  [
+    'a bracket around several lines',
+    [
+      ...createWord({baselineY: BASELINE_Y + 32}),
+      createStroke([
+        [270, 100],
+        [270, 480],
+      ]),
+    ],
+  ],
+  [
+    'an ascender of the next line',
+    [
+      ...createWord({baselineY: BASELINE_Y + 32}),
+      createStroke([
+        [392, 296],
+        [392, 332],
+      ]),
+    ],
+  ],
+])('leaves out %s', (_, otherItems) => {
+  const word = createWord();
+
+  expect(cropItems([...word, ...otherItems]).items).toEqual(word);
+});
+
+it('starts at the writing rather than at the margin', () => {
+  expect(cropItems(createWord({x: 288})).bounds.x).toBeGreaterThan(270);
+});
+
+it('is empty if no writing is near the chip', () => {
+  expect(cropItems(createWord({baselineY: 800})).items).toEqual([]);
+});
