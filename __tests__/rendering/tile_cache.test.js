@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import {FrameRecorder} from '../../src/rendering/frame_recorder';
 import {getPageRenderer} from '../../src/rendering/page_renderer';
+import {recordPicture} from '../../src/rendering/skia_objects';
 import {TileCache} from '../../src/rendering/tile_cache';
 import {yieldToEventLoop} from '../../src/rendering/time_slicing';
 import {createElement, createStroke} from '../../test/item_factories';
@@ -63,6 +63,37 @@ describe('TileCache', () => {
     cache.updateTiles(areas, 1);
 
     expect(listDrawnItems()).toEqual([items[1]]);
+  });
+
+  it('removes the newest strokes one by one without redrawing the ink under them', () => {
+    const items = [100, 103, 106].map(y => createLine(y));
+    const {cache, setContent, listDrawnItems} = createDrawnCache([items[0]]);
+
+    const drawnTileCounts = [2, 3, 2, 1].map(itemCount => {
+      setContent({items: items.slice(0, itemCount)});
+      return cache.updateTiles(areas, 1).drawnTileCount;
+    });
+
+    const bitmap = drawFromTiles(cache);
+    expect([100, 103, 106].map(y => getPixel(bitmap, 150, y))).toEqual([
+      BLACK,
+      WHITE,
+      WHITE,
+    ]);
+    expect(drawnTileCounts).toEqual([1, 1, 1, 1]);
+    expect(listDrawnItems()).toEqual(items.slice(1));
+  });
+
+  it('does not bring back an erased stroke when the newest one is removed', () => {
+    const [older, newest] = [100, 150].map(y => createLine(y));
+    const {cache, setContent} = createDrawnCache([older]);
+
+    [[older, newest], [newest], []].forEach(items => {
+      setContent({items});
+      cache.updateTiles(areas, 1);
+    });
+
+    expect(getPixel(drawFromTiles(cache), 150, 100)).toEqual(WHITE);
   });
 
   it('redraws only the neighbours of an erased stroke', () => {
@@ -235,7 +266,7 @@ describe('TileCache', () => {
 
   it('leaves a recorded frame intact when it is disposed', () => {
     const {cache} = createDrawnCache([createLine(100)]);
-    const picture = new FrameRecorder().recordFrame(canvas =>
+    const picture = recordPicture(canvas =>
       cache.drawPage(canvas, 'page', bounds),
     );
 

@@ -71,11 +71,11 @@ export class LiveStrokeRenderer {
       if (!this.tiles.has(position.key)) {
         this.tiles.set(position.key, new Tile(position));
       }
-      this.tiles
-        .get(position.key)
-        .updateImage(bounds, canvas =>
-          canvas.drawPath(path, this.getOpaquePaint()),
-        );
+      const tile = this.tiles.get(position.key);
+      const previousImage = tile.updateImage(bounds, canvas =>
+        canvas.drawPath(path, this.getOpaquePaint()),
+      );
+      previousImage?.dispose();
     });
     this.finishedBounds = this.getBoundsWith(path);
     path.dispose();

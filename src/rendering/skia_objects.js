@@ -13,6 +13,9 @@ import {computeStrokeOutline} from '../ink/stroke_outline';
 // The get functions return objects that a cache owns: use them at once, and do not change or
 // dispose them. A recorded picture holds its own references, so eviction cannot affect it.
 
+// Larger than everything that one frame draws, on both sides of the origin.
+const RECORDING_RECT = {x: -1e5, y: -1e5, width: 2e5, height: 2e5};
+
 function disposeObject(skiaObject) {
   skiaObject.dispose();
 }
@@ -133,4 +136,13 @@ export function createEncodedImage(bytes) {
   const image = Skia.Image.MakeImageFromEncoded(data);
   data.dispose();
   return image;
+}
+
+// Returns the SkPicture of drawContent(canvas). The caller disposes it.
+export function recordPicture(drawContent) {
+  const recorder = Skia.PictureRecorder();
+  drawContent(recorder.beginRecording(RECORDING_RECT));
+  const picture = recorder.finishRecordingAsPicture();
+  recorder.dispose();
+  return picture;
 }

@@ -68,6 +68,7 @@ export class Tile {
   }
 
   // Calls drawContent(canvas, clipBounds) to draw, in page points, over the pixels that bounds touches.
+  // Returns the previous image, or null. The caller disposes it.
   updateImage(bounds, drawContent) {
     const {surface, canvas, copyPaint} = getWorkspace();
     const {scale} = this;
@@ -89,8 +90,9 @@ export class Tile {
     } finally {
       canvas.restoreToCount(saveCount);
     }
-    this.image?.dispose();
+    const previousImage = this.image;
     this.image = surface.makeImageSnapshot();
+    return previousImage;
   }
 
   drawImage(canvas, {isOpaque}) {

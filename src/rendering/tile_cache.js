@@ -1,5 +1,6 @@
 import {PAGE_BOUNDS} from '../ink/page_size';
 import {getPageRenderer} from './page_renderer';
+import {TileSnapshots} from './tile_snapshots';
 import {TiledPage} from './tiled_page';
 
 // 80 MB. The screen of a 13-inch tablet takes about 120 tiles.
@@ -17,6 +18,7 @@ export class TileCache {
     this.onInvalidate = onInvalidate;
     this.maxTileCount = maxTileCount;
     this.pages = new Map();
+    this.snapshots = new TileSnapshots();
     // In order of last use, oldest first.
     this.tiles = new Set();
     this.scale = 1;
@@ -29,7 +31,12 @@ export class TileCache {
     if (this.pages.has(pageId)) {
       this.pages.get(pageId).setContent(tileContent);
     } else {
-      const page = new TiledPage(this.renderer, tileContent, this.onInvalidate);
+      const {renderer, snapshots, onInvalidate} = this;
+      const page = new TiledPage(tileContent, {
+        renderer,
+        snapshots,
+        onImageLoad: onInvalidate,
+      });
       this.pages.set(pageId, page);
     }
   }

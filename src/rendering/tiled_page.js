@@ -5,7 +5,7 @@ import {clipToBounds} from './skia_objects';
 import {listTilePositions, Tile} from './tile';
 
 // More items than this, as in a paste, are drawn within the time budget.
-const MAX_APPENDED_ITEM_COUNT = 32;
+const MAX_APPENDED_ITEM_COUNT = 4;
 
 class PageTile extends Tile {
   constructor(position, page) {
@@ -15,17 +15,22 @@ class PageTile extends Tile {
     this.dirtyBounds = this.bounds;
     // Items to draw over the image. Empty while dirtyBounds is set.
     this.appendedItems = [];
+    // The image was replaced by a snapshot, which the next update must report as a change.
+    this.isRestored = false;
   }
 
   isCurrent() {
-    return !this.dirtyBounds && this.appendedItems.length === 0;
+    return (
+      !this.dirtyBounds && !this.isRestored && this.appendedItems.length === 0
+    );
   }
 }
 
 // One page's content and its tiles at every scale. TileCache decides which to draw and to keep.
 export class TiledPage {
-  constructor(renderer, content, onImageLoad) {
+  constructor(content, {renderer, snapshots, onImageLoad}) {
     this.renderer = renderer;
+    this.snapshots = snapshots;
     this.content = content;
     this.onImageLoad = onImageLoad;
     this.tiles = new Map();
@@ -44,7 +49,11 @@ export class TiledPage {
       previousContent,
       content,
     );
-    this.invalidateItems(changedItems);
+    if (changedItems.length === 1 && !content.items.includes(changedItems[0])) {
+      this.removeItem(changedItems[0]);
+    } else {
+      this.invalidateItems(changedItems);
+    }
     if (appendedItems.length > MAX_APPENDED_ITEM_COUNT) {
       this.invalidateItems(appendedItems);
     } else {
@@ -52,16 +61,36 @@ export class TiledPage {
     }
   }
 
+  findTiles(bounds) {
+    return [...this.tiles.values()].filter(tile =>
+      intersectsBounds(tile.bounds, bounds),
+    );
+  }
+
   appendItem(item) {
     const bounds = this.renderer.getPaintBounds(item);
-    this.tiles.forEach(tile => {
-      if (!intersectsBounds(tile.bounds, bounds)) {
-        return;
-      }
-      if (tile.dirtyBounds) {
+    this.findTiles(bounds).forEach(tile => {
+      if (
+        tile.dirtyBounds ||
+        tile.appendedItems.length >= MAX_APPENDED_ITEM_COUNT
+      ) {
         this.invalidateTile(tile, [bounds]);
       } else {
         tile.appendedItems.push(item);
+      }
+    });
+  }
+
+  removeItem(item) {
+    const bounds = this.renderer.getPaintBounds(item);
+    this.findTiles(bounds).forEach(tile => {
+      const image = this.snapshots.takeImage(tile, item);
+      if (image) {
+        tile.image.dispose();
+        tile.image = image;
+        tile.isRestored = true;
+      } else {
+        this.invalidateTile(tile, [bounds]);
       }
     });
   }
@@ -83,6 +112,7 @@ export class TiledPage {
   }
 
   invalidateTile(tile, boundsList) {
+    this.snapshots.discardSnapshots(tile);
     tile.dirtyBounds = getUnionBounds(
       boundsList.concat(
         tile.dirtyBounds ?? this.listPaintBounds(tile.appendedItems),
@@ -102,21 +132,40 @@ export class TiledPage {
   }
 
   updateTile(tile) {
-    const {renderer, content} = this;
-    const {dirtyBounds, appendedItems} = tile;
-    tile.updateImage(dirtyBounds ?? tile.bounds, (canvas, clipBounds) => {
-      let items = appendedItems;
-      if (dirtyBounds) {
-        items = renderer.findItemsInBounds(content.items, clipBounds);
-        renderer.drawBackground(canvas, content.background);
-      }
-      renderer.drawItems(canvas, items, content);
-      items
-        .filter(item => item.kind === 'image')
-        .forEach(item => this.requestImage(item.payload.fileName));
+    if (tile.dirtyBounds) {
+      this.redrawDirtyArea(tile);
+    }
+    tile.appendedItems.forEach(item => {
+      const previousImage = tile.updateImage(tile.bounds, canvas =>
+        this.drawItems(canvas, [item]),
+      );
+      this.snapshots.addSnapshot(tile, item, previousImage);
     });
     tile.dirtyBounds = null;
     tile.appendedItems = [];
+    tile.isRestored = false;
+  }
+
+  redrawDirtyArea(tile) {
+    const {renderer, content} = this;
+    const previousImage = tile.updateImage(
+      tile.dirtyBounds,
+      (canvas, bounds) => {
+        renderer.drawBackground(canvas, content.background);
+        this.drawItems(
+          canvas,
+          renderer.findItemsInBounds(content.items, bounds),
+        );
+      },
+    );
+    previousImage?.dispose();
+  }
+
+  drawItems(canvas, items) {
+    this.renderer.drawItems(canvas, items, this.content);
+    items
+      .filter(item => item.kind === 'image')
+      .forEach(item => this.requestImage(item.payload.fileName));
   }
 
   async requestImage(fileName) {
@@ -153,19 +202,15 @@ export class TiledPage {
   // Shows, where tiles are missing, the paper and whatever earlier zoom levels left.
   drawFallback(canvas, bounds, scale) {
     this.renderer.drawBackground(canvas, this.content.background);
-    [...this.tiles.values()]
-      .filter(
-        tile =>
-          tile.scale !== scale &&
-          tile.isCurrent() &&
-          intersectsBounds(tile.bounds, bounds),
-      )
+    this.findTiles(bounds)
+      .filter(tile => tile.scale !== scale && tile.isCurrent())
       .sort((first, second) => first.scale - second.scale)
       .forEach(tile => tile.drawImage(canvas, {isOpaque: true}));
   }
 
   removeTile(tile) {
     this.tiles.delete(tile.key);
+    this.snapshots.discardSnapshots(tile);
     tile.dispose();
   }
 }

@@ -1,8 +1,6 @@
 import {makeMutable} from 'react-native-reanimated';
-import {
-  recordPicture,
-  SharedPicture,
-} from '../../../src/components/editor/shared_picture';
+import {SharedPicture} from '../../../src/components/editor/shared_picture';
+import {recordPicture} from '../../../src/rendering/skia_objects';
 
 function drawNothing() {}
 

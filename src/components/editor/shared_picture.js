@@ -1,16 +1,5 @@
-import {Skia} from '@shopify/react-native-skia';
 import {runOnUIAsync} from 'react-native-worklets';
-
-// Larger than everything that one frame draws, on both sides of the origin.
-const RECORDING_RECT = {x: -1e5, y: -1e5, width: 2e5, height: 2e5};
-
-export function recordPicture(drawContent) {
-  const recorder = Skia.PictureRecorder();
-  drawContent(recorder.beginRecording(RECORDING_RECT));
-  const picture = recorder.finishRecordingAsPicture();
-  recorder.dispose();
-  return picture;
-}
+import {recordPicture} from '../../rendering/skia_objects';
 
 // The UI thread runs its queue in order, so every earlier write of a shared value has then arrived.
 function waitForUiThread() {

@@ -2,12 +2,12 @@ import {useCallback, useLayoutEffect, useState} from 'react';
 import {comparer, reaction} from 'mobx';
 import {useAnimatedReaction, useSharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
+import {recordPicture} from '../../rendering/skia_objects';
 import {useServices, useStore} from '../hooks/store_context';
 import {connectCamera} from './camera_reactions';
 import {PageInputHandler} from './page_input_handler';
 import {PagePainter} from './page_painter';
 import {SelectionTransformer} from './selection_transformer';
-import {recordPicture} from './shared_picture';
 import {ViewportCamera} from './viewport_camera';
 
 function createEmptyPicture() {
