@@ -9,7 +9,6 @@ const APP_TRANSFORMED_PACKAGES = [
   '@react-navigation',
   'standard-navigation',
   '@shopify',
-  '@formatjs',
   '@dr.pogodin',
 ];
 const NODE_TRANSFORMED_PACKAGES = [

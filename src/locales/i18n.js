@@ -1,3 +1,5 @@
+// Hermes has no Intl.PluralRules, without which i18next silently uses only "one" and "other".
+import 'intl-pluralrules';
 import {createInstance} from 'i18next';
 import {LIMIT_BY_ERROR_CODE} from '@scrawlback/common/error_codes.js';
 import {LANGUAGES} from './languages';
