@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import {createAndOpenNote, openNoteFromLibrary} from './support/library.js';
 import {
   dragFingers,
+  dragSelection,
   drawRectangle,
   drawStroke,
   getPageBox,
@@ -70,16 +71,30 @@ test('a selection dragged with the pen is in its new position after a restart', 
 }) => {
   await selectShape(page);
 
-  await drawStroke(
-    page,
-    Array.from({length: 41}, (_, index) => [250 + 5 * index, 240]),
-  );
+  await dragSelection(page, [250, 240], {dx: 200, dy: 0});
   await tapPage(page, [600, 100]);
   await restartPreview(page);
   await openNoteFromLibrary(page);
 
   await expectInk(page, [450, 200]);
   await expectInk(page, [250, 200], false);
+});
+
+test('a selection dragged onto the next page is there, and one undo brings it back', async ({
+  page,
+}) => {
+  await page.setViewportSize({width: 820, height: 1600});
+  await pressButton(page, 'Add page');
+  await dragFingers(page, [{from: [300, 100], to: [300, 1300]}]);
+  await selectShape(page);
+
+  await dragSelection(page, [250, 240], {dx: 0, dy: 1040});
+
+  await expectInk(page, [250, 1240]);
+  await expectInk(page, [250, 200], false);
+  await pressButton(page, 'Undo');
+  await expectInk(page, [250, 1240], false);
+  await expectInk(page, [250, 200]);
 });
 
 test('a finger scrolls with momentum once a pen has been used', async ({

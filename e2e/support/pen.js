@@ -17,8 +17,13 @@ export async function getScreenPoint(page, point) {
   return toScreenPoint(await getPageBox(page), point);
 }
 
-// Drags a stylus through points with the active tool.
-export async function drawStroke(page, points, {pageIndex = 0} = {}) {
+// Drags a stylus through points with the active tool. Unless isPaced, the events are sent without
+// waiting, so that a slow machine does not turn a tap into a long press.
+export async function drawStroke(
+  page,
+  points,
+  {pageIndex = 0, isPaced = false} = {},
+) {
   // Waits for the screen's transition to end.
   await page.getByTestId('page-viewport').hover({trial: true});
   const box = await getPageBox(page, pageIndex);
@@ -36,13 +41,28 @@ export async function drawStroke(page, points, {pageIndex = 0} = {}) {
     });
   }
 
-  // Sent without waiting, so that a slow machine does not turn a tap into a long press.
-  await Promise.all([
-    sendPenEvent('mousePressed', points[0]),
-    ...points.slice(1).map(point => sendPenEvent('mouseMoved', point)),
-    sendPenEvent('mouseReleased', points.at(-1)),
-  ]);
+  const events = [
+    ['mousePressed', points[0]],
+    ...points.slice(1).map(point => ['mouseMoved', point]),
+    ['mouseReleased', points.at(-1)],
+  ];
+  if (isPaced) {
+    for (const event of events) {
+      await sendPenEvent(...event);
+    }
+  } else {
+    await Promise.all(events.map(event => sendPenEvent(...event)));
+  }
   await session.detach();
+}
+
+// Paced, because Chromium can merge unpaced moves into one, which starts no pan gesture.
+export function dragSelection(page, [x, y], {dx, dy}) {
+  const points = [0, 0.25, 0.5, 0.75, 1].map(fraction => [
+    x + dx * fraction,
+    y + dy * fraction,
+  ]);
+  return drawStroke(page, points, {isPaced: true});
 }
 
 export function tapPage(page, point, options) {

@@ -1,4 +1,5 @@
-import {act, screen, waitFor} from '@testing-library/react-native';
+import {act, render, screen, waitFor} from '@testing-library/react-native';
+import {ReducedMotionConfig, ReduceMotion} from 'react-native-reanimated';
 import {toPagePoint} from '../../../src/ink/viewport_geometry';
 import {createElement} from '../../../test/item_factories';
 import {drawStroke, getViewport, pinchPage} from '../../../test/pointer_input';
@@ -17,6 +18,19 @@ function listLoadedPageIndices(editor) {
 
 function scrollToPage(editor, pageIndex, pageY) {
   act(() => editor.scrollToPage(editor.pages[pageIndex].id, pageY));
+}
+
+// The finger itself moves 40 points.
+async function measureFlingDistance() {
+  const {store} = await renderViewport({pageCount: 3});
+  store.tools.recordStylusUse();
+  const {camera} = getViewport();
+  await drawStroke(
+    [500, 480, 460].map(y => [300, y]),
+    {pointerType: 'touch'},
+  );
+  await waitFor(() => expect(camera.isMoving).toBe(false));
+  return camera.view.top;
 }
 
 describe('a 500-page note', () => {
@@ -39,21 +53,16 @@ describe('a 500-page note', () => {
 
 describe('scrolling', () => {
   it('continues after a finger flings the page', async () => {
-    const {store} = await renderViewport({pageCount: 3});
-    store.tools.recordStylusUse();
-    const {camera} = getViewport();
+    expect(await measureFlingDistance()).toBeGreaterThan(200);
+  });
 
-    await drawStroke(
-      [
-        [300, 500],
-        [300, 480],
-        [300, 460],
-      ],
-      {pointerType: 'touch'},
-    );
-    await waitFor(() => expect(camera.isMoving).toBe(false));
+  it('continues after a fling under Reduce Motion', async () => {
+    // Reanimated warns that the component overrides the system's setting.
+    const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+    render(<ReducedMotionConfig mode={ReduceMotion.Always} />);
+    warn.mockRestore();
 
-    expect(camera.view.top).toBeGreaterThan(200);
+    expect(await measureFlingDistance()).toBeGreaterThan(200);
   });
 
   it('reaches the next page through a screen reader’s actions', async () => {

@@ -83,6 +83,15 @@ describe('writing', () => {
     expect(repositories.items.listItems(pageId)).toHaveLength(1);
   });
 
+  it('saves the stroke in progress when the note closes', async () => {
+    const {repositories, pageId} = await renderViewport();
+    pressPointer([100, 100]).movePointer([300, 100]);
+
+    await pressButton('Back');
+
+    expect(repositories.items.listItems(pageId)).toHaveLength(1);
+  });
+
   it('ends the stroke in progress at a rotation, with no stray line', async () => {
     const {editor} = await renderViewport();
     const pen = pressPointer([100, 100]);
@@ -105,6 +114,18 @@ describe('writing', () => {
     pen.liftPointer();
 
     expect(editor.last_pen_position).toMatchObject({x: 310, y: 100});
+  });
+
+  it('continues a stroke at the end of the note when the viewport gets shorter', async () => {
+    const {editor, pageId} = await renderViewport();
+    act(() => editor.scrollToPage(pageId, 1080));
+    const pen = pressPointer([100, 900]);
+
+    layoutViewport({...VIEWPORT_SIZE, height: 550});
+    pen.movePointer([310, 900]);
+    pen.liftPointer();
+
+    expect(editor.last_pen_position).toMatchObject({x: 310, y: 900});
   });
 
   it('keeps the stroke in progress when the previous one is undone', async () => {

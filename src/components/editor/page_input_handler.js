@@ -91,6 +91,7 @@ export class PageInputHandler {
   beginDrawing(pointerType, sample) {
     const tool = pointerType === 'eraser' ? 'eraser' : this.tools.active_tool;
     const page = this.editor.pages[this.camera.findPageIndex(sample.y)];
+    this.camera.anchorView();
     this.gesture = this.createGesture(tool, page);
     this.addSamples([sample]);
     this.painter.setLiveLayer(

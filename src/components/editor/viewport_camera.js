@@ -125,6 +125,11 @@ export class ViewportCamera {
     this.isMoving = false;
   }
 
+  // After this, a resize keeps the current position instead of an earlier request that was clamped.
+  anchorView() {
+    this.anchorTop = this.view.top;
+  }
+
   // Keeps the zoom and the content at the top edge.
   resizeView({width, height}) {
     const scale = getMinScale(width) * this.zoom;
@@ -164,7 +169,7 @@ export class ViewportCamera {
     const scale = isZoom ? this.clampScale(this.gestureScale) : this.view.scale;
     this.isMoving = true;
     this.setView(moveView(this.view, from, to, scale));
-    this.anchorTop = this.view.top;
+    this.anchorView();
   }
 
   // velocity is the pointer's {x, y} in screen points per second.
@@ -208,7 +213,7 @@ export class ViewportCamera {
   followMomentum({left, top}) {
     if (this.momentumAxes.size > 0) {
       this.view = {...this.view, left, top};
-      this.anchorTop = top;
+      this.anchorView();
     }
   }
 
