@@ -14,6 +14,7 @@ import {
   pressButton,
   pressControl,
   restartApp,
+  waitForSheetsToClose,
 } from '../../test/screens';
 
 const DEFAULT_PLAYER_WIDTH = 472;
@@ -142,6 +143,20 @@ describe('the split view', () => {
     expect(screen.getByTestId('note-workspace')).toHaveStyle({
       paddingBottom: 336,
     });
+    expect(getPlayerState().isPlaying).toBe(true);
+  });
+
+  it('resumes a lecture that the keyboard had hidden', async () => {
+    const app = await openLectureScreen({windowSize: PHONE_LANDSCAPE_SIZE});
+    await pressButton('Play');
+    await pressButton('Insert');
+    await pressButton('Text box');
+    await waitForSheetsToClose(app);
+    await emitKeyboardEvent('keyboardWillShow', 200);
+    expect(getPlayerState().isPlaying).toBe(false);
+
+    await emitKeyboardEvent('keyboardWillHide', 0);
+
     expect(getPlayerState().isPlaying).toBe(true);
   });
 

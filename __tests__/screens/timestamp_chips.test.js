@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {openLectureScreen} from '../../test/lecture_screen';
 import {createChip} from '../../test/playback';
 import {getPlayerState} from '../../test/player';
@@ -91,6 +91,16 @@ describe('the chip sheet', () => {
 
     expect(await screen.findByLabelText('Password')).toBeOnTheScreen();
     expect(app.editor.current_page.items[0].payload.label).toBe('Why?');
+  });
+
+  it('closes when its note closes', async () => {
+    const app = await openChipSheet();
+    await screen.findByLabelText('Label');
+
+    await act(async () => app.store.workspace.closeNote());
+    await waitForSheetsToClose(app);
+
+    expect(screen.queryByLabelText('Label')).toBeNull();
   });
 
   it('corrects the time in steps of five seconds', async () => {

@@ -85,6 +85,14 @@ describe('a blank text box', () => {
     expect(listTexts(reopenNote(app))).toEqual([]);
   });
 
+  it('is gone after the app is killed', async () => {
+    const app = await startTyping('');
+
+    const {editor} = await restartTestEditor(app);
+
+    expect(listTexts(editor)).toEqual([]);
+  });
+
   it('comes back with its earlier text after one undo', async () => {
     const app = await startEditing(createElement('text'));
     enterText(app, '');

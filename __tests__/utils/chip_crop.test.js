@@ -17,8 +17,17 @@ function createWord({x = 288, baselineY = BASELINE_Y, size = 20} = {}) {
   );
 }
 
-function cropItems(items) {
-  return computeChipCrop(CHIP, [...items, CHIP]);
+// laterItems are written after the chip is inserted.
+function cropItems(items, laterItems = []) {
+  const pageItems = [...items, CHIP, ...laterItems].map((item, z) => ({
+    ...item,
+    z,
+  }));
+  return computeChipCrop(pageItems[items.length], pageItems);
+}
+
+function listIds(items) {
+  return items.map(item => item.id);
 }
 
 it.each([
@@ -42,13 +51,17 @@ it.each([
   const crop = cropItems(items);
 
   const union = getUnionBounds([crop.bounds, getItemsBounds(items)]);
-  expect(crop.items).toEqual(items);
+  expect(listIds(crop.items)).toEqual(listIds(items));
   expect(union.w * union.h).toBeCloseTo(crop.bounds.w * crop.bounds.h);
 });
 
 it.each([
   ['the next line', createWord({baselineY: BASELINE_Y + 32})],
   ['the previous line', createWord({baselineY: BASELINE_Y - 32})],
+  [
+    'a sticky note beside the line',
+    [createElement('sticky', {x: 80, y: 280, w: 180, h: 180})],
+  ],
   ['another column', createWord({x: 600})],
   [
     'a bracket around several lines',
@@ -73,11 +86,19 @@ it.each([
 ])('leaves out %s', (_, otherItems) => {
   const word = createWord();
 
-  expect(cropItems([...word, ...otherItems]).items).toEqual(word);
+  expect(listIds(cropItems(word, otherItems).items)).toEqual(listIds(word));
 });
 
 it('starts at the writing rather than at the margin', () => {
   expect(cropItems(createWord({x: 288})).bounds.x).toBeGreaterThan(270);
+});
+
+it('thickens the strokes of large writing', () => {
+  const {items} = cropItems(
+    createWord({x: 0, size: 150}).map(stroke => ({...stroke, width: 2})),
+  );
+
+  expect(items[0].width).toBeGreaterThan(4);
 });
 
 it('is empty if no writing is near the chip', () => {

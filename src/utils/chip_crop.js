@@ -2,12 +2,16 @@ import {getItemBounds, getUnionBounds} from '../ink/item_bounds';
 import {getCenter, getItemsBounds} from '../ink/item_transforms';
 
 export const CROP_ASPECT_RATIO = 6;
+// Fractions are of the crop's height.
+const PADDING_FRACTION = 0.15;
+// Large writing would otherwise shrink to hairlines.
+const MIN_STROKE_WIDTH_FRACTION = 0.025;
 
 // All lengths are page points.
 const MIN_CROP_HEIGHT = 64;
-const CROP_PADDING = 10;
 // Writing that is further than this from a chip is unrelated to it.
 const MAX_CHIP_DISTANCE = 160;
+const LATER_WRITING_PENALTY = 16;
 const MAX_WORD_GAP = 80;
 // Between a letter and its dot, accent, subscript or comma.
 const MAX_MARK_GAP = 8;
@@ -39,34 +43,43 @@ function sortByDistance(runs, getDistance) {
   );
 }
 
-// A run is {items, bounds} for items that were written one after another on one line. Position
-// alone cannot separate lines, because their ascenders and descenders overlap.
+function continuesRun(run, item) {
+  const previousItem = run.items.at(-1);
+  if (item.kind !== 'stroke' || previousItem.kind !== 'stroke') {
+    return false;
+  }
+  const bounds = getItemBounds(item);
+  // A dot or an underline can belong to any letter of the run.
+  const neighbor =
+    bounds.h <= MAX_MARK_GAP ? run.bounds : getItemBounds(previousItem);
+  return (
+    isOnSameLine(run.bounds, bounds) ||
+    measureDistance(neighbor, bounds) <= MAX_MARK_GAP
+  );
+}
+
+// A run is {items, bounds} for one element, or for strokes written one after another on one line.
+// Position alone cannot separate lines, because their ascenders and descenders overlap.
 function splitIntoRuns(items) {
   const runs = [];
   for (const item of items) {
-    const bounds = getItemBounds(item);
     const run = runs.at(-1);
-    const continuesRun =
-      run &&
-      (isOnSameLine(run.bounds, bounds) ||
-        measureDistance(getItemBounds(run.items.at(-1)), bounds) <=
-          MAX_MARK_GAP);
-    if (continuesRun) {
+    if (run && continuesRun(run, item)) {
       run.items.push(item);
-      run.bounds = getUnionBounds([run.bounds, bounds]);
+      run.bounds = getUnionBounds([run.bounds, getItemBounds(item)]);
     } else {
-      runs.push({items: [item], bounds});
+      runs.push({items: [item], bounds: getItemBounds(item)});
     }
   }
   return runs;
 }
 
-// Vertical distance counts double, so that the line beside a chip wins over the line under it.
+// Prefers the line beside a chip to the line under it, and earlier writing to later writing.
 function findNearestRun(runs, chip) {
   const chipAxis = {x: chip.x, y: getCenter(chip).y, w: chip.w, h: 0};
-  function getDistance({bounds}) {
+  function getDistance({items, bounds}) {
     const {x, y} = measureGaps(bounds, chipAxis);
-    return x + 2 * y;
+    return x + 2 * y + (items[0].z > chip.z ? LATER_WRITING_PENALTY : 0);
   }
   return sortByDistance(runs, getDistance).find(
     run => getDistance(run) <= MAX_CHIP_DISTANCE,
@@ -91,6 +104,12 @@ function listLineItems(runs, firstRun) {
   return runs.filter(isPartOfLine).flatMap(run => run.items);
 }
 
+function thickenStroke(item, minWidth) {
+  return item.kind === 'stroke'
+    ? {...item, width: Math.max(item.width, minWidth)}
+    : item;
+}
+
 // Returns {items, bounds}: the writing next to chip, and a box of CROP_ASPECT_RATIO that holds all
 // of it. pageItems are those of the chip's page, in z order.
 export function computeChipCrop(chip, pageItems) {
@@ -101,15 +120,20 @@ export function computeChipCrop(chip, pageItems) {
   const items = nearestRun ? listLineItems(runs, nearestRun) : [];
   const inkBounds = getItemsBounds(items) ?? chip;
   const h = Math.max(
-    inkBounds.h + 2 * CROP_PADDING,
-    (inkBounds.w + 2 * CROP_PADDING) / CROP_ASPECT_RATIO,
+    inkBounds.h / (1 - 2 * PADDING_FRACTION),
+    inkBounds.w / (CROP_ASPECT_RATIO - 2 * PADDING_FRACTION),
     MIN_CROP_HEIGHT,
   );
   const bounds = {
-    x: inkBounds.x - CROP_PADDING,
+    x: inkBounds.x - h * PADDING_FRACTION,
     y: getCenter(inkBounds).y - h / 2,
     w: h * CROP_ASPECT_RATIO,
     h,
   };
-  return {items, bounds};
+  return {
+    items: items.map(item =>
+      thickenStroke(item, h * MIN_STROKE_WIDTH_FRACTION),
+    ),
+    bounds,
+  };
 }

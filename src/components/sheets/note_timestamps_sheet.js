@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
 import {NextLecture} from '../playback/next_lecture';
 import {createThemedStyles} from '../theme/theme';
@@ -6,7 +7,7 @@ import {NoteTimestamps} from '../timestamps/note_timestamps';
 import {useCloseWithNote} from '../timestamps/use_close_with_note';
 import {Sheet, useCloseSheet} from './sheet';
 
-export function NoteTimestampsSheet() {
+export const NoteTimestampsSheet = observer(function NoteTimestampsSheet() {
   const {t} = useTranslation();
   const closeSheet = useCloseSheet();
   const styles = useStyles();
@@ -19,7 +20,7 @@ export function NoteTimestampsSheet() {
       </View>
     </Sheet>
   );
-}
+});
 
 const useStyles = createThemedStyles(colors => ({
   content: {height: 440, flexShrink: 1},

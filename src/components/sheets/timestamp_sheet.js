@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import {observer} from 'mobx-react';
 import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {parseChipLabel} from '../../utils/chip_input';
@@ -15,7 +16,9 @@ import {useCloseWithNote} from '../timestamps/use_close_with_note';
 import {Sheet, useCloseSheet} from './sheet';
 
 // Edits the label, tag and time of a chip.
-export function TimestampSheet({payload: {pageId, chip}}) {
+export const TimestampSheet = observer(function TimestampSheet({
+  payload: {pageId, chip},
+}) {
   const {t} = useTranslation();
   const {playback, feedback} = useStore();
   const {chips} = playback;
@@ -98,4 +101,4 @@ export function TimestampSheet({payload: {pageId, chip}}) {
       />
     </Sheet>
   );
-}
+});

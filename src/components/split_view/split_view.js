@@ -7,6 +7,25 @@ import {PlayerPane} from '../playback/player_pane';
 import {createThemedStyles} from '../theme/theme';
 import {SplitDivider} from './split_divider';
 
+// Hides the player while mustCollapse holds, and then restores it as it was.
+function useForcedCollapse(mustCollapse) {
+  const {playback, workspace} = useStore();
+  useEffect(() => {
+    if (!mustCollapse || playback.is_collapsed) {
+      return;
+    }
+    const {editor} = workspace;
+    const wasPlaying = playback.is_play_requested;
+    playback.setCollapsed(true);
+    return () => {
+      playback.setCollapsed(false);
+      if (wasPlaying && workspace.editor === editor) {
+        playback.playVideo();
+      }
+    };
+  }, [playback, workspace, mustCollapse]);
+}
+
 // The player and children, the page column. Every layout has the same element tree, so that
 // rotating or resizing remounts neither.
 export const SplitView = observer(function SplitView({split, children}) {
@@ -14,14 +33,7 @@ export const SplitView = observer(function SplitView({split, children}) {
   const {direction} = useLocale();
   const styles = useStyles();
   const hasVideo = Boolean(playback.video_id);
-  const mustCollapse = hasVideo && !split.hasRoomForPlayer;
-
-  useEffect(() => {
-    if (mustCollapse && !playback.is_collapsed) {
-      playback.setCollapsed(true);
-      return () => playback.setCollapsed(false);
-    }
-  }, [playback, mustCollapse]);
+  useForcedCollapse(hasVideo && !split.hasRoomForPlayer);
 
   const isSide = split.playerLayout === 'side';
   const startSide = direction === 'rtl' ? 'right' : 'left';

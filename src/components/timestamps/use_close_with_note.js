@@ -1,18 +1,17 @@
-import {useEffect, useEffectEvent} from 'react';
-import {reaction} from 'mobx';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {useStore} from '../hooks/store_context';
 import {useCloseSheet} from '../sheets/sheet';
 
-// Closes a sheet that shows a note's content when that note closes, as when its notebook relocks.
+// For an observer sheet that shows the open note's content. Closes it when that note closes, as
+// when a shared link opens another lecture.
 export function useCloseWithNote() {
-  const {workspace} = useStore();
+  const {editor} = useStore().workspace;
+  const [initialEditor] = useState(editor);
   const closeSheet = useEffectEvent(useCloseSheet());
-  useEffect(
-    () =>
-      reaction(
-        () => workspace.editor,
-        () => closeSheet(),
-      ),
-    [workspace],
-  );
+  const isNoteClosed = editor !== initialEditor;
+  useEffect(() => {
+    if (isNoteClosed) {
+      closeSheet();
+    }
+  }, [isNoteClosed]);
 }
