@@ -1,10 +1,13 @@
 import {LRUCache} from 'lru-cache';
-import {createAreaImage, createEncodedImage} from './skia_objects';
+import {
+  createAreaImage,
+  createEncodedImage,
+  getImageByteCount,
+} from './skia_objects';
 
 export const IMAGE_DIRECTORY = 'documents/images';
 const MAX_ENCODED_BYTES = 96 * 1024 * 1024;
 const MAX_DECODED_BYTES = 64 * 1024 * 1024;
-const BYTES_PER_PIXEL = 4;
 
 // The path, for the files service, of an image element's payload.fileName.
 export function getImagePath(fileName) {
@@ -34,8 +37,7 @@ export class ImageCache {
     });
     this.decodedImages = new LRUCache({
       maxSize: MAX_DECODED_BYTES,
-      sizeCalculation: image =>
-        image.width() * image.height() * BYTES_PER_PIXEL,
+      sizeCalculation: getImageByteCount,
       dispose: image => image.dispose(),
       memoMethod: fileName => this.decodeImage(fileName),
     });

@@ -72,10 +72,9 @@ export class LiveStrokeRenderer {
         this.tiles.set(position.key, new Tile(position));
       }
       const tile = this.tiles.get(position.key);
-      const previousImage = tile.updateImage(bounds, canvas =>
+      tile.updateImage(bounds, canvas =>
         canvas.drawPath(path, this.getOpaquePaint()),
       );
-      previousImage?.dispose();
     });
     this.finishedBounds = this.getBoundsWith(path);
     path.dispose();

@@ -24,23 +24,38 @@ export function getItemOpacity(item, {hiddenIds, hidesChips, fade}) {
   return isItemFaded(item, fade) ? FADED_OPACITY : 1;
 }
 
-function hasSameOptions(before, after) {
+export function hasSameFade(before, after) {
   return (
-    (before.hiddenIds === after.hiddenIds ||
-      (!before.hiddenIds?.size && !after.hiddenIds?.size)) &&
     before.fade?.videoId === after.fade?.videoId &&
     before.fade?.timeMs === after.fade?.timeMs
   );
 }
 
-// Compares two contents of one page by item identity. Returns the visible items that were added
-// above all earlier ones (appendedItems), and every other item that looks different (changedItems).
+function hasSameHiddenIds(before, after) {
+  return (
+    before.hiddenIds === after.hiddenIds ||
+    (!before.hiddenIds?.size && !after.hiddenIds?.size)
+  );
+}
+
+export function selectVisibleItems(items, content) {
+  return items.filter(item => getItemOpacity(item, content) > 0);
+}
+
+// Compares two contents of one page by item identity. Returns the items that stopped showing
+// (removedItems) and those that started to (addedItems). An item whose fading changed is in both.
 export function compareContents(before, after) {
   const oldItems = before.items;
   const newItems = after.items;
+  const areOptionsSame =
+    hasSameHiddenIds(before, after) && hasSameFade(before, after);
+  if (areOptionsSame && oldItems === newItems) {
+    return {removedItems: [], addedItems: []};
+  }
+
   const oldCount = oldItems.length;
-  const areOptionsSame = hasSameOptions(before, after);
-  const changedItems = [];
+  const oldChangedItems = [];
+  const newChangedItems = [];
   let oldIndex = 0;
   let newIndex = 0;
   while (oldIndex < oldCount) {
@@ -51,24 +66,24 @@ export function compareContents(before, after) {
         !areOptionsSame &&
         getItemOpacity(oldItem, before) !== getItemOpacity(newItem, after)
       ) {
-        changedItems.push(oldItem);
+        oldChangedItems.push(oldItem);
+        newChangedItems.push(newItem);
       }
       oldIndex++;
       newIndex++;
     } else if (newItem && newItem.z < oldItem.z) {
-      if (getItemOpacity(newItem, after) > 0) {
-        changedItems.push(newItem);
-      }
+      newChangedItems.push(newItem);
       newIndex++;
     } else {
-      if (getItemOpacity(oldItem, before) > 0) {
-        changedItems.push(oldItem);
-      }
+      oldChangedItems.push(oldItem);
       oldIndex++;
     }
   }
-  const appendedItems = newItems
-    .slice(newIndex)
-    .filter(item => getItemOpacity(item, after) > 0);
-  return {changedItems, appendedItems};
+  return {
+    removedItems: selectVisibleItems(oldChangedItems, before),
+    addedItems: selectVisibleItems(
+      newChangedItems.concat(newItems.slice(newIndex)),
+      after,
+    ),
+  };
 }

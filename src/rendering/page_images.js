@@ -1,4 +1,3 @@
-import {getUnionBounds} from '../ink/item_bounds';
 import {PAGE_BOUNDS} from '../ink/page_size';
 import {getPageRenderer} from './page_renderer';
 import {
@@ -42,9 +41,7 @@ export async function renderPagePng(
 // dragged. Returns {image, bounds}: draw image into bounds, and dispose it after unmounting it.
 export function renderSelectionImage(services, items, scale) {
   const renderer = getPageRenderer(services);
-  const paintBounds = getUnionBounds(
-    items.map(item => renderer.getPaintBounds(item)),
-  );
+  const paintBounds = renderer.getUnionPaintBounds(items);
   const imageScale = Math.min(
     scale,
     Math.sqrt(MAX_SELECTION_PIXEL_COUNT / (paintBounds.w * paintBounds.h)),

@@ -1,6 +1,7 @@
 import {FilterMode, MipmapMode} from '@shopify/react-native-skia';
 import {
   getItemBounds,
+  getUnionBounds,
   inflateBounds,
   intersectsBounds,
 } from '../ink/item_bounds';
@@ -59,6 +60,11 @@ class PageRenderer {
       );
     }
     return this.paintBoundsByElement.get(item);
+  }
+
+  // Returns null for no items.
+  getUnionPaintBounds(items) {
+    return getUnionBounds(items.map(item => this.getPaintBounds(item)));
   }
 
   findItemsInBounds(items, bounds) {

@@ -15,6 +15,7 @@ import {computeStrokeOutline} from '../ink/stroke_outline';
 
 // Larger than everything that one frame draws, on both sides of the origin.
 const RECORDING_RECT = {x: -1e5, y: -1e5, width: 2e5, height: 2e5};
+const BYTES_PER_PIXEL = 4;
 
 function disposeObject(skiaObject) {
   skiaObject.dispose();
@@ -128,6 +129,11 @@ export function createAreaImage(bounds, scale, drawContent) {
   } finally {
     surface.dispose();
   }
+}
+
+// The size of the decoded pixels.
+export function getImageByteCount(image) {
+  return image.width() * image.height() * BYTES_PER_PIXEL;
 }
 
 // Returns an SkImage that decodes when drawn, or null if bytes is not an image file.

@@ -4,12 +4,17 @@ import {
   MipmapMode,
   Skia,
 } from '@shopify/react-native-skia';
-import {getIntersectionBounds} from '../ink/item_bounds';
+import {getIntersectionBounds, inflateBounds} from '../ink/item_bounds';
 import {PAGE_HEIGHT, PAGE_WIDTH} from '../ink/page_size';
-import {clipToBounds, expandToPixels, toSkiaRect} from './skia_objects';
+import {
+  clipToBounds,
+  createAreaImage,
+  expandToPixels,
+  toSkiaRect,
+} from './skia_objects';
 
 const TILE_SIZE_PX = 256;
-const TILE_RECT = {x: 0, y: 0, width: TILE_SIZE_PX, height: TILE_SIZE_PX};
+const PIXEL_BOUNDS = {x: 0, y: 0, w: TILE_SIZE_PX, h: TILE_SIZE_PX};
 
 let workspace;
 
@@ -67,39 +72,71 @@ export class Tile {
     this.image = null;
   }
 
-  // Calls drawContent(canvas, clipBounds) to draw, in page points, over the pixels that bounds touches.
-  // Returns the previous image, or null. The caller disposes it.
-  updateImage(bounds, drawContent) {
-    const {surface, canvas, copyPaint} = getWorkspace();
+  // The tile's own pixels that bounds touches.
+  getPixelBounds({x, y, w, h}) {
     const {scale} = this;
+    const pixelBounds = {
+      x: x * scale - this.leftPx,
+      y: y * scale - this.topPx,
+      w: w * scale,
+      h: h * scale,
+    };
+    return getIntersectionBounds(expandToPixels(pixelBounds, 1), PIXEL_BOUNDS);
+  }
+
+  // Replaces the image with a copy on which drawContent(canvas) has drawn, in the tile's pixels.
+  updatePixels(drawContent) {
+    const {surface, canvas, copyPaint} = getWorkspace();
     if (this.image) {
       canvas.drawImage(this.image, 0, 0, copyPaint);
     } else {
       canvas.clear(Skia.Color('transparent'));
     }
-    const clipBounds = getIntersectionBounds(
-      expandToPixels(bounds, scale),
-      this.bounds,
-    );
     const saveCount = canvas.save();
     try {
-      canvas.translate(-this.leftPx, -this.topPx);
-      canvas.scale(scale, scale);
-      clipToBounds(canvas, clipBounds);
-      drawContent(canvas, clipBounds);
+      drawContent(canvas);
     } finally {
       canvas.restoreToCount(saveCount);
     }
-    const previousImage = this.image;
+    this.image?.dispose();
     this.image = surface.makeImageSnapshot();
-    return previousImage;
+  }
+
+  // Calls drawContent(canvas) to draw, in page points, over the pixels that bounds touches.
+  updateImage(bounds, drawContent) {
+    this.updatePixels(canvas => {
+      clipToBounds(canvas, this.getPixelBounds(bounds));
+      canvas.translate(-this.leftPx, -this.topPx);
+      canvas.scale(this.scale, this.scale);
+      drawContent(canvas);
+    });
+  }
+
+  // Returns {image, x, y, w, h}, a copy of the pixels that bounds touches. The caller disposes image.
+  createPatch(bounds) {
+    // The margin keeps the copy from being empty when bounds only touches the tile's edge.
+    const pixelBounds = this.getPixelBounds(
+      inflateBounds(bounds, 1 / this.scale),
+    );
+    const image = createAreaImage(pixelBounds, 1, canvas =>
+      canvas.drawImage(this.image, 0, 0, getWorkspace().copyPaint),
+    );
+    return {image, ...pixelBounds};
+  }
+
+  applyPatches(patches) {
+    this.updatePixels(canvas =>
+      patches.forEach(({image, x, y}) =>
+        canvas.drawImage(image, x, y, getWorkspace().copyPaint),
+      ),
+    );
   }
 
   drawImage(canvas, {isOpaque}) {
     const {copyPaint, blendPaint} = getWorkspace();
     canvas.drawImageRectOptions(
       this.image,
-      TILE_RECT,
+      toSkiaRect(PIXEL_BOUNDS),
       toSkiaRect(this.bounds),
       FilterMode.Linear,
       MipmapMode.None,

@@ -1,6 +1,6 @@
 import {PAGE_BOUNDS} from '../ink/page_size';
 import {getPageRenderer} from './page_renderer';
-import {TileSnapshots} from './tile_snapshots';
+import {TileHistory} from './tile_history';
 import {TiledPage} from './tiled_page';
 
 // 80 MB. The screen of a 13-inch tablet takes about 120 tiles.
@@ -18,7 +18,7 @@ export class TileCache {
     this.onInvalidate = onInvalidate;
     this.maxTileCount = maxTileCount;
     this.pages = new Map();
-    this.snapshots = new TileSnapshots();
+    this.history = new TileHistory();
     // In order of last use, oldest first.
     this.tiles = new Set();
     this.scale = 1;
@@ -31,10 +31,10 @@ export class TileCache {
     if (this.pages.has(pageId)) {
       this.pages.get(pageId).setContent(tileContent);
     } else {
-      const {renderer, snapshots, onInvalidate} = this;
+      const {renderer, history, onInvalidate} = this;
       const page = new TiledPage(tileContent, {
         renderer,
-        snapshots,
+        history,
         onImageLoad: onInvalidate,
       });
       this.pages.set(pageId, page);
@@ -73,7 +73,7 @@ export class TileCache {
       if (tile.dirtyBounds && drawnTileCount && performance.now() >= deadline) {
         isComplete = false;
       } else {
-        tile.page.updateTile(tile);
+        tile.updateContent();
         drawnTileCount += 1;
       }
     });

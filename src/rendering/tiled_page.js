@@ -1,39 +1,23 @@
-import {getUnionBounds, intersectsBounds} from '../ink/item_bounds';
-import {PAGE_BOUNDS} from '../ink/page_size';
-import {compareContents} from './page_content';
+import {intersectsBounds} from '../ink/item_bounds';
+import {PAGE_BOUNDS, PAGE_WIDTH} from '../ink/page_size';
+import {compareContents, hasSameFade, selectVisibleItems} from './page_content';
+import {PageTile} from './page_tile';
 import {clipToBounds} from './skia_objects';
-import {listTilePositions, Tile} from './tile';
+import {listTilePositions} from './tile';
 
-// More items than this, as in a paste, are drawn within the time budget.
-const MAX_APPENDED_ITEM_COUNT = 4;
-
-class PageTile extends Tile {
-  constructor(position, page) {
-    super(position);
-    this.page = page;
-    // The area to redraw from the background up, or null.
-    this.dirtyBounds = this.bounds;
-    // Items to draw over the image. Empty while dirtyBounds is set.
-    this.appendedItems = [];
-    // The image was replaced by a snapshot, which the next update must report as a change.
-    this.isRestored = false;
-  }
-
-  isCurrent() {
-    return (
-      !this.dirtyBounds && !this.isRestored && this.appendedItems.length === 0
-    );
-  }
-}
+// After a larger change, tiles search their items again within the time budget.
+const MAX_TRACKED_ITEM_COUNT = 200;
 
 // One page's content and its tiles at every scale. TileCache decides which to draw and to keep.
 export class TiledPage {
-  constructor(content, {renderer, snapshots, onImageLoad}) {
+  constructor(content, {renderer, history, onImageLoad}) {
     this.renderer = renderer;
-    this.snapshots = snapshots;
+    this.history = history;
     this.content = content;
     this.onImageLoad = onImageLoad;
     this.tiles = new Map();
+    // The visible items of each row of tiles that was searched since the content last changed.
+    this.itemsByRow = new Map();
     // Files being loaded, and those that turned out to be unreadable.
     this.requestedFileNames = new Set();
   }
@@ -42,23 +26,41 @@ export class TiledPage {
     const previousContent = this.content;
     this.content = content;
     if (content.background !== previousContent.background) {
-      this.tiles.forEach(tile => this.invalidateTile(tile, [tile.bounds]));
-      return;
+      this.discardHistory();
+      this.tiles.forEach(tile => tile.invalidateArea(tile.bounds));
+    } else if (!hasSameFade(previousContent, content)) {
+      this.discardHistory();
     }
-    const {changedItems, appendedItems} = compareContents(
+    const {removedItems, addedItems} = compareContents(
       previousContent,
       content,
     );
-    if (changedItems.length === 1 && !content.items.includes(changedItems[0])) {
-      this.removeItem(changedItems[0]);
-    } else {
-      this.invalidateItems(changedItems);
+    if (removedItems.length > 0 || addedItems.length > 0) {
+      this.itemsByRow.clear();
+      this.replaceItems(removedItems, addedItems);
     }
-    if (appendedItems.length > MAX_APPENDED_ITEM_COUNT) {
-      this.invalidateItems(appendedItems);
-    } else {
-      appendedItems.forEach(item => this.appendItem(item));
-    }
+  }
+
+  replaceItems(removedItems, addedItems) {
+    const {renderer} = this;
+    const changedBounds = renderer.getUnionPaintBounds(
+      removedItems.concat(addedItems),
+    );
+    this.findTiles(changedBounds).forEach(tile => {
+      if (removedItems.length + addedItems.length > MAX_TRACKED_ITEM_COUNT) {
+        tile.invalidateItems(changedBounds);
+      } else {
+        tile.replaceItems(
+          renderer.findItemsInBounds(removedItems, tile.bounds),
+          renderer.findItemsInBounds(addedItems, tile.bounds),
+        );
+      }
+    });
+  }
+
+  // For a change after which the same items look different.
+  discardHistory() {
+    this.tiles.forEach(tile => tile.discardHistory());
   }
 
   findTiles(bounds) {
@@ -67,58 +69,16 @@ export class TiledPage {
     );
   }
 
-  appendItem(item) {
-    const bounds = this.renderer.getPaintBounds(item);
-    this.findTiles(bounds).forEach(tile => {
-      if (
-        tile.dirtyBounds ||
-        tile.appendedItems.length >= MAX_APPENDED_ITEM_COUNT
-      ) {
-        this.invalidateTile(tile, [bounds]);
-      } else {
-        tile.appendedItems.push(item);
-      }
-    });
-  }
-
-  removeItem(item) {
-    const bounds = this.renderer.getPaintBounds(item);
-    this.findTiles(bounds).forEach(tile => {
-      const image = this.snapshots.takeImage(tile, item);
-      if (image) {
-        tile.image.dispose();
-        tile.image = image;
-        tile.isRestored = true;
-      } else {
-        this.invalidateTile(tile, [bounds]);
-      }
-    });
-  }
-
-  listPaintBounds(items) {
-    return items.map(item => this.renderer.getPaintBounds(item));
-  }
-
-  invalidateItems(items) {
-    const boundsList = this.listPaintBounds(items);
-    this.tiles.forEach(tile => {
-      const overlappingBounds = boundsList.filter(bounds =>
-        intersectsBounds(tile.bounds, bounds),
-      );
-      if (overlappingBounds.length > 0) {
-        this.invalidateTile(tile, overlappingBounds);
-      }
-    });
-  }
-
-  invalidateTile(tile, boundsList) {
-    this.snapshots.discardSnapshots(tile);
-    tile.dirtyBounds = getUnionBounds(
-      boundsList.concat(
-        tile.dirtyBounds ?? this.listPaintBounds(tile.appendedItems),
-      ),
-    );
-    tile.appendedItems = [];
+  // Returns the visible items that touch tile. The whole page is searched once per row of tiles.
+  findTileItems({bounds}) {
+    const {renderer, content, itemsByRow} = this;
+    const rowKey = `${bounds.y} ${bounds.h}`;
+    if (!itemsByRow.has(rowKey)) {
+      const rowBounds = {...bounds, x: 0, w: PAGE_WIDTH + bounds.w};
+      const items = renderer.findItemsInBounds(content.items, rowBounds);
+      itemsByRow.set(rowKey, selectVisibleItems(items, content));
+    }
+    return renderer.findItemsInBounds(itemsByRow.get(rowKey), bounds);
   }
 
   // Returns the tiles that cover bounds, creating those that do not exist.
@@ -131,34 +91,8 @@ export class TiledPage {
     });
   }
 
-  updateTile(tile) {
-    if (tile.dirtyBounds) {
-      this.redrawDirtyArea(tile);
-    }
-    tile.appendedItems.forEach(item => {
-      const previousImage = tile.updateImage(tile.bounds, canvas =>
-        this.drawItems(canvas, [item]),
-      );
-      this.snapshots.addSnapshot(tile, item, previousImage);
-    });
-    tile.dirtyBounds = null;
-    tile.appendedItems = [];
-    tile.isRestored = false;
-  }
-
-  redrawDirtyArea(tile) {
-    const {renderer, content} = this;
-    const previousImage = tile.updateImage(
-      tile.dirtyBounds,
-      (canvas, bounds) => {
-        renderer.drawBackground(canvas, content.background);
-        this.drawItems(
-          canvas,
-          renderer.findItemsInBounds(content.items, bounds),
-        );
-      },
-    );
-    previousImage?.dispose();
+  drawBackground(canvas) {
+    this.renderer.drawBackground(canvas, this.content.background);
   }
 
   drawItems(canvas, items) {
@@ -176,9 +110,14 @@ export class TiledPage {
     this.requestedFileNames.add(fileName);
     if (await images.loadImage(fileName)) {
       this.requestedFileNames.delete(fileName);
-      this.invalidateItems(
+      const elements = selectVisibleItems(
         this.content.items.filter(item => item.payload?.fileName === fileName),
+        this.content,
       );
+      this.discardHistory();
+      if (elements.length > 0) {
+        this.replaceItems(elements, elements);
+      }
       if (this.tiles.size > 0) {
         this.onImageLoad();
       }
@@ -201,7 +140,7 @@ export class TiledPage {
 
   // Shows, where tiles are missing, the paper and whatever earlier zoom levels left.
   drawFallback(canvas, bounds, scale) {
-    this.renderer.drawBackground(canvas, this.content.background);
+    this.drawBackground(canvas);
     this.findTiles(bounds)
       .filter(tile => tile.scale !== scale && tile.isCurrent())
       .sort((first, second) => first.scale - second.scale)
@@ -210,7 +149,7 @@ export class TiledPage {
 
   removeTile(tile) {
     this.tiles.delete(tile.key);
-    this.snapshots.discardSnapshots(tile);
+    tile.discardHistory();
     tile.dispose();
   }
 }
