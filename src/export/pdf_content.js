@@ -1,5 +1,6 @@
 import {strToU8, Zlib} from 'fflate';
 import {mergeUint8Arrays} from 'pdf-lib';
+import {getItemBounds} from '../ink/item_bounds';
 import {computeStrokeOutline} from '../ink/stroke_outline';
 import {
   createElementPrimitives,
@@ -62,6 +63,7 @@ export class PdfContent {
       const style = getStrokeStyle(item);
       const fill = formatOutlineFill(
         computeStrokeOutline(item.points, item.width),
+        getItemBounds(item),
       );
       this.writeBlended(`${formatColor(style.color)} rg ${fill}`, style);
     } else {

@@ -5,7 +5,7 @@ import {getSvgPath} from '../rendering/skia_objects';
 // vertex, and a page of handwriting has about 50,000 vertices.
 
 // Outline vertices are integers in these units per page point.
-const OUTLINE_UNITS = 50;
+const OUTLINE_UNITS = 32;
 
 export function formatNumbers(...numbers) {
   return numbers.map(number => Number(number.toFixed(5))).join(' ');
@@ -17,17 +17,17 @@ export function formatColor(color) {
   return formatNumbers(red, green, blue);
 }
 
-// Fills a flat x, y polygon. Vertices are relative to the first one, which keeps the numbers short.
-export function formatOutlineFill(outline) {
+// Fills a flat x, y polygon. Compression takes most of an export's time, so the vertices are
+// written relative to the top left corner of bounds, which keeps them short and unsigned.
+export function formatOutlineFill(outline, {x: left, y: top}) {
   const {round} = Math;
   const {length} = outline;
-  const [originX, originY] = outline;
   const unit = 1 / OUTLINE_UNITS;
-  let text = `q ${formatNumbers(unit, 0, 0, unit, originX, originY)} cm 0 0 m `;
-  for (let index = 2; index < length; index += 2) {
-    const x = round((outline[index] - originX) * OUTLINE_UNITS);
-    const y = round((outline[index + 1] - originY) * OUTLINE_UNITS);
-    text += `${x} ${y} l `;
+  let text = `q ${formatNumbers(unit, 0, 0, unit, left, top)} cm `;
+  for (let index = 0; index < length; index += 2) {
+    const x = round((outline[index] - left) * OUTLINE_UNITS);
+    const y = round((outline[index + 1] - top) * OUTLINE_UNITS);
+    text += `${x} ${y} ${index === 0 ? 'm' : 'l'} `;
   }
   return `${text}f Q`;
 }

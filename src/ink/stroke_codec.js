@@ -65,27 +65,32 @@ function readHeader(bytes) {
   return {header, headerLength};
 }
 
-// Fills one channel of points from deltaCount varints at startOffset; later points repeat the
-// last value. Returns the offset after the varints.
+// Fills one channel of the first deltaCount points from the varints at startOffset. Returns the
+// offset after them.
 function readChannel(bytes, startOffset, deltaCount, points, channel) {
-  const {length} = points;
   const steps = CHANNEL_STEPS[channel];
-  const deltaEndIndex = deltaCount * POINT_STRIDE;
+  const endIndex = deltaCount * POINT_STRIDE;
   let offset = startOffset;
   let value = 0;
-  for (let index = channel; index < length; index += POINT_STRIDE) {
-    if (index < deltaEndIndex) {
-      let byte = bytes[offset++];
-      let zigzagDelta = byte & 0x7f;
-      for (let shift = 7; byte > 0x7f; shift += 7) {
-        byte = bytes[offset++];
-        zigzagDelta |= (byte & 0x7f) << shift;
-      }
-      value += (zigzagDelta >>> 1) ^ -(zigzagDelta & 1);
+  for (let index = channel; index < endIndex; index += POINT_STRIDE) {
+    let byte = bytes[offset++];
+    let zigzagDelta = byte & 0x7f;
+    for (let shift = 7; byte > 0x7f; shift += 7) {
+      byte = bytes[offset++];
+      zigzagDelta |= (byte & 0x7f) << shift;
     }
+    value += (zigzagDelta >>> 1) ^ -(zigzagDelta & 1);
     points[index] = value / steps;
   }
   return offset;
+}
+
+function repeatFirstPressure(points) {
+  const {length} = points;
+  const pressure = points[2];
+  for (let index = 2; index < length; index += POINT_STRIDE) {
+    points[index] = pressure;
+  }
 }
 
 function createLengthError(byteCount, pointCount) {
@@ -115,6 +120,9 @@ export function decodePoints(bytes) {
   );
   if (endOffset !== byteCount) {
     throw createLengthError(byteCount, pointCount);
+  }
+  if (pressureCount < pointCount) {
+    repeatFirstPressure(points);
   }
   return points;
 }

@@ -51,9 +51,10 @@ export class StrokeOutlineBuilder {
       this.tip = createSegment(x, y, radius);
       return;
     }
+    const previousRadius = previous.radius;
     const dx = x - previous.x;
     const dy = y - previous.y;
-    const growth = radius - previous.radius;
+    const growth = radius - previousRadius;
     const length = sqrt(dx * dx + dy * dy);
     const isFirstSegment = previous.length === 0;
     // The stroke starts again here if this circle contains the only one so far.
@@ -74,7 +75,7 @@ export class StrokeOutlineBuilder {
     const tip = this.spareSegment;
     tip.x = x;
     tip.y = y;
-    tip.radius = previous.radius + slope * length;
+    tip.radius = previousRadius + slope * length;
     tip.length = length;
     tip.unitX = dx / length;
     tip.unitY = dy / length;
@@ -170,9 +171,11 @@ export class StrokeOutlineBuilder {
       maxOffset *= 2 * turnCosine;
     }
     const maxLength = (8 * maxOffset) / turn;
-    const inReach = (point.length < maxLength ? point.length : maxLength) / 2;
-    const outReach = (next.length < maxLength ? next.length : maxLength) / 2;
-    const hasStart = this.coveredLength + inReach === point.length;
+    const inLength = point.length;
+    const outLength = next.length;
+    const inReach = (inLength < maxLength ? inLength : maxLength) / 2;
+    const outReach = (outLength < maxLength ? outLength : maxLength) / 2;
+    const hasStart = this.coveredLength + inReach === inLength;
     this.polygon.addCurve(point, next, inReach, outReach, turn, hasStart);
     this.coveredLength = outReach;
   }

@@ -6,7 +6,7 @@ const MIN_HALF_CIRCLE_STEP_COUNT = 6;
 // Array elements that one join and two caps can add at either end of the buffer.
 const BUFFER_MARGIN = 10 * MAX_STEP_COUNT;
 
-const {ceil, sqrt} = Math;
+const {sqrt} = Math;
 
 // The vertices of a stroke's outline, in buffer[start..end). The stroke's left side grows at the
 // end and its right side at the start, so extending the stroke never moves earlier vertices.
@@ -18,6 +18,10 @@ export class StrokePolygon {
 
   // Chooses the angle between the vertices of arcs.
   setStrokeWidth(strokeWidth) {
+    if (strokeWidth === this.strokeWidth) {
+      return;
+    }
+    this.strokeWidth = strokeWidth;
     const maxStepAngle = Math.sqrt((16 * FLATTENING_TOLERANCE) / strokeWidth);
     const stepCount = Math.min(
       Math.max(Math.ceil(Math.PI / maxStepAngle), MIN_HALF_CIRCLE_STEP_COUNT),
@@ -60,19 +64,22 @@ export class StrokePolygon {
     const {unitX: outX, unitY: outY, slope: outSlope} = next;
     const shorterReach = inReach < outReach ? inReach : outReach;
     const sagitta = ((2 * shorterReach + radius * turn) * turn) / 8;
-    let stepCount = ceil(sqrt(sagitta / FLATTENING_TOLERANCE)) || 1;
-    if (stepCount > MAX_STEP_COUNT) {
-      stepCount = MAX_STEP_COUNT;
+    let stepCount = 1;
+    while (
+      sagitta > stepCount * stepCount * FLATTENING_TOLERANCE &&
+      stepCount < MAX_STEP_COUNT
+    ) {
+      stepCount++;
     }
 
     const {buffer} = this;
     let {start, end} = this;
-    for (let step = hasStart ? 1 : 0; step <= stepCount; step++) {
+    for (let step = hasStart ? 1 : 0; step < stepCount; step++) {
       // Steps are even in direction, and t is the curve parameter with that tangent.
       const outWeight = step / stepCount;
       const inWeight = 1 - outWeight;
-      const t =
-        (outWeight * inReach) / (outWeight * inReach + inWeight * outReach);
+      const weightedReach = outWeight * inReach;
+      const t = weightedReach / (weightedReach + inWeight * outReach);
       const inDistance = (1 - t) * (1 - t) * inReach;
       const outDistance = t * t * outReach;
       const tangentX = inWeight * inX + outWeight * outX;
@@ -94,6 +101,17 @@ export class StrokePolygon {
       buffer[--start] = baseY + across * tangentX;
       buffer[--start] = baseX - across * tangentY;
     }
+
+    // The last step lies on the next segment, which takes a third of the arithmetic.
+    const endRadius = radius + outSlope * outReach;
+    const ahead = outReach - endRadius * outSlope;
+    const across = endRadius * sqrt(1 - outSlope * outSlope);
+    const baseX = x + outX * ahead;
+    const baseY = y + outY * ahead;
+    buffer[end++] = baseX + across * outY;
+    buffer[end++] = baseY - across * outX;
+    buffer[--start] = baseY + across * outX;
+    buffer[--start] = baseX - across * outY;
     this.start = start;
     this.end = end;
   }
