@@ -11,7 +11,7 @@ import {
 
 const NOTE_PATH = 'device-a/notes/1.bin';
 const NOTE_BYTES = Uint8Array.of(0, 13, 10, 255);
-const LARGE_BYTES = new Uint8Array(randomBytes(5000001));
+const LARGE_BYTES = new Uint8Array(randomBytes(2500000));
 
 let drive;
 let account;
@@ -148,6 +148,14 @@ describe('authorization', () => {
     });
   });
 
+  it('reports cloud_signed_out when the token lacks the scope', async () => {
+    interceptRequestOnce(createErrorReply(403, 'insufficientPermissions'));
+
+    await expect(storage.listFiles('')).rejects.toMatchObject({
+      code: 'cloud_signed_out',
+    });
+  });
+
   it('sends no request while no account is connected', async () => {
     account.getAccessToken.mockResolvedValue(null);
 
@@ -212,7 +220,7 @@ describe('failures', () => {
   });
 });
 
-describe('a file above 5 MB', () => {
+describe('a file above 1 MiB', () => {
   function listContentRanges() {
     return drive.requests.flatMap(
       ({headers}) => headers['content-range'] ?? [],
@@ -223,11 +231,30 @@ describe('a file above 5 MB', () => {
     await storage.writeFile(NOTE_PATH, LARGE_BYTES);
 
     expect(listContentRanges()).toEqual([
-      'bytes 0-2097151/5000001',
-      'bytes 2097152-4194303/5000001',
-      'bytes 4194304-5000000/5000001',
+      'bytes 0-1048575/2500000',
+      'bytes 1048576-2097151/2500000',
+      'bytes 2097152-2499999/2500000',
     ]);
     expect(drive.files[0].content.equals(LARGE_BYTES)).toBe(true);
+  });
+
+  it('downloads in chunks, each with its own timeout', async () => {
+    addFile(NOTE_PATH, LARGE_BYTES);
+
+    const bytes = await storage.readFile(NOTE_PATH);
+
+    expect(drive.requests.filter(({headers}) => headers.range)).toHaveLength(3);
+    expect(Buffer.from(bytes).equals(LARGE_BYTES)).toBe(true);
+  });
+
+  it('downloads from a server that ignores Range', async () => {
+    addFile(NOTE_PATH, LARGE_BYTES);
+    drive.interceptRequest = ({headers}) =>
+      headers.range && {status: 200, body: Buffer.from(LARGE_BYTES)};
+
+    const bytes = await storage.readFile(NOTE_PATH);
+
+    expect(Buffer.from(bytes).equals(LARGE_BYTES)).toBe(true);
   });
 
   it('resumes after the part of a failed chunk that Drive stored', async () => {
@@ -240,7 +267,7 @@ describe('a file above 5 MB', () => {
 
     await storage.writeFile(NOTE_PATH, LARGE_BYTES);
 
-    expect(listContentRanges()[2]).toBe('bytes 262144-2359295/5000001');
+    expect(listContentRanges()[2]).toBe('bytes 262144-1310719/2500000');
     expect(drive.files[0].content.equals(LARGE_BYTES)).toBe(true);
   });
 

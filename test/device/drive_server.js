@@ -104,7 +104,7 @@ export async function startDriveServer() {
     };
   }
 
-  function accessFile({method, pathname}) {
+  function accessFile({method, pathname, headers}) {
     const file = drive.files.find(
       ({id}) => pathname === `/drive/v3/files/${id}`,
     );
@@ -115,7 +115,11 @@ export async function startDriveServer() {
       drive.files.splice(drive.files.indexOf(file), 1);
       return {status: 204};
     }
-    return {status: 200, body: file.content};
+    const [firstIndex, lastIndex] = headers.range.match(/\d+/g).map(Number);
+    return {
+      status: 206,
+      body: file.content.subarray(firstIndex, lastIndex + 1),
+    };
   }
 
   function routeRequest(request) {

@@ -2,6 +2,9 @@ import {AppError} from '../../utils/app_error';
 import {rethrowAsCloudError} from './cloud_errors';
 
 export const MAX_RETRY_COUNT = 4;
+// The most file content in one request, so that 70 kbit/s is enough to meet REQUEST_TIMEOUT_MS.
+// Drive requires a multiple of 256 KiB for uploads.
+export const CHUNK_BYTES = 4 * 256 * 1024;
 
 const REQUEST_TIMEOUT_MS = 120000;
 const INITIAL_BACKOFF_MS = 1000;
@@ -113,7 +116,7 @@ export function createResponseError(response) {
 }
 
 function getErrorCode(status, reason) {
-  if (status === 401) {
+  if (status === 401 || reason === 'insufficientPermissions') {
     return 'cloud_signed_out';
   }
   if (reason === 'storageQuotaExceeded') {

@@ -1,10 +1,11 @@
 import {AppError} from '../../utils/app_error';
 import {rethrowAsCloudError} from './cloud_errors';
-import {createDriveClient, parseJsonBody} from './drive_client';
+import {CHUNK_BYTES, createDriveClient, parseJsonBody} from './drive_client';
 import {uploadDriveFile} from './drive_upload';
 
 const APP_DATA_FOLDER = 'appDataFolder';
 const FILES_PATH = '/drive/v3/files';
+const PARTIAL_CONTENT_STATUS = 206;
 const LIST_PARAMETERS = {
   spaces: APP_DATA_FOLDER,
   fields: 'nextPageToken,incompleteSearch,files(id,name,size)',
@@ -50,6 +51,24 @@ export function createDriveStorage({account, apiOrigin, fetch, waitForDelay}) {
     return searchFiles({q: `name = '${path.replace(/['\\]/g, '\\$&')}'`});
   }
 
+  async function downloadFile(fileId, size) {
+    const bytes = new Uint8Array(size);
+    for (let offset = 0; offset < size; offset += CHUNK_BYTES) {
+      const lastIndex = Math.min(offset + CHUNK_BYTES, size) - 1;
+      const response = await client.sendRequest({
+        url: client.buildUrl(`${FILES_PATH}/${fileId}`, {alt: 'media'}),
+        method: 'GET',
+        headers: {Range: `bytes=${offset}-${lastIndex}`},
+      });
+      // HTTP lets a server ignore Range and send the whole file.
+      if (response.status !== PARTIAL_CONTENT_STATUS) {
+        return response.bytes;
+      }
+      bytes.set(response.bytes, offset);
+    }
+    return bytes;
+  }
+
   async function deleteFileById(fileId) {
     try {
       await client.sendRequest({
@@ -87,11 +106,7 @@ export function createDriveStorage({account, apiOrigin, fetch, waitForDelay}) {
           `Drive has no file named ${path}`,
         );
       }
-      const {bytes} = await client.sendRequest({
-        url: client.buildUrl(`${FILES_PATH}/${newestFile.id}`, {alt: 'media'}),
-        method: 'GET',
-      });
-      return bytes;
+      return downloadFile(newestFile.id, Number(newestFile.size));
     },
 
     writeFile(path, bytes) {

@@ -2,6 +2,7 @@ import {randomUUID} from 'expo-crypto';
 
 import {AppError} from '../../utils/app_error';
 import {
+  CHUNK_BYTES,
   MAX_RETRY_COUNT,
   createResponseError,
   isSuccess,
@@ -11,14 +12,11 @@ import {
 const UPLOAD_PATH = '/upload/drive/v3/files';
 const JSON_CONTENT_TYPE = 'application/json; charset=UTF-8';
 const FILE_CONTENT_TYPE = 'application/octet-stream';
-const MAX_MULTIPART_BYTES = 5 * 1000 * 1000;
-// Drive requires a multiple of 256 KiB.
-const CHUNK_BYTES = 8 * 256 * 1024;
 const RESUME_INCOMPLETE_STATUS = 308;
 
 // With either upload type, the file appears only once Drive holds all of its bytes.
 export function uploadDriveFile(client, metadata, bytes) {
-  return bytes.length > MAX_MULTIPART_BYTES
+  return bytes.length > CHUNK_BYTES
     ? uploadResumable(client, metadata, bytes)
     : uploadMultipart(client, metadata, bytes);
 }
