@@ -1,11 +1,10 @@
-import {gunzipSync, strFromU8} from 'fflate';
 import {createFakeCloudStorage} from '../dev/fakes/cloud_storage';
 import {createFakeDatabase} from '../dev/fakes/database';
 import {backUpToCloud} from '../src/backup/cloud_backup';
 import {openCloudDirectory} from '../src/backup/cloud_directory';
 import {restoreFromCloud} from '../src/backup/cloud_restore';
 import {listManifestPaths} from '../src/backup/file_format';
-import {writeManifest} from '../src/backup/manifest';
+import {readManifest, writeManifest} from '../src/backup/manifest';
 import {serializeSorted} from '../src/backup/versions';
 import {registerCleanup} from './cleanup';
 import {createElement, createStroke} from './item_factories';
@@ -23,6 +22,7 @@ const TABLE_NAMES = [
   'videos',
   'courses',
   'course_videos',
+  'deleted_courses',
 ];
 
 // A device is both the services of an app and the context of the functions in src/backup.
@@ -43,6 +43,7 @@ export async function createDevice(cloud, deviceName = 'Tablet') {
     maxFolderLevel: 5,
     onProgress() {},
     async yieldControl() {},
+    async waitForIdlePen() {},
     formatCopyTitle: title => `${title} (other version)`,
     isNoteInUse: () => false,
   };
@@ -181,7 +182,8 @@ export function addCourse({repositories: {courses, videos}}) {
 
 // Fills every table, with every kind of item in a locked notebook. Resolves to that note's ids.
 export async function addCompleteLibrary(device) {
-  const {folders, notebooks, deletedItems, progress} = device.repositories;
+  const {courses, folders, notebooks, deletedItems, progress} =
+    device.repositories;
   const video_id = TEST_VIDEO.provider_video_id;
   const parent_id = folders.createFolder({name: 'Year 1'});
   const notebookId = notebooks.createNotebook({
@@ -202,6 +204,8 @@ export async function addCompleteLibrary(device) {
       video_time_ms: 125000,
     }),
   ];
+  courses.deleteCourse(addCourse(device));
+  device.clock.advanceTime(1000);
   addCourse(device);
   progress.saveProgress({
     video_id,
@@ -259,8 +263,7 @@ export function interceptCalls(service, beforeCall) {
 
 export async function readCloudManifest(device) {
   const directory = await openCloudDirectory(device, device.installationId);
-  const bytes = await directory.readFile(listManifestPaths(directory)[0]);
-  return JSON.parse(strFromU8(gunzipSync(bytes)));
+  return readManifest(device, directory, listManifestPaths(directory)[0]);
 }
 
 export async function rewriteCloudManifest(device, changes) {

@@ -1,9 +1,17 @@
 import {execFileSync} from 'node:child_process';
+import {mkdirSync, mkdtempSync, rmSync, writeFileSync} from 'node:fs';
+import {tmpdir} from 'node:os';
 import {strToU8, zipSync} from 'fflate';
 import {exportArchive, importArchive} from '../../src/backup/archive';
-import {concatenateBytes} from '../../src/backup/file_format';
+import {concatenateBytes} from '../../src/backup/compressed_lines';
+import {buildManifestPath} from '../../src/backup/file_format';
 import {writeManifest} from '../../src/backup/manifest';
-import {BLOCK_BYTES, encodeTarEnd, encodeTarEntry} from '../../src/backup/tar';
+import {
+  BLOCK_BYTES,
+  encodeTarEnd,
+  encodeTarEntry,
+  listTarEntries,
+} from '../../src/backup/tar';
 import {
   addCompleteLibrary,
   addNote,
@@ -12,6 +20,7 @@ import {
   dumpTables,
   listVisibleNotes,
 } from '../../test/backup_devices';
+import {registerCleanup} from '../../test/cleanup';
 import {createElement} from '../../test/item_factories';
 
 const ARCHIVE_PATH = 'cache/backup.tar';
@@ -46,11 +55,44 @@ async function createNewerArchive() {
   const directory = {
     writeFile: (path, bytes) => entries.push(encodeTarEntry(path, bytes, 0)),
   };
-  await writeManifest(source, directory, {format_version: 2}, 1);
+  await writeManifest(source, directory, {format_version: 2, notes: []}, 1);
   return prependEntry(
     'audio/1.bin',
     concatenateBytes([...entries, encodeTarEnd()]),
   );
+}
+
+// Extracts archiveBytes into a directory, and returns that directory as a tar file.
+function repackAsTar(archiveBytes, tarOptions) {
+  const parentDirectory = mkdtempSync(`${tmpdir()}/scrawlback-`);
+  registerCleanup(() => rmSync(parentDirectory, {recursive: true}));
+  const directory = `${parentDirectory}/Scrawlback-2027-01-08`;
+  mkdirSync(directory);
+  execFileSync('tar', ['-xf', '-', '-C', directory], {
+    input: Buffer.from(archiveBytes),
+  });
+  writeFileSync(`${directory}/.DS_Store`, 'x');
+  return execFileSync('tar', [
+    ...tarOptions,
+    '-cf',
+    '-',
+    '-C',
+    parentDirectory,
+    '.',
+  ]);
+}
+
+// Resolves to the ZIP file that macOS makes of the extracted archiveBytes.
+async function repackAsZip(archiveBytes, level) {
+  const entries = await listTarEntries(source, {
+    readRange: (offset, length) => archiveBytes.slice(offset, offset + length),
+  });
+  const bytesByPath = {'My notes/': new Uint8Array(0)};
+  for (const {path, readContent} of entries) {
+    bytesByPath[`My notes/${path}`] = readContent();
+    bytesByPath[`__MACOSX/My notes/${path.replace('/', '/._')}`] = strToU8('x');
+  }
+  return zipSync(bytesByPath, {level, extra: {0x5455: new Uint8Array(5)}});
 }
 
 describe('an exported archive', () => {
@@ -110,6 +152,28 @@ describe('an exported archive', () => {
 });
 
 describe('importing an archive', () => {
+  it.each([
+    [
+      "a tar file of the system's default format",
+      bytes => repackAsTar(bytes, []),
+    ],
+    ['a pax tar file', bytes => repackAsTar(bytes, ['--format=pax'])],
+    ['a compressed ZIP file', bytes => repackAsZip(bytes, 6)],
+    ['an uncompressed ZIP file', bytes => repackAsZip(bytes, 0)],
+  ])(
+    'gives the same library after it was repacked as %s',
+    async (_title, repackArchive) => {
+      await addCompleteLibrary(source);
+
+      const {skippedNotes} = await importBytes(
+        await repackArchive(await exportBytes()),
+      );
+
+      expect(skippedNotes).toEqual([]);
+      expect(dumpTables(target)).toEqual(dumpTables(source));
+    },
+  );
+
   it('names one corrupt note and restores the rest', async () => {
     addNotes(source, 3);
     const bytes = await exportBytes();
@@ -151,7 +215,7 @@ describe('a refused file changes nothing', () => {
   it.each([
     ['an empty file', new Uint8Array(0)],
     ['a text file', strToU8('Lecture notes\n'.repeat(100))],
-    ['a ZIP file', zipSync({'notes.txt': strToU8('x')})],
+    ['a ZIP file of something else', zipSync({'notes.txt': strToU8('x')})],
     ['a tar file of something else', prependEntry('notes.txt', encodeTarEnd())],
   ])('%s', (_title, bytes) => expectRefusal(bytes, 'not_a_backup'));
 
@@ -172,6 +236,21 @@ describe('a refused file changes nothing', () => {
     await expectRefusal(
       (await exportBytes()).slice(0, -1500),
       'backup_damaged',
+    );
+  });
+
+  it('a truncated ZIP file', async () => {
+    const bytes = await repackAsZip(await exportBytes(), 6);
+
+    await expectRefusal(bytes.slice(0, -100), 'backup_damaged');
+  });
+
+  it('an archive with two manifests', async () => {
+    const path = buildManifestPath(1, '0'.repeat(64));
+
+    await expectRefusal(
+      prependEntry(path, await exportBytes()),
+      'not_a_backup',
     );
   });
 

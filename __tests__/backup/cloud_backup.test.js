@@ -250,6 +250,13 @@ describe('the list of backups', () => {
     ]);
   });
 
+  it('includes a device that has no name', async () => {
+    addNote(deviceA);
+    await backUpToCloud({...deviceA, deviceName: null});
+
+    expect(await listCloudBackups(deviceA)).toMatchObject([{noteCount: 1}]);
+  });
+
   it('counts the notes with changes that this device lacks', async () => {
     const [noteId] = addNotes(deviceA, 3);
     await backUpToCloud(deviceA);

@@ -151,6 +151,44 @@ describe('a corrupt file', () => {
     expect(listVisibleNotes(deviceB)).toHaveLength(2);
   });
 
+  it('is uploaded again by its owner after a restore found it', async () => {
+    const {noteId} = addNote(deviceA);
+    await backUpToCloud(deviceA);
+    const expectedPaths = listCloudPaths(cloud).sort();
+    flipCloudByte(cloud, await findNotePath(deviceA, noteId));
+    await restoreFromCloud(deviceB);
+
+    await transferBackup(deviceA, deviceB);
+
+    expect(listNoteContents(deviceB)).toEqual(['first']);
+    expect(listCloudPaths(cloud).sort()).toEqual(expectedPaths);
+  });
+
+  it('is kept by its owner if only the download was corrupt', async () => {
+    const {noteId} = addNote(deviceA);
+    await backUpToCloud(deviceA);
+    const notePath = await findNotePath(deviceA, noteId);
+    flipCloudByte(cloud, notePath);
+    await restoreFromCloud(deviceB);
+    flipCloudByte(cloud, notePath);
+    const deleteFile = jest.spyOn(deviceA.cloudStorage, 'deleteFile');
+
+    await backUpToCloud(deviceA);
+
+    expect(deleteFile).not.toHaveBeenCalledWith(notePath);
+  });
+
+  it('does not stop a restore from a full account', async () => {
+    const [noteId] = addNotes(deviceA, 2);
+    await backUpToCloud(deviceA);
+    flipCloudByte(cloud, await findNotePath(deviceA, noteId));
+    deviceB.cloudStorage.setCondition('full');
+
+    await restoreFromCloud(deviceB);
+
+    expect(listVisibleNotes(deviceB)).toHaveLength(1);
+  });
+
   it('leaves the local version of its note', async () => {
     const {noteId} = addNote(deviceA);
     await transferBackup(deviceA, deviceB);
@@ -194,13 +232,23 @@ describe('a corrupt image', () => {
     expect(listNoteContents(deviceB)).toEqual(['first']);
   });
 
-  it('is fetched by a later restore once it is readable', async () => {
+  it("is fetched by a restore after its owner's next backup", async () => {
     await restoreFromCloud(deviceB);
-    flipCloudByte(cloud, imagePath);
 
-    await restoreFromCloud(deviceB);
+    await transferBackup(deviceA, deviceB);
 
     expect(deviceB.files.bytesByPath).toEqual(deviceA.files.bytesByPath);
+  });
+});
+
+describe('an image that a backup never held', () => {
+  it('is reported by a restore', async () => {
+    await addImageNote(deviceA);
+    await deviceA.files.deletePath('documents/images');
+
+    const {skippedNotes} = await transferBackup(deviceA, deviceB);
+
+    expect(skippedNotes).toMatchObject([{reason: 'image_unreadable'}]);
   });
 });
 

@@ -1,11 +1,14 @@
+import {createHash} from 'node:crypto';
 import {createFakeCloud} from '../../dev/fakes/cloud_storage';
 import {backUpToCloud} from '../../src/backup/cloud_backup';
+import {PEN_IDLE_MS} from '../../src/stores/backup/pacing';
 import {AppError} from '../../src/utils/app_error';
 import {
   addNote,
   addNotes,
   addStroke,
   createDevice,
+  createImageElement,
   createRestoredDevice,
   findNotePath,
   flipCloudByte,
@@ -196,6 +199,72 @@ describe('a restore with a newer version of a note', () => {
   });
 });
 
+describe('a restore while the user writes in another note', () => {
+  afterEach(() => jest.useRealTimers());
+
+  it('writes no note in the gap between two strokes', async () => {
+    // Web Crypto hashes on another thread, which fake timers do not wait for.
+    newDevice.crypto.computeSha256 = bytes =>
+      createHash('sha256').update(bytes).digest('hex');
+    const openNoteId = addNote(newDevice).noteId;
+    const {backup, workspace} = await launchDevice(newDevice);
+    const editor = workspace.openNote({noteId: openNoteId});
+    jest.useFakeTimers({
+      doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+    });
+    const restoring = backup.restoreFromCloud();
+
+    for (let strokeIndex = 0; strokeIndex < 3; strokeIndex++) {
+      editor.setWriting(true);
+      editor.setWriting(false);
+      await jest.advanceTimersByTimeAsync(PEN_IDLE_MS - 1);
+    }
+    expect(listVisibleNotes(newDevice)).toHaveLength(1);
+
+    await jest.advanceTimersByTimeAsync(PEN_IDLE_MS);
+    await restoring;
+    expect(listVisibleNotes(newDevice)).toHaveLength(2);
+  });
+});
+
+describe('an image that the launch cleanup deleted', () => {
+  let image;
+
+  beforeEach(async () => {
+    image = await createImageElement(oldDevice, Uint8Array.of(1, 2, 3));
+    ({noteId, pageId} = addNote(oldDevice, {items: [image]}));
+    await backUpToCloud(oldDevice);
+  });
+
+  it('returns when an interrupted restore runs again', async () => {
+    const store = await launchDevice(newDevice);
+    const {writeBytes} = newDevice.files;
+    jest
+      .spyOn(newDevice.files, 'writeBytes')
+      .mockImplementationOnce(async (path, bytes) => {
+        await writeBytes(path, bytes);
+        terminateStore(store);
+      });
+    await expect(store.backup.restoreFromCloud()).rejects.toThrow();
+
+    await launchAndRestore();
+
+    expect(await newDevice.files.listFiles('documents/images')).toEqual([
+      image.payload.fileName,
+    ]);
+  });
+
+  it('is not downloaded for an older version of its note', async () => {
+    terminateStore(await launchAndRestore());
+    newDevice.repositories.items.deleteItem(pageId, image);
+    newDevice.repositories.notes.markNoteChanged(noteId);
+
+    await launchAndRestore();
+
+    expect(await newDevice.files.listFiles('documents/images')).toEqual([]);
+  });
+});
+
 describe('the report of a corrupt note', () => {
   it('names the note', async () => {
     flipCloudByte(cloud, await findNotePath(oldDevice, noteId));
@@ -231,6 +300,16 @@ describe('a backup file with a locked notebook', () => {
 
     expect(oldDevice.shareOut.sharedFiles).toEqual([]);
     expect(oldDevice.files.bytesByPath.size).toBe(0);
+  });
+
+  it('needs authentication when a queued restore brings the notebook in', async () => {
+    await oldStore.backup.requestBackup();
+    const {backup} = await launchDevice(newDevice);
+    newDevice.biometrics.result = 'cancelled';
+
+    await Promise.all([backup.restoreFromCloud(), backup.exportToFile()]);
+
+    expect(newDevice.shareOut.sharedFiles).toEqual([]);
   });
 
   it('moves the notebook, still locked, to a device with another cloud', async () => {

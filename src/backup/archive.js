@@ -1,22 +1,10 @@
 import {AppError} from '../utils/app_error';
-import {
-  IMAGE_PATH_PATTERN,
-  listManifestPaths,
-  MANIFEST_PATH_PATTERN,
-  MAX_FILE_BYTES,
-  NOTE_PATH_PATTERN,
-} from './file_format';
+import {listManifestPaths, MAX_FILE_BYTES} from './file_format';
 import {readManifest, writeManifest} from './manifest';
 import {mergeSnapshot} from './merge_snapshot';
 import {writeSnapshotFiles} from './snapshot_writer';
-import {
-  BLOCK_BYTES,
-  encodeTarEnd,
-  encodeTarEntry,
-  getEntryLength,
-  isTarEnd,
-  parseTarHeader,
-} from './tar';
+import {encodeTarEnd, encodeTarEntry, listTarEntries} from './tar';
+import {isZipFile, listZipEntries} from './zip';
 
 // An archive is one snapshot's files in a tar file, written and read one entry at a time.
 export const ARCHIVE_MIME_TYPE = 'application/x-tar';
@@ -24,12 +12,6 @@ export const ARCHIVE_MIME_TYPE = 'application/x-tar';
 export const MAX_ARCHIVE_GIGABYTES = 2;
 
 const MAX_ARCHIVE_BYTES = MAX_ARCHIVE_GIGABYTES * 1e9;
-const MAX_ENTRY_COUNT = 100000;
-const PATH_PATTERNS = [
-  MANIFEST_PATH_PATTERN,
-  NOTE_PATH_PATTERN,
-  IMAGE_PATH_PATTERN,
-];
 
 function assertArchiveSize(size) {
   if (size > MAX_ARCHIVE_BYTES) {
@@ -70,52 +52,51 @@ export async function exportArchive(context, archivePath) {
   }
 }
 
-function isSnapshotPath(path) {
-  return PATH_PATTERNS.some(pattern => pattern.test(path));
-}
-
-// Resolves to the {offset, size} of each entry's content, by path.
-async function indexEntries({files, yieldControl}, archivePath) {
-  const entriesByPath = new Map();
-  let offset = 0;
-  for (let entryCount = 0; entryCount <= MAX_ENTRY_COUNT; entryCount++) {
-    await yieldControl();
-    const block = await files.readByteRange(archivePath, offset, BLOCK_BYTES);
-    if (isTarEnd(block)) {
-      return entriesByPath;
-    }
-    const header = parseTarHeader(block);
-    if (!header || header.size > MAX_FILE_BYTES) {
-      throw new AppError(
-        [...entriesByPath.keys()].some(isSnapshotPath)
-          ? 'backup_damaged'
-          : 'not_a_backup',
-        `No valid tar header at offset ${offset}`,
-      );
-    }
-    entriesByPath.set(header.path, {
-      offset: offset + BLOCK_BYTES,
-      size: header.size,
-    });
-    offset += getEntryLength(header.size);
+// Returns the last two segments, because a repacked snapshot can be inside other directories.
+function getSnapshotPath(entryPath) {
+  const segments = entryPath.split(/[/\\]/);
+  if (segments[0] === '' || segments.includes('..')) {
+    throw new AppError(
+      'not_a_backup',
+      `entryPath "${entryPath}" is outside the archive's directory`,
+    );
   }
-  throw new AppError('not_a_backup', `Over ${MAX_ENTRY_COUNT} entries`);
+  return segments.slice(-2).join('/');
 }
 
-async function openArchive(context, archivePath) {
+// A file manager extracts a tar file when it is tapped, and compresses the result as a ZIP file.
+async function listEntries(context, archivePath) {
   const {files} = context;
-  assertArchiveSize(await files.getFileSize(archivePath));
-  const entriesByPath = await indexEntries(context, archivePath);
+  const file = {
+    size: await files.getFileSize(archivePath),
+    readRange: (offset, length) =>
+      files.readByteRange(archivePath, offset, length),
+  };
+  assertArchiveSize(file.size);
+  return (await isZipFile(file))
+    ? listZipEntries(context, file)
+    : listTarEntries(context, file);
+}
+
+// Nothing is extracted, so an entry that the manifest does not name is never read.
+async function openArchive(context, archivePath) {
+  const entries = await listEntries(context, archivePath);
+  const entriesByPath = new Map(
+    entries.map(entry => [getSnapshotPath(entry.path), entry]),
+  );
   return {
     sizesByPath: new Map(
       Array.from(entriesByPath, ([path, {size}]) => [path, size]),
     ),
     async readFile(path) {
-      if (!entriesByPath.has(path)) {
-        throw new AppError('backup_damaged', `The archive lacks ${path}`);
+      const entry = entriesByPath.get(path);
+      if (!entry || entry.size > MAX_FILE_BYTES) {
+        throw new AppError(
+          'backup_damaged',
+          `${path} is absent or exceeds ${MAX_FILE_BYTES} bytes`,
+        );
       }
-      const {offset, size} = entriesByPath.get(path);
-      return files.readByteRange(archivePath, offset, size);
+      return entry.readContent();
     },
   };
 }
@@ -123,20 +104,13 @@ async function openArchive(context, archivePath) {
 // Resolves to the result of mergeSnapshot. Every refusal comes before the first write.
 export async function importArchive(context, archivePath) {
   const directory = await openArchive(context, archivePath);
-  const [manifestPath] = listManifestPaths(directory);
-  if (!manifestPath) {
-    throw new AppError('not_a_backup', 'The archive has no manifest');
-  }
-  // The version check comes first, because a newer format may have other paths.
-  const manifest = await readManifest(context, directory, manifestPath);
-  const unexpectedPath = [...directory.sizesByPath.keys()].find(
-    path => !isSnapshotPath(path),
-  );
-  if (unexpectedPath !== undefined) {
+  const manifestPaths = listManifestPaths(directory);
+  if (manifestPaths.length !== 1) {
     throw new AppError(
       'not_a_backup',
-      `Archive path "${unexpectedPath}" is outside the snapshot's directories`,
+      `The archive has ${manifestPaths.length} manifests, expected 1`,
     );
   }
+  const manifest = await readManifest(context, directory, manifestPaths[0]);
   return mergeSnapshot(context, {directory, manifest});
 }

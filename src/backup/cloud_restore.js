@@ -5,8 +5,9 @@ import {
   openCloudDirectory,
 } from './cloud_directory';
 import {listUnseenNotes} from './conflict_copies';
+import {markDamagedFiles} from './damage_markers';
 import {listManifestPaths} from './file_format';
-import {hasMissingImage} from './images';
+import {filterMissingImages} from './images';
 import {listLiveNotes} from './manifest';
 import {getLocalRecord} from './merge_note';
 import {mergeSnapshot} from './merge_snapshot';
@@ -83,6 +84,7 @@ async function restoreDirectory(context, directory) {
   let snapshot = await openSnapshot(context, directory);
   while (snapshot) {
     const result = await mergeSnapshot(context, snapshot);
+    await markDamagedFiles(snapshot.directory, result.skippedNotes);
     results.push(result);
     mergedPaths.push(snapshot.manifestPath);
     snapshot =
@@ -97,9 +99,9 @@ async function restoreDirectory(context, directory) {
 }
 
 // False once another snapshot has supplied what one snapshot could not.
-async function isStillMissing(context, {note, reason}) {
+async function isStillMissing(context, {note, reason, paths}) {
   if (reason === 'image_unreadable') {
-    return hasMissingImage(context, note);
+    return (await filterMissingImages(context, paths)).length > 0;
   }
   const local = getLocalRecord(context, note.id);
   return !local || !coversVector(local.version_vector, note.version_vector);

@@ -5,33 +5,43 @@ export function getLocalImagePath(snapshotPath) {
   return `documents/${snapshotPath}`;
 }
 
-export async function hasMissingImage({files}, note) {
-  const results = await Promise.all(
-    note.file.image_paths.map(path => files.hasFile(getLocalImagePath(path))),
+// Returns those of paths that an element of the local library shows.
+function filterReferencedImages({repositories}, paths) {
+  const getFileName = path => path.split('/')[1];
+  const unreferencedNames = repositories.deletedItems.filterUnreferencedImages(
+    paths.map(getFileName),
   );
-  return results.includes(false);
+  return paths.filter(path => !unreferencedNames.includes(getFileName(path)));
 }
 
-// Copies the images of the manifest's note that the device lacks. Resolves to false if one of them
-// is unreadable.
-export async function restoreImages(context, {directory, manifest}, note) {
-  const {files} = context;
-  let isComplete = true;
-  for (const path of note.file.image_paths) {
-    const localPath = getLocalImagePath(path);
-    if (!(path in manifest.image_sizes) || (await files.hasFile(localPath))) {
-      continue;
-    }
+export async function filterMissingImages({files}, paths) {
+  const hasFiles = await Promise.all(
+    paths.map(path => files.hasFile(getLocalImagePath(path))),
+  );
+  return paths.filter((_path, index) => !hasFiles[index]);
+}
+
+// Copies the readable images among paths that the device lacks.
+export async function restoreImages(context, directory, paths) {
+  for (const path of await filterMissingImages(context, paths)) {
     try {
       const bytes = await readVerifiedFile(context, directory, path);
       await context.yieldControl();
-      await files.writeBytes(localPath, bytes);
+      await context.files.writeBytes(getLocalImagePath(path), bytes);
     } catch (error) {
       if (!isUnreadableFileError(error)) {
         throw error;
       }
-      isComplete = false;
     }
   }
-  return isComplete;
+}
+
+// Copies the snapshot's images that local notes show but the device lacks, as after a restore that
+// could not read them. Resolves to the paths that are still missing.
+export async function repairImages(context, {directory, manifest}) {
+  const paths = new Set(manifest.notes.flatMap(note => note.file.image_paths));
+  const missingPaths = await filterMissingImages(context, [...paths]);
+  const neededPaths = filterReferencedImages(context, missingPaths);
+  await restoreImages(context, directory, neededPaths);
+  return filterMissingImages(context, neededPaths);
 }

@@ -1,15 +1,16 @@
 import {z} from 'zod';
 import {AppError} from '../utils/app_error';
+import {compressLines, decompressLines} from './compressed_lines';
 import {
   buildManifestPath,
-  compressLines,
   FORMAT_VERSION,
   ID_SCHEMA,
   IMAGE_PATH_PATTERN,
   NOTE_PATH_PATTERN,
-  readCompressedFile,
+  readVerifiedFile,
 } from './file_format';
 
+// Parsing drops unknown keys, so the keys of a row are safe to use as SQL column names.
 const FLAG = z.literal([0, 1]);
 const TIME = z.number().min(0).max(8e15);
 const VECTOR = z.record(ID_SCHEMA, z.int().positive());
@@ -85,38 +86,52 @@ function hasValidReferences({notebooks, notes, videos, courses}) {
   );
 }
 
-// Parsing drops unknown keys, so the keys of a row are safe to use as SQL column names.
-const MANIFEST = z
-  .object({
-    format_version: z.literal(FORMAT_VERSION),
-    created_at: TIME,
-    device_name: z.string(),
-    content_hash: z.string(),
-    settings: z.record(z.string(), z.record(z.string(), z.unknown())),
-    folders: z.array(FOLDER),
-    notebooks: z.array(NOTEBOOK),
-    notes: z.array(NOTE),
-    tombstones: z.array(TOMBSTONE),
-    videos: z.array(VIDEO),
-    courses: z.array(COURSE),
-    deleted_courses: z.array(z.object({id: z.string(), imported_at: TIME})),
-    image_sizes: z.record(z.string().regex(IMAGE_PATH_PATTERN), z.int()),
-  })
-  .refine(hasValidReferences);
+const HEADER = z.object({
+  format_version: z.literal(FORMAT_VERSION),
+  created_at: TIME,
+  device_name: z.string().nullable(),
+  settings: z.record(z.string(), z.record(z.string(), z.unknown())),
+  folders: z.array(FOLDER),
+  notebooks: z.array(NOTEBOOK),
+  tombstones: z.array(TOMBSTONE),
+  videos: z.array(VIDEO),
+  courses: z.array(COURSE),
+  deleted_courses: z.array(z.object({id: z.string(), imported_at: TIME})),
+  image_sizes: z.record(z.string().regex(IMAGE_PATH_PATTERN), z.int()),
+});
 
-function parseManifest([line]) {
-  const manifest = JSON.parse(line);
-  if (manifest.format_version > FORMAT_VERSION) {
+function parseHeader(header) {
+  if (header.format_version > FORMAT_VERSION) {
     throw new AppError(
       'backup_too_new',
-      `format_version ${manifest.format_version} is newer than ${FORMAT_VERSION}`,
+      `format_version ${header.format_version} is newer than ${FORMAT_VERSION}`,
     );
   }
-  return MANIFEST.parse(manifest);
+  return HEADER.parse(header);
 }
 
-export function readManifest(context, directory, path) {
-  return readCompressedFile(context, directory, path, parseManifest);
+export async function readManifest(context, directory, path) {
+  const bytes = await readVerifiedFile(context, directory, path);
+  let manifest = null;
+  await decompressLines(context, bytes, line => {
+    if (manifest) {
+      manifest.notes.push(NOTE.parse(JSON.parse(line)));
+    } else {
+      manifest = {...parseHeader(JSON.parse(line)), notes: []};
+    }
+  });
+  if (!manifest || !hasValidReferences(manifest)) {
+    throw new AppError('backup_damaged', `${path} lacks a required record`);
+  }
+  return manifest;
+}
+
+// Each note has its own line, so that neither a step nor a string grows with the number of notes.
+function* generateLines({notes, ...header}) {
+  yield JSON.stringify(header);
+  for (const note of notes) {
+    yield JSON.stringify(note);
+  }
 }
 
 // Resolves to the manifest's path.
@@ -126,7 +141,7 @@ export async function writeManifest(
   manifest,
   sequenceNumber,
 ) {
-  const bytes = await compressLines(context, [JSON.stringify(manifest)]);
+  const bytes = await compressLines(context, generateLines(manifest));
   const hash = await context.crypto.computeSha256(bytes);
   const path = buildManifestPath(sequenceNumber, hash);
   await directory.writeFile(path, bytes);

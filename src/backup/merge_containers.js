@@ -1,4 +1,5 @@
 import {listUnseenNotes} from './conflict_copies';
+import {addSurvivalCounts} from './notebook_survival';
 import {
   coversVector,
   getDeletionLevel,
@@ -61,11 +62,11 @@ export function reviveNotebookIfPurged(context, manifest, notebookId) {
 // For a note that a merge moves into the notebook, where it has to stay visible.
 export function reviveNotebookIfDeleted({repositories}, notebookId) {
   if (repositories.notebooks.getNotebook(notebookId).deleted_at) {
-    repositories.deletedItems.markRestored({kind: 'notebook', id: notebookId});
+    repositories.notebooks.updateNotebook(notebookId, {deleted_at: null});
   }
 }
 
-// Returns [{tableName, local, merged}] for the manifest's containers.
+// Returns [{tableName, local, remote, merged}] for the manifest's containers.
 function planChanges(context, library, manifest) {
   const editedNotebookIds = new Set(
     [
@@ -88,7 +89,7 @@ function planChanges(context, library, manifest) {
           version_vector: merged.version_vector,
         });
       }
-      return {tableName, local, merged};
+      return {tableName, local, remote, merged};
     });
   });
 }
@@ -160,12 +161,17 @@ function isDeletion({local, merged}) {
 
 // Runs before the notes merge, so that each finds its notebook, already locked if it is to be.
 export function mergeContainerUpdates(context, manifest) {
-  const library = context.repositories.snapshots.readLibrary();
-  const changes = planChanges(context, library, manifest);
-  applyChanges(
-    context,
-    changes.filter(change => !isDeletion(change)),
+  const {snapshots, runInTransaction} = context.repositories;
+  const library = snapshots.readLibrary();
+  const updates = planChanges(context, library, manifest).filter(
+    change => !isDeletion(change),
   );
+  runInTransaction(() => {
+    applyChanges(context, updates);
+    updates
+      .flatMap(update => addSurvivalCounts(library, manifest, update))
+      .forEach(snapshots.saveNote);
+  });
 }
 
 // Runs after the notes merge, which moves them out of deleted notebooks. A notebook stays while it

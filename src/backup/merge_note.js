@@ -11,6 +11,7 @@ import {
   reviveNotebookIfPurged,
 } from './merge_containers';
 import {readNoteFile, readStoredNote} from './note_file';
+import {coversSurvivalCount} from './notebook_survival';
 import {
   areVectorsEqual,
   coversVector,
@@ -25,15 +26,20 @@ export function getLocalRecord({repositories: {snapshots}}, noteId) {
   return snapshots.getNote(noteId) ?? snapshots.getTombstone(noteId);
 }
 
+function hasSeenVersion(record, otherRecord) {
+  return (
+    coversVector(record.version_vector, getContentVector(otherRecord)) &&
+    (!isTombstone(record) || coversSurvivalCount(record, otherRecord))
+  );
+}
+
 // Returns {winner, loser, isConflict}. Unless isConflict, the winner's side has seen the loser.
 function compareNotes(local, remote) {
   if (!local) {
     return {winner: remote};
   }
-  const hasSeen = (record, other) =>
-    coversVector(record.version_vector, getContentVector(other));
-  const isLocalSeen = hasSeen(remote, local);
-  if (isLocalSeen !== hasSeen(local, remote)) {
+  const isLocalSeen = hasSeenVersion(remote, local);
+  if (isLocalSeen !== hasSeenVersion(local, remote)) {
     return isLocalSeen
       ? {winner: remote, loser: local}
       : {winner: local, loser: remote};
@@ -80,7 +86,7 @@ async function readVersion(context, snapshot, record) {
     return {note, pages: (await readStoredNote(context, note.id)).pages};
   }
   const pages = await readNoteFile(context, snapshot.directory, file.path);
-  await restoreImages(context, snapshot, record);
+  await restoreImages(context, snapshot.directory, file.image_paths);
   return {note, pages};
 }
 
@@ -136,6 +142,8 @@ export async function mergeNote(context, snapshot, remote, isProtected) {
       context.formatCopyTitle,
     );
 
+  // The transaction below cannot yield, and it takes longer the more strokes the note has.
+  await context.waitForIdlePen();
   // Nothing from here on is asynchronous, so no edit can come between the checks and the write.
   await context.yieldControl();
   if (

@@ -5,7 +5,7 @@ import {
   isCopySuperseded,
 } from './conflict_copies';
 import {isUnreadableFileError} from './file_format';
-import {restoreImages} from './images';
+import {repairImages} from './images';
 import {
   mergeContainerDeletions,
   mergeContainerUpdates,
@@ -59,7 +59,11 @@ async function mergeNotes(context, snapshot) {
         context.isNoteInUse(id) || hasSkippedVersion(result.skippedNotes, id),
     );
     if (outcome === 'unreadable') {
-      result.skippedNotes.push({note: remote, reason: 'unreadable'});
+      result.skippedNotes.push({
+        note: remote,
+        reason: 'unreadable',
+        paths: [remote.file.path],
+      });
     } else if (outcome === 'protected') {
       result.skippedNotes.push({
         // A tombstone has no title.
@@ -90,24 +94,19 @@ function deleteObsoleteCopies(context, manifest, isProtected) {
   }
 }
 
-// Also repairs the notes that an earlier restore left without an image.
-async function listNotesWithMissingImages(context, snapshot) {
-  const skippedNotes = [];
-  for (const note of snapshot.manifest.notes) {
-    if (
-      note.file.image_paths.length > 0 &&
-      context.repositories.snapshots.getNote(note.id) &&
-      !(await restoreImages(context, snapshot, note))
-    ) {
-      skippedNotes.push({note, reason: 'image_unreadable'});
-    }
-  }
-  return skippedNotes;
+function listNotesWithMissingImages(manifest, missingPaths) {
+  return manifest.notes.flatMap(note => {
+    const paths = note.file.image_paths.filter(path =>
+      missingPaths.includes(path),
+    );
+    return paths.length > 0 ? [{note, reason: 'image_unreadable', paths}] : [];
+  });
 }
 
 // Merges snapshot, {directory, manifest}, into the local library. Each step is a transaction that
 // leaves a valid library, so an interrupted merge loses nothing and can run again. Resolves to
-// {updatedNoteIds, conflictNoteIds, skippedNotes: [{note, reason}], settings, createdAt}.
+// {updatedNoteIds, conflictNoteIds, skippedNotes: [{note, reason, paths}], settings, createdAt},
+// where paths lists the note's unreadable files, if any.
 export async function mergeSnapshot(context, snapshot) {
   const {snapshots, runInTransaction} = context.repositories;
   const {manifest} = snapshot;
@@ -125,8 +124,9 @@ export async function mergeSnapshot(context, snapshot) {
   deleteObsoleteCopies(context, manifest, isProtected);
   mergeContainerDeletions(context, manifest, isProtected);
 
+  const missingPaths = await repairImages(context, snapshot);
   result.skippedNotes.push(
-    ...(await listNotesWithMissingImages(context, snapshot)),
+    ...listNotesWithMissingImages(manifest, missingPaths),
   );
   return {
     ...result,

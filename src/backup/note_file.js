@@ -1,5 +1,7 @@
 import {z} from 'zod';
-import {compressLines, ID_SCHEMA, readCompressedFile} from './file_format';
+import {AppError} from '../utils/app_error';
+import {compressLines, decompressLines} from './compressed_lines';
+import {ID_SCHEMA, readVerifiedFile} from './file_format';
 
 const STROKES_PER_BATCH = 200;
 const HEX_PATTERN = /^[0-9A-F]+$/;
@@ -55,24 +57,24 @@ function isValidStroke(stroke) {
   );
 }
 
-function parsePages(lines) {
+// Resolves to the note's pages, each {id, position, background, elements, strokeBatches}.
+export async function readNoteFile(context, directory, path) {
+  const bytes = await readVerifiedFile(context, directory, path);
   const pages = [];
-  lines.forEach((line, lineIndex) => {
+  await decompressLines(context, bytes, line => {
     const value = JSON.parse(line);
     if (!Array.isArray(value)) {
       pages.push({...PAGE_SCHEMA.parse(value), strokeBatches: []});
     } else if (value.every(isValidStroke)) {
       pages.at(-1).strokeBatches.push(line);
     } else {
-      throw new TypeError(`lineIndex ${lineIndex} has an invalid stroke`);
+      throw new TypeError(`${path} has an invalid stroke`);
     }
   });
+  if (pages.length === 0) {
+    throw new AppError('backup_damaged', `${path} has no pages`);
+  }
   return pages;
-}
-
-// Resolves to the note's pages, each {id, position, background, elements, strokeBatches}.
-export function readNoteFile(context, directory, path) {
-  return readCompressedFile(context, directory, path, parsePages);
 }
 
 // Resolves to {path, bytes, imagePaths}.

@@ -1,4 +1,3 @@
-import {strToU8} from 'fflate';
 import {FORMAT_VERSION, IMAGE_PATH_PATTERN} from './file_format';
 import {getLocalImagePath} from './images';
 import {encodeNoteFile, readStoredNote} from './note_file';
@@ -82,7 +81,7 @@ async function writeImages(context, directory, notes, previousSizes) {
 // Writes the note and image files that directory lacks, with one in memory at a time. Resolves to
 // their manifest, which the caller writes last. Notes that previousManifest has are not read.
 export async function writeSnapshotFiles(context, directory, previousManifest) {
-  const {repositories, crypto, clock, deviceName, settings} = context;
+  const {repositories, clock, deviceName, settings} = context;
   const library = await writeLibrary(
     context,
     directory,
@@ -95,18 +94,13 @@ export async function writeSnapshotFiles(context, directory, previousManifest) {
     previousManifest?.image_sizes ?? {},
   );
   await context.yieldControl();
-  const content = {
+  return {
+    format_version: FORMAT_VERSION,
+    created_at: clock.getWallTimeMs(),
     device_name: deviceName,
     settings,
     ...library,
     ...repositories.snapshots.readCourseData(),
     image_sizes,
-  };
-  await context.yieldControl();
-  return {
-    format_version: FORMAT_VERSION,
-    created_at: clock.getWallTimeMs(),
-    content_hash: await crypto.computeSha256(strToU8(JSON.stringify(content))),
-    ...content,
   };
 }

@@ -1,6 +1,7 @@
 import {strFromU8, strToU8} from 'fflate';
+import {AppError} from '../utils/app_error';
 
-// The part of the POSIX ustar format that a flat list of regular files needs.
+// Writes regular files in the POSIX ustar format. Reads the GNU and pax variants too.
 export const BLOCK_BYTES = 512;
 
 // Each field's [offset, length] in a header block.
@@ -17,6 +18,10 @@ const FIELDS = {
 };
 const MAGIC = 'ustar';
 const REGULAR_FILE_TYPE = '0';
+// An entry of these types (GNU and pax) can hold the path of the entry that follows it.
+const LONG_PATH_PATTERNS = {L: /^([^\0]+)/, x: /^\d+ path=(.+)$/m};
+const MAX_LONG_PATH_ENTRY_BYTES = 65536;
+const MAX_ENTRY_COUNT = 100000;
 
 function readField(header, fieldName) {
   const [offset, length] = FIELDS[fieldName];
@@ -42,7 +47,7 @@ function computeChecksum(header) {
 }
 
 // The bytes that a file of `size` bytes takes, with its header and padding.
-export function getEntryLength(size) {
+function getEntryLength(size) {
   return BLOCK_BYTES * (1 + Math.ceil(size / BLOCK_BYTES));
 }
 
@@ -64,19 +69,58 @@ export function encodeTarEnd() {
   return new Uint8Array(2 * BLOCK_BYTES);
 }
 
-export function isTarEnd(block) {
+function isTarEnd(block) {
   return block.length === BLOCK_BYTES && block.every(byte => byte === 0);
 }
 
-// Returns {path, size}, or null unless block is the header of a regular file.
-export function parseTarHeader(block) {
+// Returns {path, size, type}, or null unless block is a valid header.
+function parseTarHeader(block) {
   const size = parseInt(readField(block, 'size'), 8);
   const isValid =
     block.length === BLOCK_BYTES &&
     readField(block, 'magic') === MAGIC &&
-    readField(block, 'type') === REGULAR_FILE_TYPE &&
     parseInt(readField(block, 'checksum'), 8) === computeChecksum(block) &&
     size >= 0;
-  const pathParts = [readField(block, 'prefix'), readField(block, 'name')];
-  return isValid ? {path: pathParts.filter(Boolean).join('/'), size} : null;
+  const path = [readField(block, 'prefix'), readField(block, 'name')]
+    .filter(Boolean)
+    .join('/');
+  return isValid ? {path, size, type: readField(block, 'type')} : null;
+}
+
+async function readLongPath(file, contentOffset, {size, type}) {
+  if (!LONG_PATH_PATTERNS[type] || size > MAX_LONG_PATH_ENTRY_BYTES) {
+    return undefined;
+  }
+  const text = strFromU8(await file.readRange(contentOffset, size), true);
+  return text.match(LONG_PATH_PATTERNS[type])?.[1];
+}
+
+// file is {size, readRange(offset, length)}. Resolves to [{path, size, readContent()}].
+export async function listTarEntries({yieldControl}, file) {
+  const entries = [];
+  let offset = 0;
+  let longPath;
+  while (entries.length <= MAX_ENTRY_COUNT) {
+    await yieldControl();
+    const block = await file.readRange(offset, BLOCK_BYTES);
+    if (isTarEnd(block)) {
+      return entries;
+    }
+    const header = parseTarHeader(block);
+    if (!header) {
+      throw new AppError(
+        offset === 0 ? 'not_a_backup' : 'backup_damaged',
+        `No valid tar header at offset ${offset}`,
+      );
+    }
+    const contentOffset = offset + BLOCK_BYTES;
+    entries.push({
+      path: longPath ?? header.path,
+      size: header.size,
+      readContent: () => file.readRange(contentOffset, header.size),
+    });
+    longPath = await readLongPath(file, contentOffset, header);
+    offset += getEntryLength(header.size);
+  }
+  throw new AppError('not_a_backup', `Over ${MAX_ENTRY_COUNT} entries`);
 }

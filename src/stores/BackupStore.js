@@ -55,6 +55,21 @@ export const BackupStore = CloudBackup.named('BackupStore')
       return result;
     }
 
+    // Resolves to the file's path, or to null if authentication fails. The check is part of the
+    // task, because a restore that is ahead in the queue can add locked notebooks.
+    async function writeExportFile(context) {
+      const {has_locked_notebooks} = repositories.snapshots.getLibraryFlags();
+      const {lock} = getRoot(self);
+      if (has_locked_notebooks && !(await lock.authenticateOwner())) {
+        return null;
+      }
+      const date = new Date(clock.getWallTimeMs()).toISOString().slice(0, 10);
+      const path = `${EXPORT_DIRECTORY}/Scrawlback-${date}.tar`;
+      await files.deletePath(EXPORT_DIRECTORY);
+      await exportArchive(context, path);
+      return path;
+    }
+
     return {
       async backUpNow() {
         const {feedback} = getRoot(self);
@@ -112,19 +127,11 @@ export const BackupStore = CloudBackup.named('BackupStore')
       },
 
       async exportToFile() {
-        const {has_locked_notebooks} = repositories.snapshots.getLibraryFlags();
-        const {lock} = getRoot(self);
-        if (has_locked_notebooks && !(await lock.authenticateOwner())) {
-          return;
+        const path = await self.enqueueTask('export', writeExportFile);
+        if (path) {
+          // The file stays in the cache, because the receiving app may read it after this resolves.
+          await shareOut.shareFile({path, mimeType: ARCHIVE_MIME_TYPE});
         }
-        const date = new Date(clock.getWallTimeMs()).toISOString().slice(0, 10);
-        const path = `${EXPORT_DIRECTORY}/Scrawlback-${date}.tar`;
-        await self.enqueueTask('export', async context => {
-          await files.deletePath(EXPORT_DIRECTORY);
-          await exportArchive(context, path);
-        });
-        // The file stays in the cache, because the receiving app may read it after this resolves.
-        await shareOut.shareFile({path, mimeType: ARCHIVE_MIME_TYPE});
       },
 
       async importFromFile() {

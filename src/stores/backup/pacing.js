@@ -6,16 +6,42 @@ import {AppError} from '../../utils/app_error';
 const EDITOR_SLICE_MS = 4;
 // Each yield can cost a frame, so slices are longer while no pen needs the thread.
 const DEFAULT_SLICE_MS = 32;
+// Longer than the gaps between the strokes of a word.
+export const PEN_IDLE_MS = 500;
+
+// Android runs no timers in the background, where there is also nothing to yield to.
+function isOnScreen(root) {
+  return isAlive(root) && root.device.app_state !== 'background';
+}
+
+function isEditorOnScreen(root) {
+  return isOnScreen(root) && root.workspace.editor !== null;
+}
+
+function isWriting(root) {
+  return isEditorOnScreen(root) && root.workspace.editor.is_writing;
+}
+
+// For a step that cannot be split. Resolves once the pen has been up for PEN_IDLE_MS, or at once
+// without an editor on screen.
+export async function waitForIdlePen(root) {
+  let isIdle = false;
+  while (!isIdle && isEditorOnScreen(root)) {
+    await when(() => !isWriting(root));
+    // when() rejects at its timeout.
+    isIdle = await when(() => isWriting(root) || !isEditorOnScreen(root), {
+      timeout: PEN_IDLE_MS,
+    }).then(
+      () => false,
+      () => true,
+    );
+  }
+}
 
 // Returns yieldControl(), which a task awaits between its steps. It lets other work run at the end
 // of each time slice, waits while the user writes, and rejects once root is destroyed.
 export function createYieldControl(root) {
   let sliceStartMs = performance.now();
-
-  // Android runs no timers in the background, where there is also nothing to yield to.
-  const isOnScreen = () =>
-    isAlive(root) && root.device.app_state !== 'background';
-  const isWriting = () => isOnScreen() && root.workspace.editor?.is_writing;
 
   function isSliceOver() {
     const sliceMs = root.workspace.editor ? EDITOR_SLICE_MS : DEFAULT_SLICE_MS;
@@ -23,14 +49,14 @@ export function createYieldControl(root) {
   }
 
   async function waitForNextSlice() {
-    const leavingScreen = when(() => !isOnScreen());
+    const leavingScreen = when(() => !isOnScreen(root));
     await Promise.race([yieldToEventLoop(), leavingScreen]);
     leavingScreen.cancel();
   }
 
   return async function yieldControl() {
-    while (isWriting() || (isOnScreen() && isSliceOver())) {
-      await when(() => !isWriting());
+    while (isWriting(root) || (isOnScreen(root) && isSliceOver())) {
+      await when(() => !isWriting(root));
       await waitForNextSlice();
       sliceStartMs = performance.now();
     }

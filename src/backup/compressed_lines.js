@@ -1,0 +1,70 @@
+import {DecodeUTF8, Gunzip, Gzip, strToU8} from 'fflate';
+import {AppError} from '../utils/app_error';
+import {MAX_FILE_BYTES} from './file_format';
+
+// Hermes compresses or decompresses this much in a few milliseconds.
+const STEP_BYTES = 8192;
+// With a fixed mtime, equal text gives equal bytes and therefore the same file name.
+const GZIP_OPTIONS = {level: 1, mem: 4, mtime: 0};
+
+export function concatenateBytes(chunks) {
+  const bytes = new Uint8Array(
+    chunks.reduce((length, chunk) => length + chunk.length, 0),
+  );
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}
+
+// lines is an iterable of strings. Resolves to the bytes of a gzip file.
+export async function compressLines({yieldControl}, lines) {
+  const chunks = [];
+  const gzip = new Gzip(GZIP_OPTIONS, chunk => chunks.push(chunk));
+  for (const line of lines) {
+    const bytes = strToU8(`${line}\n`);
+    for (let start = 0; start < bytes.length; start += STEP_BYTES) {
+      await yieldControl();
+      gzip.push(bytes.subarray(start, start + STEP_BYTES));
+    }
+  }
+  gzip.push(new Uint8Array(0), true);
+  return concatenateBytes(chunks);
+}
+
+// Returns a stream that takes gzip bytes and calls handleLine(line) for each complete line.
+function createLineStream(handleLine) {
+  let byteCount = 0;
+  let partialLine = '';
+  const decoder = new DecodeUTF8(text => {
+    const lines = text.split('\n');
+    lines[0] = partialLine + lines[0];
+    partialLine = lines.pop();
+    lines.forEach(line => handleLine(line));
+  });
+  return new Gunzip(chunk => {
+    byteCount += chunk.length;
+    if (byteCount > MAX_FILE_BYTES) {
+      throw new RangeError(`The content exceeds ${MAX_FILE_BYTES} bytes`);
+    }
+    decoder.push(chunk);
+  });
+}
+
+// Rejects with backup_damaged if bytes fail to decompress or handleLine(line) throws.
+export async function decompressLines({yieldControl}, bytes, handleLine) {
+  const stream = createLineStream(handleLine);
+  for (let start = 0; start < bytes.length; start += STEP_BYTES) {
+    await yieldControl();
+    const end = start + STEP_BYTES;
+    try {
+      stream.push(bytes.subarray(start, end), end >= bytes.length);
+    } catch (error) {
+      throw error instanceof AppError
+        ? error
+        : new AppError('backup_damaged', error.message);
+    }
+  }
+}
