@@ -2,7 +2,11 @@ import {act, screen} from '@testing-library/react-native';
 import {createElement} from '../../test/item_factories';
 import {matchTitle} from '../../test/library';
 import {seedCourse, seedNotebooks} from '../../test/library_data';
-import {openTestRepositories, seedNote} from '../../test/repositories';
+import {
+  openTestRepositories,
+  seedNote,
+  TEST_VIDEO,
+} from '../../test/repositories';
 import {
   chooseLongPressAction,
   PHONE_SIZE,
@@ -182,6 +186,30 @@ describe('notes', () => {
     await pressButton(matchTitle('Vectors'));
 
     expect(await findButton(/^Week 1, Vectors/)).toBeOnTheScreen();
+  });
+});
+
+describe("a note that has its lecture's title", () => {
+  beforeEach(() => {
+    seedNote(repositories, {title: TEST_VIDEO.title, video: TEST_VIDEO});
+  });
+
+  it('shows the course and duration instead of repeating the title', async () => {
+    seedCourse(services, repositories);
+    await renderApp(services);
+
+    await pressButton(matchTitle('Algebra'));
+
+    expect(await findButton(/^Vectors, Geometry, 50:00, /)).toBeOnTheScreen();
+    expect(screen.getAllByText('Vectors')).toHaveLength(1);
+  });
+
+  it('shows a generic label when the lecture is in no course', async () => {
+    await renderApp(services);
+
+    await pressButton(matchTitle('Algebra'));
+
+    expect(await findButton(/^Vectors, Lecture, 50:00, /)).toBeOnTheScreen();
   });
 });
 

@@ -143,6 +143,27 @@ describe('locked content', () => {
     expect(await screen.findByText('Secret draft')).toBeOnTheScreen();
   });
 
+  it('leaves Recently Deleted at a relock', async () => {
+    await pressButton('Recently Deleted');
+    await pressButton(/Unlock to see/);
+    await screen.findByTestId('page-image', {includeHiddenElements: true});
+
+    await stayInBackground(60000);
+
+    expect(countLockedContent()).toBe(0);
+  });
+
+  it('cannot be exported from a PDF sheet that was open at a relock', async () => {
+    await pressButton(matchTitle('Algebra'));
+    await chooseLongPressAction(matchTitle(NOTE_TITLE), 'Export PDF');
+    await screen.findByRole('heading', {name: /PDF/});
+
+    await stayInBackground(60000);
+    await waitForSheetsToClose(app);
+
+    expect(screen.queryByRole('heading', {name: /PDF/})).toBeNull();
+  });
+
   it('leaves with the sheet that shows it at a relock', async () => {
     await pressButton(matchTitle('Algebra'));
     await chooseLongPressAction(matchTitle(NOTE_TITLE), 'Rename');

@@ -19,6 +19,7 @@ describe('notebooks', () => {
 
   it.each([
     ['name_required', ' \t'],
+    ['name_required', '\u200b\u200e'],
     ['name_too_long', 'a'.repeat(81)],
   ])('refuses an invalid new title with %s', (code, title) => {
     const notebookId = library.createNotebook({title: 'a'.repeat(80)});

@@ -45,6 +45,12 @@ describe('matching', () => {
     ['ＤＮＡ', 'dna'],
     ['Euler’s formula', "euler's"],
     ['row reduced echelon form', 'form row'],
+    ['Eigenvalues', 'eigenvalues. '],
+    ['row echelon form', '“row echelon”'],
+    ['rank and nullity', 'rank, nullity?'],
+    ['线性代数入门', '代数。'],
+    ['محاضرة 12', '١٢'],
+    ['অধ্যায় ৩', '3'],
     ['95% interval', '95%'],
     ['say "yes"', '"yes"'],
     ['a\\b_c', '\\b_'],
@@ -59,6 +65,7 @@ describe('matching', () => {
 
   it.each([
     ['matrix', '%'],
+    ['matrix', 'x!'],
     ['matrix', 'm_trix'],
     ['matrix', "' OR 1=1 --"],
     ['matrix', 'matrix vector'],

@@ -1,11 +1,12 @@
+import {hasVisibleText} from '@scrawlback/common/input_rules.js';
 import {AppError} from './app_error';
 
 // Returns text on one line without surrounding spaces. maxLength counts code points.
 export function parseName(text, maxLength) {
   const name = text.replace(/[\s\0]+/g, ' ').trim();
   const length = [...name].length;
-  if (length === 0) {
-    throw new AppError('name_required', 'name is empty');
+  if (!hasVisibleText(name)) {
+    throw new AppError('name_required', 'name has no visible character');
   }
   if (length > maxLength) {
     throw new AppError(

@@ -1,3 +1,5 @@
+import {normalizeDigits} from './digits';
+
 // Thai and Indic marks are vowels and tones that distinguish words, so they are not ignored.
 const IGNORED_PATTERN = new RegExp(
   [
@@ -40,6 +42,12 @@ const REPLACED_PATTERN = new RegExp(
   'g',
 );
 
+// Arabic, Persian, Devanagari, Bengali and Thai.
+const NON_ASCII_DIGITS_PATTERN =
+  /[\u0660-\u0669\u06f0-\u06f9\u0966-\u096f\u09e6-\u09ef\u0e50-\u0e59]+/g;
+// Quotes and sentence punctuation at either end of a folded word.
+const WORD_PUNCTUATION_PATTERN = /^["'«「¿¡]+|["'»」.,;:!?。、،؟]+$/g;
+
 // A character with its combining marks, which must stay in one text span.
 const CLUSTER_PATTERN = /.\p{M}*/gu;
 const SNIPPET_LEAD_LENGTH = 24;
@@ -52,6 +60,7 @@ function foldText(text) {
     .toLowerCase()
     .replace(IGNORED_PATTERN, '')
     .replace(REPLACED_PATTERN, character => REPLACEMENTS[character])
+    .replace(NON_ASCII_DIGITS_PATTERN, normalizeDigits)
     .normalize('NFC');
 }
 
@@ -64,9 +73,16 @@ export function normalizeSearchText(text) {
   return collapseSpaces(foldText(text));
 }
 
+// A word that would keep fewer than two characters, such as n! or ?, is searched for as typed.
+function trimPunctuation(word) {
+  const trimmedWord = word.replace(WORD_PUNCTUATION_PATTERN, '');
+  return trimmedWord.length < 2 ? word : trimmedWord;
+}
+
 // Returns the distinct normalized words of query.
 export function parseSearchWords(query) {
-  return [...new Set(normalizeSearchText(query).split(' '))].filter(Boolean);
+  const words = normalizeSearchText(query).split(' ').map(trimPunctuation);
+  return [...new Set(words)].filter(Boolean);
 }
 
 // A record is {title, video_title?}.

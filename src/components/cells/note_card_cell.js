@@ -1,6 +1,7 @@
 import {View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {PAGE_HEIGHT, PAGE_WIDTH} from '../../ink/page_size';
+import {formatTimestamp} from '../../utils/timestamps';
 import {AppText} from '../controls/app_text';
 import {Icon} from '../controls/icon';
 import {MenuButton, MenuItemTouchable} from '../controls/menus';
@@ -9,12 +10,26 @@ import {NoteThumbnail} from '../library/note_thumbnail';
 import {useNoteActions} from '../library/use_note_actions';
 import {CORNER_RADIUS, createThemedStyles} from '../theme/theme';
 
+// A note starts with its lecture's title, and a course of one video has that title too.
+function describeLecture({title, video_title, course_title, duration_sec}, t) {
+  if (!video_title) {
+    return null;
+  }
+  return {
+    name:
+      [video_title, course_title].find(name => name && name !== title) ??
+      t('feed.lecture'),
+    duration: duration_sec ? formatTimestamp(duration_sec) : null,
+  };
+}
+
 export function NoteCardCell({note, width, onPress}) {
   const {t} = useTranslation();
   const {formatShortDate} = useDateFormat();
   const getNoteActions = useNoteActions();
   const styles = useStyles();
   const actions = getNoteActions(note);
+  const lecture = describeLecture(note, t);
   const dateText = formatShortDate(note.updated_at);
   const pageHeight = (width * PAGE_HEIGHT) / PAGE_WIDTH;
 
@@ -22,7 +37,7 @@ export function NoteCardCell({note, width, onPress}) {
     <View>
       <MenuItemTouchable
         actions={actions}
-        aria-label={[note.title, note.video_title, dateText]
+        aria-label={[note.title, lecture?.name, lecture?.duration, dateText]
           .filter(Boolean)
           .join(', ')}
         onPress={onPress}>
@@ -31,7 +46,7 @@ export function NoteCardCell({note, width, onPress}) {
           <AppText variant="label" numberOfLines={2} style={styles.title}>
             {note.title}
           </AppText>
-          {Boolean(note.video_title) && (
+          {lecture && (
             <View style={styles.lecture}>
               <Icon name="video" size={14} color="accent" />
               <AppText
@@ -39,8 +54,13 @@ export function NoteCardCell({note, width, onPress}) {
                 color="accent"
                 numberOfLines={1}
                 style={styles.lectureTitle}>
-                {note.video_title}
+                {lecture.name}
               </AppText>
+              {lecture.duration && (
+                <AppText variant="caption" color="secondaryText">
+                  {lecture.duration}
+                </AppText>
+              )}
             </View>
           )}
           <AppText variant="caption" color="secondaryText">

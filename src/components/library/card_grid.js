@@ -53,6 +53,7 @@ export function CardGrid({
       }
       // Otherwise a card that is added at the start appears above the viewport.
       maintainVisibleContentPosition={{disabled: true}}
+      keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
     />

@@ -40,11 +40,14 @@ export function createNoteRepository(context, pages) {
       ]);
     },
 
-    // Last modified first, each with its lecture's title.
+    // Last modified first, each with its lecture's title, duration and course.
     listNotes(notebookId) {
       return database.getAllSync(
         `SELECT notes.id, notes.notebook_id, notes.video_id, notes.title, notes.updated_at,
-           videos.title AS video_title
+           videos.title AS video_title, videos.duration_sec,
+           (SELECT courses.title FROM course_videos JOIN courses ON courses.id = course_id
+            WHERE provider_video_id = notes.video_id
+            ORDER BY source_kind = 'playlist' DESC, imported_at DESC) AS course_title
          FROM notes
          LEFT JOIN videos ON videos.provider_video_id = notes.video_id
          WHERE notes.notebook_id = ? AND notes.deleted_at IS NULL
