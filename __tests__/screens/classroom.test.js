@@ -1,4 +1,4 @@
-import {act, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {buildVideoUrl} from '@scrawlback/common/lecture_link.js';
 import {getFeedKey} from '../../src/api/FeedCache';
 import {
@@ -7,6 +7,7 @@ import {
   renderDevice,
 } from '../../test/classroom_screens';
 import {
+  fillDraft,
   getDraft,
   pollPostTexts,
   sendPost,
@@ -153,6 +154,50 @@ it("lists a locked notebook's notes in the composer's picker only after authenti
   biometrics.result = 'success';
   await pressButton(matchTitle('Algebra'));
   expect(await screen.findByText('Week 1')).toBeOnTheScreen();
+});
+
+it("hides an attached note's title once its notebook locks", async () => {
+  const {noteId, notebookId} = seedNote(member.repositories);
+  await getDraft(member, classroom).attachNote(noteId);
+  const {store} = await renderFeed(member);
+  await screen.findByText('Week 1.pdf');
+
+  await act(() => store.lock.addLock(notebookId));
+
+  expect(screen.queryByText('Week 1.pdf')).toBeNull();
+});
+
+it('offers Post again after Cancel stops a stalled upload', async () => {
+  await fillDraft(member, classroom, {imageCount: 1});
+  await server.failRequests({path: '/media', mode: 'timeout'});
+  await renderFeed(member);
+  await pressButton('Post');
+
+  await pressButton('Cancel');
+
+  expect(await screen.findByRole('button', {name: 'Post'})).toBeEnabled();
+});
+
+it("shows an author's new display name when the user returns to the feed", async () => {
+  await renderFeed(member);
+  await openTab('Settings');
+  await act(() => owner.store.account.setDisplayName('New name'));
+
+  await openTab('Classrooms');
+
+  expect(await screen.findByText('New name')).toBeOnTheScreen();
+});
+
+it('raises toasts above the composer only while the feed is visible', async () => {
+  await renderFeed(member);
+  fireEvent(screen.getByTestId('feed-footer'), 'layout', {
+    nativeEvent: {layout: {height: 65}},
+  });
+  expect(screen.getByTestId('toast-area')).toHaveStyle({marginBottom: 65});
+
+  await openTab('Settings');
+
+  expect(screen.getByTestId('toast-area')).toHaveStyle({marginBottom: 0});
 });
 
 describe('lecture links', () => {

@@ -5,6 +5,12 @@ import {ApiClient, ApiError, parseResponse} from './ApiClient';
 export const TRANSFER_IDLE_TIMEOUT_MS = 30000;
 const EXPIRY_MARGIN_MS = 30000;
 
+function assertNotCancelled(signal) {
+  if (signal?.aborted) {
+    throw new ApiError('transfer_cancelled', 'signal was aborted');
+  }
+}
+
 // Sends the requests of one sign-in. After closeSession, every pending and later call rejects, so
 // no response outlives the account that it was meant for.
 export class AuthSession {
@@ -37,7 +43,7 @@ export class AuthSession {
     );
   }
 
-  // request is {path, fileName, mimeType, onProgress}. Resolves to the attachment.
+  // request is {path, fileName, mimeType, onProgress, signal}. Resolves to the attachment.
   uploadFile(request) {
     const url = this.client.buildUrl('/media');
     return this.sendAuthenticated(async headers => {
@@ -145,19 +151,19 @@ export class AuthSession {
     }
   }
 
-  async runTransfer(methodName, {onProgress, ...request}) {
+  async runTransfer(methodName, {onProgress, signal, ...request}) {
+    assertNotCancelled(signal);
     const controller = new AbortController();
+    const abortTransfer = () => controller.abort();
     let timeoutId;
     function restartTimeout() {
       clearTimeout(timeoutId);
-      timeoutId = setTimeout(
-        () => controller.abort(),
-        TRANSFER_IDLE_TIMEOUT_MS,
-      );
+      timeoutId = setTimeout(abortTransfer, TRANSFER_IDLE_TIMEOUT_MS);
     }
 
     restartTimeout();
     this.transferControllers.add(controller);
+    signal?.addEventListener('abort', abortTransfer);
     try {
       return await this.fileTransfer[methodName]({
         ...request,
@@ -168,6 +174,7 @@ export class AuthSession {
         },
       });
     } catch (error) {
+      assertNotCancelled(signal);
       throw new ApiError(
         controller.signal.aborted ? 'request_timeout' : 'network_unreachable',
         `${methodName} failed: ${error.message}`,
@@ -175,6 +182,7 @@ export class AuthSession {
     } finally {
       clearTimeout(timeoutId);
       this.transferControllers.delete(controller);
+      signal?.removeEventListener('abort', abortTransfer);
     }
   }
 }

@@ -4,12 +4,36 @@ export function getFeedKey(classroomId) {
   return ['feed', classroomId];
 }
 
+// Returns posts itself if no name differs.
+function renameAuthors(posts, namesByUid) {
+  function hasStaleName({authorUid, authorName}) {
+    return (
+      namesByUid.has(authorUid) && namesByUid.get(authorUid) !== authorName
+    );
+  }
+  if (!posts.some(hasStaleName)) {
+    return posts;
+  }
+  return posts.map(post =>
+    hasStaleName(post)
+      ? {...post, authorName: namesByUid.get(post.authorUid)}
+      : post,
+  );
+}
+
 function mergePosts(posts, {posts: addedPosts = [], deletedPostIds = []}) {
   if (addedPosts.length === 0 && deletedPostIds.length === 0) {
     return posts;
   }
+  // The server sends every post with its author's current name.
+  const namesByUid = new Map(
+    addedPosts.map(post => [post.authorUid, post.authorName]),
+  );
   const postsById = new Map(
-    [...posts, ...addedPosts].map(post => [post.id, post]),
+    [...renameAuthors(posts, namesByUid), ...addedPosts].map(post => [
+      post.id,
+      post,
+    ]),
   );
   deletedPostIds.forEach(postId => postsById.delete(postId));
   return [...postsById.values()].sort(
@@ -86,6 +110,21 @@ export class FeedCache {
     );
   }
 
+  updateAuthorNames(classroomId, members) {
+    const feed = this.getFeed(classroomId);
+    if (!feed) {
+      return;
+    }
+    const posts = renameAuthors(
+      feed.posts,
+      new Map(members.map(member => [member.uid, member.displayName])),
+    );
+    // Setting unchanged data would clear the error of a failed poll.
+    if (posts !== feed.posts) {
+      this.queryClient.setQueryData(getFeedKey(classroomId), {...feed, posts});
+    }
+  }
+
   async removeAuthorPosts(uid) {
     await this.queryClient.cancelQueries(ALL_FEEDS);
     this.queryClient.setQueriesData(
@@ -98,7 +137,7 @@ export class FeedCache {
     );
   }
 
-  // For what polling does not report: an unblocked author or a new display name.
+  // For what polling does not report: an unblocked author or the user's own new display name.
   expireFeeds() {
     this.queryClient.setQueriesData(
       ALL_FEEDS,

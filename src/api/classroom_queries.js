@@ -5,6 +5,7 @@ import {getFeedKey} from './FeedCache';
 const FEED_POLL_INTERVAL_MS = 3000;
 // An owner who shows the invite code sees people join.
 const MEMBERS_POLL_INTERVAL_MS = 10000;
+const AUTHOR_NAMES_POLL_INTERVAL_MS = 60000;
 
 // Screens enable their queries while they are visible and online, which replaces the library's own
 // focus, connectivity and retry handling. Entries are removed explicitly, so nothing needs a timer.
@@ -40,6 +41,15 @@ export function createMembersQuery(api, classroomId) {
     queryKey: ['members', classroomId],
     queryFn: () => api.fetchMembers(classroomId),
     refetchInterval: MEMBERS_POLL_INTERVAL_MS,
+  };
+}
+
+// A feed's poll does not report a new display name, so an open feed also fetches the members.
+export function createAuthorNamesQuery(api, classroomId) {
+  return {
+    ...createMembersQuery(api, classroomId),
+    refetchInterval: AUTHOR_NAMES_POLL_INTERVAL_MS,
+    notifyOnChangeProps: [],
   };
 }
 

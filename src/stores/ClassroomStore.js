@@ -13,6 +13,8 @@ import {ClassroomData} from './classrooms/ClassroomData';
 import {readData} from './repository_access';
 
 export const ClassroomStore = ClassroomData.named('ClassroomStore')
+  // Toasts appear above the visible feed's composer. 0 while no feed is visible.
+  .volatile(() => ({composer_height: 0}))
   .views(self => ({
     // actionName is the name of an action below.
     isActionAllowed(actionName, targetId) {
@@ -45,10 +47,12 @@ export const ClassroomStore = ClassroomData.named('ClassroomStore')
       );
     }
 
-    async function addClassroom(classroom) {
+    // The list loads first: if it failed after sendRequest, a retry would create a second classroom.
+    async function addClassroom(sendRequest) {
       if (!self.getCachedClassrooms()) {
         await self.fetchClassrooms();
       }
+      const classroom = await sendRequest();
       self.updateList(createClassroomsQuery(self.api), classrooms => [
         classroom,
         ...classrooms.filter(other => other.id !== classroom.id),
@@ -63,6 +67,9 @@ export const ClassroomStore = ClassroomData.named('ClassroomStore')
     }
 
     return {
+      setComposerHeight(height) {
+        self.composer_height = height;
+      },
       forbidAction(actionName, targetId) {
         self.forbidden_action_keys.push(`${actionName}:${targetId}`);
       },
@@ -72,11 +79,11 @@ export const ClassroomStore = ClassroomData.named('ClassroomStore')
       },
       async createClassroom(nameText) {
         const name = parseInput(classroomNameSchema, nameText);
-        return addClassroom(await self.api.createClassroom(name));
+        return addClassroom(() => self.api.createClassroom(name));
       },
       async joinClassroom(codeText) {
         const code = parseInput(inviteCodeSchema, codeText);
-        return addClassroom(await self.api.joinClassroom(code));
+        return addClassroom(() => self.api.joinClassroom(code));
       },
       async leaveClassroom(classroomId) {
         await runRestrictedAction(

@@ -33,6 +33,12 @@ export const LockStore = types
         getRoot(self).library.getStoredNotebook(notebookId)?.locked,
       );
     },
+    // Locked and not open. Unlike !canAccess, it is false for an unknown notebookId.
+    isClosed(notebookId) {
+      return (
+        self.isLocked(notebookId) && !self.open_notebook_ids.has(notebookId)
+      );
+    },
     // For callers that already hold the notebook's record.
     canAccessNotebook(notebook) {
       return !notebook.locked || self.open_notebook_ids.has(notebook.id);

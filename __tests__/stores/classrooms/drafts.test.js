@@ -1,3 +1,4 @@
+import {when} from 'mobx';
 import {MAX_ATTACHMENT_BYTES} from '@scrawlback/common/limits.js';
 import {
   countRequests,
@@ -121,6 +122,78 @@ describe('sending', () => {
 
     expect(draft.failure.error.code).toBe('post_too_long');
     expect(await countRequests(server, 'POST', '/media')).toBe(0);
+  });
+
+  it('clears the failure when the user edits the text', async () => {
+    const draft = await fillDraft(member, classroom, {text: 'a'.repeat(2001)});
+    await draft.sendPost();
+
+    draft.setText('Shorter');
+
+    expect(draft.failure).toBeNull();
+  });
+});
+
+describe('cancelling', () => {
+  it('keeps the draft, and reports no failure, when an upload is cancelled', async () => {
+    const draft = await fillDraft(member, classroom, {
+      text: 'Kept',
+      imageCount: 2,
+    });
+    await server.failRequests({path: '/media', mode: 'timeout', skipCount: 1});
+    const sending = draft.sendPost();
+    await when(() => draft.upload_urls_by_path.size === 1);
+    await new Promise(setImmediate);
+
+    draft.cancelTask();
+    await sending;
+
+    expect(draft).toMatchObject({text: 'Kept', failure: null, is_busy: false});
+    expect(await pollFeed(owner, classroom)).toEqual([]);
+  });
+
+  it('posts a draft whose earlier attempt was cancelled', async () => {
+    const draft = await fillDraft(member, classroom, {imageCount: 2});
+    const sending = draft.sendPost();
+    draft.cancelTask();
+    await sending;
+
+    const post = await draft.sendPost();
+
+    expect(await pollFeed(owner, classroom)).toEqual([post]);
+  });
+
+  it("attaches nothing when a note's PDF is cancelled", async () => {
+    const draft = getDraft(member, classroom);
+    const attaching = draft.attachNote(seedNote(member.repositories).noteId);
+
+    draft.cancelTask();
+    await attaching;
+
+    expect(draft).toMatchObject({has_content: false, failure: null});
+  });
+});
+
+describe('a PDF whose notebook locked after it was attached', () => {
+  let draft;
+
+  beforeEach(async () => {
+    draft = getDraft(member, classroom);
+    const {noteId, notebookId} = seedNote(member.repositories);
+    await draft.attachNote(noteId);
+    await member.store.lock.addLock(notebookId);
+  });
+
+  it('is not uploaded when authentication is cancelled', async () => {
+    member.services.biometrics.result = 'cancelled';
+
+    await draft.sendPost();
+
+    expect(await countRequests(server, 'POST', '/media')).toBe(0);
+  });
+
+  it('is posted after authentication', async () => {
+    expect((await draft.sendPost()).attachments).toMatchObject([{kind: 'pdf'}]);
   });
 });
 

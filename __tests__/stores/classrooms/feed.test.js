@@ -1,9 +1,11 @@
+import {createAuthorNamesQuery} from '../../../src/api/classroom_queries';
 import {
   MAX_PERSISTED_CLASSROOMS,
   MAX_PERSISTED_POSTS,
 } from '../../../src/api/query_persistence';
 import {
   fillDraft,
+  launchSignedInDevice,
   listFilePaths,
   pollFeed,
   pollPostTexts,
@@ -13,10 +15,10 @@ import {
   startClassroom,
 } from '../../../test/classrooms';
 
-let owner, member, classroom, classrooms;
+let server, owner, member, classroom, classrooms;
 
 beforeEach(async () => {
-  ({owner, member, classroom} = await startClassroom());
+  ({server, owner, member, classroom} = await startClassroom());
   classrooms = member.store.classrooms;
 });
 
@@ -91,6 +93,30 @@ describe('feed', () => {
   });
 });
 
+describe("another member's new display name", () => {
+  beforeEach(async () => {
+    await sendPost(owner, classroom, {text: 'Hello'});
+    await pollFeed(member, classroom);
+    await owner.store.account.setDisplayName('New name');
+  });
+
+  it.each([
+    ['their next post', () => sendPost(owner, classroom, {text: 'Again'})],
+    [
+      'the member list',
+      () =>
+        classrooms.query_client.fetchQuery(
+          createAuthorNamesQuery(classrooms.api, classroom.id),
+        ),
+    ],
+  ])('reaches a loaded post with %s', async (_, revealName) => {
+    await revealName();
+
+    const [earlierPost] = await pollFeed(member, classroom);
+    expect(earlierPost.authorName).toBe('New name');
+  });
+});
+
 describe('persisted cache', () => {
   it('holds only the latest posts of a feed', async () => {
     const texts = await sendPosts(MAX_PERSISTED_POSTS + 2);
@@ -152,6 +178,16 @@ describe('membership', () => {
       expect(listFilePaths(member)).toEqual([]);
     },
   );
+
+  it('creates one classroom when the user retries after the list failed to load', async () => {
+    const {store} = await launchSignedInDevice(server, 'C');
+    await server.failRequests({method: 'GET', path: '/classrooms', count: 1});
+    await Promise.allSettled([store.classrooms.createClassroom('Optics')]);
+
+    await store.classrooms.createClassroom('Optics');
+
+    expect(await store.classrooms.fetchClassrooms()).toHaveLength(1);
+  });
 
   it('accepts an invite code in lower case with spaces', async () => {
     await classrooms.leaveClassroom(classroom.id);

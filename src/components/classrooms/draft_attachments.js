@@ -8,8 +8,25 @@ import {
 import {AppText} from '../controls/app_text';
 import {Icon} from '../controls/icon';
 import {Touchable} from '../controls/touchable';
-import {useServices} from '../hooks/store_context';
+import {useServices, useStore} from '../hooks/store_context';
 import {createThemedStyles, TOUCH_TARGET} from '../theme/theme';
+
+// A note's PDF is named after the note, so a closed notebook hides the name.
+const PdfLabel = observer(function PdfLabel({attachment}) {
+  const {t} = useTranslation();
+  const isHidden = useStore().lock.isClosed(attachment.notebook_id);
+  return (
+    <>
+      <Icon
+        name={isHidden ? 'lock' : 'pdf'}
+        color={isHidden ? 'secondaryText' : 'danger'}
+      />
+      <AppText variant="caption" numberOfLines={1}>
+        {isHidden ? t('lock.locked') : attachment.file_name}
+      </AppText>
+    </>
+  );
+});
 
 function AttachmentPreview({attachment, children}) {
   const {files} = useServices();
@@ -17,10 +34,7 @@ function AttachmentPreview({attachment, children}) {
   if (attachment.mime_type === 'application/pdf') {
     return (
       <View style={[styles.preview, styles.pdfPreview]}>
-        <Icon name="pdf" color="danger" />
-        <AppText variant="caption" numberOfLines={1}>
-          {attachment.file_name}
-        </AppText>
+        <PdfLabel attachment={attachment} />
         {children}
       </View>
     );

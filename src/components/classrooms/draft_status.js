@@ -1,6 +1,8 @@
+import {StyleSheet, View} from 'react-native';
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
 import {MAX_POST_TEXT_LENGTH} from '@scrawlback/common/limits.js';
+import {ActionButton} from '../controls/action_button';
 import {AppText} from '../controls/app_text';
 import {ProgressLine} from '../controls/progress_line';
 import {Banner} from '../feedback/banner';
@@ -49,10 +51,19 @@ export const DraftStatus = observer(function DraftStatus({draft, onRetry}) {
         <FailureBanner failure={draft.failure} onRetry={onRetry} />
       )}
       {showsProgress && (
-        <ProgressLine
-          fraction={draft.progress}
-          label={isSending ? t('composer.sending') : t('export.creating')}
-        />
+        <View style={styles.progressRow}>
+          <ProgressLine
+            fraction={draft.progress}
+            label={isSending ? t('composer.sending') : t('export.creating')}
+            style={styles.progressLine}
+          />
+          <ActionButton
+            variant="plain"
+            label={t('common.cancel')}
+            disabled={!draft.can_cancel}
+            onPress={() => draft.cancelTask()}
+          />
+        </View>
       )}
       {textLength >= MIN_LENGTH_FOR_COUNTER && (
         <AppText
@@ -68,4 +79,9 @@ export const DraftStatus = observer(function DraftStatus({draft, onRetry}) {
       )}
     </>
   );
+});
+
+const styles = StyleSheet.create({
+  progressRow: {flexDirection: 'row', alignItems: 'center', gap: 8},
+  progressLine: {flex: 1},
 });

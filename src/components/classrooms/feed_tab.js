@@ -1,8 +1,12 @@
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {observer} from 'mobx-react';
+import {useFocusEffect} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {createFeedQuery} from '../../api/classroom_queries';
+import {
+  createAuthorNamesQuery,
+  createFeedQuery,
+} from '../../api/classroom_queries';
 import {ActionButton} from '../controls/action_button';
 import {EmptyState} from '../feedback/empty_state';
 import {useStore} from '../hooks/store_context';
@@ -39,10 +43,33 @@ function FeedContent({query, classroom, onInvite, ...listProps}) {
   return <PostList classroom={classroom} feed={feed} {...listProps} />;
 }
 
+function FeedFooter({children}) {
+  const {classrooms} = useStore();
+  const styles = useStyles();
+  const [height, setHeight] = useState(0);
+
+  useFocusEffect(
+    useCallback(() => {
+      classrooms.setComposerHeight(height);
+      return () => classrooms.setComposerHeight(0);
+    }, [classrooms, height]),
+  );
+
+  return (
+    <View
+      testID="feed-footer"
+      onLayout={({nativeEvent}) => setHeight(nativeEvent.layout.height)}
+      style={styles.footer}>
+      <ReadableColumn style={styles.footerColumn}>{children}</ReadableColumn>
+    </View>
+  );
+}
+
 export const FeedTab = observer(function FeedTab({classroom, draft, onInvite}) {
   const {classrooms} = useStore();
   const styles = useStyles();
   const query = useScreenQuery(createFeedQuery(classrooms.feeds, classroom.id));
+  useScreenQuery(createAuthorNamesQuery(classrooms.api, classroom.id));
   const isReadOnly = useIsReadOnly(query);
   const [sentPostId, setSentPostId] = useState(null);
 
@@ -58,15 +85,13 @@ export const FeedTab = observer(function FeedTab({classroom, draft, onInvite}) {
           onInvite={onInvite}
         />
       </View>
-      <View style={styles.footer}>
-        <ReadableColumn style={styles.footerColumn}>
-          <Composer
-            draft={draft}
-            isReadOnly={isReadOnly}
-            onPosted={post => setSentPostId(post.id)}
-          />
-        </ReadableColumn>
-      </View>
+      <FeedFooter>
+        <Composer
+          draft={draft}
+          isReadOnly={isReadOnly}
+          onPosted={post => setSentPostId(post.id)}
+        />
+      </FeedFooter>
     </>
   );
 });

@@ -47,6 +47,8 @@ export function useAttachmentQuery(
       isThumbnail,
     ],
     queryFn: () => media.loadAttachment(post, attachmentIndex, {isThumbnail}),
+    // The file can be evicted, so a path is not kept beyond the component that shows it.
+    gcTime: 0,
     refetchInterval: query =>
       canFetch && query.state.status === 'error' && DOWNLOAD_RETRY_INTERVAL_MS,
   });

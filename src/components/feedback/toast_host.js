@@ -1,7 +1,14 @@
 import {useEffect} from 'react';
-import {AccessibilityInfo, Platform, StyleSheet} from 'react-native';
+import {
+  AccessibilityInfo,
+  KeyboardAvoidingView,
+  Platform,
+  StyleSheet,
+  View,
+} from 'react-native';
 import {observer} from 'mobx-react';
 import {Snackbar} from 'react-native-paper';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStore} from '../hooks/store_context';
 
 const TOAST_DURATION_MS = 5000;
@@ -9,7 +16,8 @@ const TOAST_DURATION_MS = 5000;
 const BOTTOM_OFFSET = 60;
 
 export const ToastHost = observer(function ToastHost() {
-  const {feedback} = useStore();
+  const {classrooms, feedback} = useStore();
+  const insets = useSafeAreaInsets();
   const {toast} = feedback;
 
   useEffect(() => {
@@ -20,20 +28,33 @@ export const ToastHost = observer(function ToastHost() {
   }, [toast]);
 
   return (
-    toast && (
-      <Snackbar
-        key={feedback.toast_count}
-        visible
-        duration={TOAST_DURATION_MS}
-        action={toast.action}
-        onDismiss={feedback.dismissToast}
-        wrapperStyle={styles.wrapper}>
-        {toast.message}
-      </Snackbar>
-    )
+    <View style={[StyleSheet.absoluteFill, styles.overlay]}>
+      <View
+        testID="toast-area"
+        style={[styles.toastArea, {marginBottom: classrooms.composer_height}]}>
+        {toast && (
+          <Snackbar
+            key={feedback.toast_count}
+            visible
+            duration={TOAST_DURATION_MS}
+            action={toast.action}
+            onDismiss={feedback.dismissToast}
+            wrapperStyle={styles.wrapper}>
+            {toast.message}
+          </Snackbar>
+        )}
+      </View>
+      {/* This spacer is always mounted, because it learns the keyboard's height only from events. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.overlay, {minHeight: BOTTOM_OFFSET + insets.bottom}]}
+      />
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
-  wrapper: {bottom: BOTTOM_OFFSET, maxWidth: 560, alignSelf: 'center'},
+  overlay: {pointerEvents: 'box-none'},
+  toastArea: {flex: 1, pointerEvents: 'box-none'},
+  wrapper: {paddingBottom: 0, maxWidth: 560, alignSelf: 'center'},
 });

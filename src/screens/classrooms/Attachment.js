@@ -17,8 +17,7 @@ export const Attachment = observer(function Attachment({navigation, route}) {
   const attachment = post.attachments[attachmentIndex];
   const {kind, contentType} = attachment;
   const query = useAttachmentQuery(post, attachmentIndex);
-  // The system may have purged the file of an earlier result.
-  const path = query.isSuccess && !query.isFetching ? query.data : null;
+  const path = query.data ?? null;
   const imageIndexes = listAttachmentIndexes(post, 'image');
   const imagePosition = imageIndexes.indexOf(attachmentIndex);
   const title =

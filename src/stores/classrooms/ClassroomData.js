@@ -13,6 +13,7 @@ import {
 } from '../../api/query_persistence';
 import {persistStore} from '../persistence';
 import {MEDIA_DIRECTORY, MediaCache} from './MediaCache';
+import {MediaUsage} from './MediaUsage';
 import {PostDrafts} from './PostDrafts';
 
 const LOST_ACCESS_CODES = ['not_a_member', 'classroom_not_found'];
@@ -21,10 +22,16 @@ const LOST_ACCESS_CODES = ['not_a_member', 'classroom_not_found'];
 export const ClassroomData = types
   .model('ClassroomData', {
     drafts: types.optional(PostDrafts, {}),
+    media_usage: types.optional(MediaUsage, {}),
     // `<action name>:<target id>` of each action that the server refused with a 403.
     forbidden_action_keys: types.array(types.string),
   })
-  .volatile(() => ({query_client: null, api: null, feeds: null, media: null}))
+  .volatile(() => ({
+    query_client: null,
+    api: null,
+    feeds: null,
+    media: null,
+  }))
   .views(self => ({
     getCachedClassrooms() {
       return self.query_client.getQueryData(
@@ -52,8 +59,16 @@ export const ClassroomData = types
     }
 
     function handleQueryEvent({action, query}) {
-      if (action?.type === 'success' && query.queryKey[0] === 'classrooms') {
+      if (action?.type !== 'success') {
+        return;
+      }
+      const [kind, classroomId] = query.queryKey;
+      if (kind === 'classrooms') {
         retainClassrooms(query.state.data);
+      }
+      // A manual update, such as restoring the persisted list, can hold older names than the feed.
+      if (kind === 'members' && !action.manual) {
+        self.feeds.updateAuthorNames(classroomId, query.state.data);
       }
     }
 
@@ -71,7 +86,10 @@ export const ClassroomData = types
           stopPersisting?.();
           queryClient.clear();
         });
-        await persistStore(self.drafts, 'classroom_drafts');
+        await Promise.all([
+          persistStore(self.drafts, 'classroom_drafts'),
+          persistStore(self.media_usage, 'classroom_media_usage'),
+        ]);
 
         const {session} = getRoot(self).account;
         if (session) {
@@ -92,7 +110,7 @@ export const ClassroomData = types
       },
       attachSession(session) {
         self.api = new ClassroomsApi(session);
-        self.media = new MediaCache(files, session);
+        self.media = new MediaCache({files, session, usage: self.media_usage});
         self.feeds = new FeedCache({
           queryClient: self.query_client,
           api: self.api,
@@ -115,6 +133,7 @@ export const ClassroomData = types
         stopPersisting?.();
         self.query_client.clear();
         self.forbidden_action_keys.clear();
+        self.media_usage.recordDeletion(MEDIA_DIRECTORY);
         return Promise.all([
           deletePersistedQueries(storage),
           files.deletePath(MEDIA_DIRECTORY),

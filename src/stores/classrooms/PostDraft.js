@@ -10,12 +10,13 @@ import {copyDraftFile, getDraftDirectory} from './draft_files';
 import {publishDraft} from './post_publishing';
 
 const MAX_IMAGE_EDGE_PX = 2048;
+const CANCELLATION_CODES = ['export_cancelled', 'transfer_cancelled'];
 
 export const PostDraft = types
   .model('PostDraft', {
     classroom_id: types.identifier,
     text: '',
-    // Each is {path, file_name, mime_type}.
+    // Each is {path, file_name, mime_type, notebook_id}. notebook_id is null for a photo.
     attachments: types.array(types.frozen()),
     upload_urls_by_path: types.map(types.string),
     idempotency_key: types.string,
@@ -34,11 +35,18 @@ export const PostDraft = types
     get is_busy() {
       return self.task_name !== null;
     },
+    // True while a PDF is created or a file is uploaded. The post's own request cannot be recalled.
+    get can_cancel() {
+      return self.task_name === 'send'
+        ? self.attachments.some(({path}) => !self.upload_urls_by_path.has(path))
+        : self.progress > 0;
+    },
   }))
   .actions(self => {
     const services = getEnv(self);
     const {crypto, files, imagePicker} = services;
     const classroomId = self.classroom_id;
+    let taskController = null;
 
     function isDiscarded() {
       return !isAlive(self) || !hasParent(self);
@@ -48,17 +56,20 @@ export const PostDraft = types
       return files.deletePath(path).catch(console.error);
     }
 
-    // Resolves to the task's result, or to undefined after recording its failure.
+    // Resolves to the task's result, or to undefined if task(signal) fails or is cancelled.
     async function runTask(taskName, task) {
       if (isDiscarded() || self.is_busy) {
         return undefined;
       }
       let failure = null;
       self.setTaskState(taskName, null);
+      taskController = new AbortController();
       try {
-        return await task();
+        return await task(taskController.signal);
       } catch (error) {
-        failure = {taskName, error};
+        if (!CANCELLATION_CODES.includes(error.code)) {
+          failure = {taskName, error};
+        }
         return undefined;
       } finally {
         if (!isDiscarded()) {
@@ -97,9 +108,24 @@ export const PostDraft = types
       }
     }
 
+    // A note's notebook can lock between attaching its PDF and sending it.
+    async function requestAttachmentAccess() {
+      const {lock} = getRoot(self);
+      for (const {notebook_id} of [...self.attachments]) {
+        if (
+          lock.isClosed(notebook_id) &&
+          !(await lock.requestAccess(notebook_id))
+        ) {
+          return false;
+        }
+      }
+      return true;
+    }
+
     return {
       setText(text) {
         self.text = text;
+        self.failure = null;
       },
       appendLines(lines) {
         const existingLines = self.text.split('\n');
@@ -117,6 +143,9 @@ export const PostDraft = types
       setProgress(fraction) {
         self.progress = fraction;
       },
+      cancelTask() {
+        taskController?.abort();
+      },
 
       attachImages() {
         return runTask('attach', async () => {
@@ -130,13 +159,18 @@ export const PostDraft = types
       },
       // Resolves to the number of the note's images that are missing from the PDF.
       attachNote(noteId) {
-        return runTask('attach', async () => {
+        return runTask('attach', async signal => {
           assertAttachmentCapacity();
-          const pdfFile = await getRoot(self).pdf_export.createPdfFile({
+          const {library, pdf_export: pdfExport} = getRoot(self);
+          const notebookId = library.getNote(noteId)?.notebook_id;
+          const pdfFile = await pdfExport.createPdfFile({
             noteId,
+            signal,
             onProgress: self.setProgress,
           });
-          await attachFiles([{...pdfFile, mimeType: 'application/pdf'}]);
+          await attachFiles([
+            {...pdfFile, mimeType: 'application/pdf', notebookId},
+          ]);
           return pdfFile.missingImageCount;
         });
       },
@@ -154,17 +188,18 @@ export const PostDraft = types
 
       // Resolves to the post, or to undefined if the draft is kept.
       sendPost() {
-        return runTask('send', async () => {
+        return runTask('send', async signal => {
           const {classrooms} = getRoot(self);
+          const {api, feeds} = classrooms;
           const {text} = self;
+          const postText = parseInput(postTextSchema, text);
+          if (!(await requestAttachmentAccess())) {
+            return undefined;
+          }
           const post = await classrooms.runMemberRequest(classroomId, () =>
-            publishDraft(
-              self,
-              classrooms.api,
-              parseInput(postTextSchema, text),
-            ),
+            publishDraft(self, api, postText, signal),
           );
-          classrooms.feeds.addPost(post);
+          feeds.addPost(post);
           await self.clearSentContent(text);
           return post;
         });

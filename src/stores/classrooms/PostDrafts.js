@@ -18,6 +18,7 @@ export const PostDrafts = types
 
     // Detached rather than destroyed, because its composer and its tasks end a moment later.
     function discardDraft(draft) {
+      draft.cancelTask();
       detach(draft);
       return files
         .deletePath(getDraftDirectory(draft.classroom_id))

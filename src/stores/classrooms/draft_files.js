@@ -5,8 +5,8 @@ export function getDraftDirectory(classroomId) {
   return `documents/classroom_drafts/${classroomId}`;
 }
 
-// Copies source {path, fileName, mimeType} out of the purgeable cache, and returns the draft's
-// record of it.
+// Copies source {path, fileName, mimeType, notebookId} out of the purgeable cache, and returns the
+// draft's record of it.
 export async function copyDraftFile({files, crypto}, classroomId, source) {
   const byteCount = await files.getFileSize(source.path);
   if (byteCount > MAX_ATTACHMENT_BYTES) {
@@ -22,5 +22,6 @@ export async function copyDraftFile({files, crypto}, classroomId, source) {
     path,
     file_name: source.fileName ?? `image.${extension}`,
     mime_type: source.mimeType,
+    notebook_id: source.notebookId ?? null,
   };
 }

@@ -1,4 +1,4 @@
-async function uploadAttachments(draft, api) {
+async function uploadAttachments(draft, api, signal) {
   const attachments = [...draft.attachments];
   const uploads = [];
   for (const [index, {path, file_name, mime_type}] of attachments.entries()) {
@@ -7,6 +7,7 @@ async function uploadAttachments(draft, api) {
         path,
         fileName: file_name,
         mimeType: mime_type,
+        signal,
         onProgress: fraction =>
           draft.setProgress((index + fraction) / attachments.length),
       });
@@ -17,8 +18,8 @@ async function uploadAttachments(draft, api) {
   return uploads;
 }
 
-async function uploadAndCreatePost(draft, api, text) {
-  const attachments = await uploadAttachments(draft, api);
+async function uploadAndCreatePost(draft, api, text, signal) {
+  const attachments = await uploadAttachments(draft, api, signal);
   return api.createPost(
     draft.classroom_id,
     {text, attachments},
@@ -38,9 +39,10 @@ function matchesDraft(post, draft, text) {
 }
 
 // Resolves to the one post that holds the draft's content, whatever became of earlier attempts.
-export async function publishDraft(draft, api, text) {
+// signal cancels the uploads.
+export async function publishDraft(draft, api, text, signal) {
   try {
-    const post = await uploadAndCreatePost(draft, api, text);
+    const post = await uploadAndCreatePost(draft, api, text, signal);
     // Any other post came from an attempt whose response was lost. The user has changed the draft
     // since, and classmates may have read that post, so it stays and the draft becomes a new one.
     if (matchesDraft(post, draft, text)) {
@@ -53,5 +55,5 @@ export async function publishDraft(draft, api, text) {
     }
   }
   draft.resetAttempt();
-  return uploadAndCreatePost(draft, api, text);
+  return uploadAndCreatePost(draft, api, text, signal);
 }
