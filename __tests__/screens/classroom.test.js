@@ -24,6 +24,7 @@ import {
   pressButton,
   pressControl,
   TABLET_SIZE,
+  waitForSheetsToClose,
 } from '../../test/screens';
 
 let server, owner, member, classroom, post;
@@ -226,13 +227,14 @@ describe('lecture links', () => {
       video: TEST_VIDEO,
       items: [createChip({seconds: 125, label: 'Why?'})],
     });
-    await renderDevice(member, TABLET_SIZE);
+    const app = await renderDevice(member, TABLET_SIZE);
     await openNoteFromLibrary('Algebra', 'Week 1');
 
     await chooseLongPressAction('2:05, Why?', 'Ask in classroom');
     await pressButton('Post');
 
     await screen.findByText('Posted in Physics.');
+    await waitForSheetsToClose(app);
     expect(await act(() => pollPostTexts(owner, classroom))).toContain(
       `${buildVideoUrl(TEST_VIDEO.provider_video_id, 125)}\nWhy?`,
     );

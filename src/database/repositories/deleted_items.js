@@ -37,7 +37,20 @@ export function createDeletedItemRepository(context) {
     },
 
     markRestored({kind, id}) {
-      tables[kind].updateRow(id, {deleted_at: null});
+      runInTransaction(database, () => {
+        tables[kind].updateRow(id, {deleted_at: null});
+        // A new version of each note wins over the purge on a device where the notebook expires.
+        if (kind === 'notebook') {
+          database
+            .getAllSync(
+              'SELECT id FROM notes WHERE notebook_id = ? AND deleted_at IS NULL',
+              [id],
+            )
+            .forEach(note =>
+              tables.note.updateRow(note.id, {deleted_at: null}),
+            );
+        }
+      });
     },
 
     purgeItems(items) {
