@@ -105,6 +105,66 @@ describe.each([
   });
 });
 
+describe('a notebook that A took back out of Recently Deleted', () => {
+  it('keeps its notes when it expires on the other device', async () => {
+    const item = {kind: 'notebook', id: (await addSharedNote()).notebookId};
+    deviceA.repositories.deletedItems.markDeleted(item);
+    await transferBackup(deviceA, deviceB);
+    deviceA.repositories.deletedItems.markRestored(item);
+    deviceB.repositories.deletedItems.purgeItems([item]);
+
+    await exchangeBackups(deviceA, deviceB);
+
+    expect([deviceA, deviceB].map(listNoteContents)).toEqual([
+      ['first'],
+      ['first'],
+    ]);
+  });
+});
+
+describe('a notebook that A deleted and that an edit kept on B', () => {
+  let notebook;
+  let otherNoteId;
+
+  beforeEach(async () => {
+    const {noteId, notebookId} = addNote(deviceA);
+    notebook = {kind: 'notebook', id: notebookId};
+    otherNoteId = addNote(deviceA, {notebookId}).noteId;
+    await transferBackup(deviceA, deviceB);
+    deviceA.repositories.deletedItems.markDeleted(notebook);
+    addStroke(deviceB, noteId, 'b');
+  });
+
+  it('keeps its other notes when it later expires on A', async () => {
+    await transferBackup(deviceA, deviceB);
+    deviceA.repositories.deletedItems.purgeItems([notebook]);
+
+    await exchangeBackups(deviceA, deviceB);
+
+    expect(listNoteContents(deviceB)).toEqual(['b first', 'first']);
+    expect(dumpTables(deviceA)).toEqual(dumpTables(deviceB));
+  });
+
+  it('loses a note that A purged on its own', async () => {
+    deviceA.repositories.deletedItems.purgeItems([
+      {kind: 'note', id: otherNoteId},
+    ]);
+
+    await transferBackup(deviceA, deviceB);
+
+    expect(listNoteContents(deviceB)).toEqual(['b first']);
+  });
+
+  it("takes B's later edits without a conflict copy", async () => {
+    await transferBackup(deviceB, deviceA);
+    addStroke(deviceB, otherNoteId, 'later');
+
+    await transferBackup(deviceB, deviceA);
+
+    expect(listNoteContents(deviceA)).toEqual(['b first', 'first later']);
+  });
+});
+
 describe('a lock', () => {
   let notebookId;
 

@@ -22,6 +22,8 @@ const NOTE_ACTIONS = {
   write: ({device, note, strokeId}) => addStroke(device, note.id, strokeId),
   rename: ({device, note, strokeId}) =>
     device.repositories.notes.updateNote(note.id, {title: strokeId}),
+  addSiblingNote: ({device, note}) =>
+    addNote(device, {notebookId: note.notebook_id}),
   lockNote: ({device, note}) => moveToLockedNotebook(device, note.id),
   deleteNote: ({device, note}) =>
     device.repositories.deletedItems.markDeleted({kind: 'note', id: note.id}),
@@ -43,6 +45,14 @@ const DEVICE_ACTIONS = {
   createNote: device => addNote(device),
   backUp: device => backUpToCloud(device),
   restore: device => restoreFromCloud(device),
+
+  recoverDeletedItems({repositories: {deletedItems}}) {
+    deletedItems.listDeletedItems().forEach(deletedItems.markRestored);
+  },
+
+  expireDeletedItems({repositories: {deletedItems}}) {
+    deletedItems.purgeItems(deletedItems.listDeletedItems());
+  },
 
   // As when only one other device's files have reached this one.
   async restoreFromOneDevice(device, choice, devices) {
