@@ -1,6 +1,6 @@
 // Messages are required on demand, so launch evaluates only the active language's file.
 export const LANGUAGES = {
-  en: {name: 'English', loadMessages: () => require('./en')},
+  en: {name: 'English', loadMessages: () => require('./en.json')},
 };
 
 export const LANGUAGE_CODES = Object.keys(LANGUAGES);

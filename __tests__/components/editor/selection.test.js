@@ -78,7 +78,7 @@ describe('a selection', () => {
     await pressButton('Lasso');
     await tapPage([200, 100]);
 
-    await pressButton('Change color');
+    await pressButton('Change colour');
     await pressControl('radio', 'Red');
 
     expect(editor.current_page.items[0].color).toBe('#D32F2F');

@@ -1,30 +1,36 @@
 import {registerSheet} from 'react-native-actions-sheet';
+import {BackgroundSheet} from './background_sheet';
 import {ChoiceSheet} from './choice_sheet';
+import {CoverColorSheet} from './cover_color_sheet';
+import {ExportPdfSheet} from './export_pdf_sheet';
+import {FolderPickerSheet} from './folder_picker_sheet';
+import {ImportSheet} from './import_sheet';
+import {LecturePickerSheet} from './lecture_picker_sheet';
 import {NameSheet} from './name_sheet';
-import editor from './registry/editor';
-import elements from './registry/elements';
-import playback from './registry/playback';
-import library from './registry/library';
-import courses from './registry/courses';
-import backup from './registry/backup';
-import classroom from './registry/classroom';
-import account from './registry/account';
-import render from './registry/render';
+import {NotePickerSheet} from './note_picker_sheet';
+import {NoteTimestampsSheet} from './note_timestamps_sheet';
+import {NotebookPickerSheet} from './notebook_picker_sheet';
+import {QuestionSheet} from './question_sheet';
+import {RestoreOfferSheet} from './restore_offer_sheet';
+import {StickerSheet} from './sticker_sheet';
+import {TileSheet} from './tile_sheet';
+import {TimestampSheet} from './timestamp_sheet';
+import {ToolStyleSheet} from './tool_style_sheet';
 
-const SHEETS = {
-  choice: ChoiceSheet,
-  name: NameSheet,
-  ...editor,
-  ...elements,
-  ...playback,
-  ...library,
-  ...courses,
-  ...backup,
-  ...classroom,
-  ...account,
-  ...render,
-};
-
-for (const [sheetId, SheetComponent] of Object.entries(SHEETS)) {
-  registerSheet(sheetId, SheetComponent);
-}
+registerSheet('background', BackgroundSheet);
+registerSheet('choice', ChoiceSheet);
+registerSheet('coverColor', CoverColorSheet);
+registerSheet('exportPdf', ExportPdfSheet);
+registerSheet('folderPicker', FolderPickerSheet);
+registerSheet('importLink', ImportSheet);
+registerSheet('lecturePicker', LecturePickerSheet);
+registerSheet('name', NameSheet);
+registerSheet('notePicker', NotePickerSheet);
+registerSheet('noteTimestamps', NoteTimestampsSheet);
+registerSheet('notebookPicker', NotebookPickerSheet);
+registerSheet('question', QuestionSheet);
+registerSheet('restoreOffer', RestoreOfferSheet);
+registerSheet('sticker', StickerSheet);
+registerSheet('tiles', TileSheet);
+registerSheet('timestamp', TimestampSheet);
+registerSheet('toolStyle', ToolStyleSheet);

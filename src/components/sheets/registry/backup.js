@@ -1,3 +1,0 @@
-import {RestoreOfferSheet} from '../restore_offer_sheet';
-
-export default {restoreOffer: RestoreOfferSheet};

@@ -1,3 +1,0 @@
-import {QuestionSheet} from '../question_sheet';
-
-export default {question: QuestionSheet};

@@ -1,3 +1,0 @@
-import {ExportPdfSheet} from '../export_pdf_sheet';
-
-export default {exportPdf: ExportPdfSheet};
