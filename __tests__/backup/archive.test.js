@@ -68,7 +68,7 @@ function repackAsTar(archiveBytes, tarOptions) {
   registerCleanup(() => rmSync(parentDirectory, {recursive: true}));
   const directory = `${parentDirectory}/Scrawlback-2027-01-08`;
   mkdirSync(directory);
-  execFileSync('tar', ['-xf', '-', '-C', directory], {
+  execFileSync('tar', ['-xmf', '-', '-C', directory], {
     input: Buffer.from(archiveBytes),
   });
   writeFileSync(`${directory}/.DS_Store`, 'x');
