@@ -105,6 +105,19 @@ describe('drawing a page', () => {
     },
   );
 
+  it('keeps the time of a chip with an Arabic label beside its icon', () => {
+    const timeBounds = {x: 100, y: 100, w: 66, h: 32};
+
+    const [arabicBitmap, mixedBitmap] = ['برهان', 'A برهان'].map(label =>
+      drawPageBitmap(
+        {items: [createSizedChip({payload: {label}})]},
+        {bounds: timeBounds},
+      ),
+    );
+
+    expect(countDifferentPixels(arabicBitmap, mixedBitmap, 20)).toBe(0);
+  });
+
   it('starts Arabic text at the right edge of its box', () => {
     const bitmap = drawPageBitmap({
       items: [createElement('text', {payload: {text: 'مرحبا'}})],

@@ -7,7 +7,11 @@ import {
 import {inflateBounds} from '../ink/item_bounds';
 import {PAGE_HEIGHT, PAGE_WIDTH} from '../ink/page_size';
 import {readImageFile} from '../rendering/image_cache';
-import {isRightToLeftText, layoutParagraph} from '../rendering/paragraph';
+import {
+  getParagraphKey,
+  isRightToLeftBlock,
+  layoutParagraph,
+} from '../rendering/paragraph';
 import {createAreaImage} from '../rendering/skia_objects';
 
 // Skia does all encoding here. pdf-lib's embedPng would decode and compress every pixel in JavaScript.
@@ -80,11 +84,11 @@ function encodeColors(image, backgroundColor) {
 }
 
 // The area that the text covers, relative to its block, with room for glyphs that overhang.
-function getTextBounds({text, width, fontSize}, paragraph) {
+function getTextBounds(textBlock, paragraph) {
   const w = paragraph.getLongestLine();
   const h = Math.min(paragraph.getHeight(), PAGE_DIAGONAL);
-  const x = isRightToLeftText(text) ? width - w : 0;
-  return inflateBounds({x, y: 0, w, h}, fontSize / 2);
+  const x = isRightToLeftBlock(textBlock) ? textBlock.width - w : 0;
+  return inflateBounds({x, y: 0, w, h}, textBlock.fontSize / 2);
 }
 
 // The image objects of one document. Each file and each text is embedded once.
@@ -122,8 +126,8 @@ export class PdfImages {
 
   // pdf-lib cannot shape text, so Skia draws it. Returns {reference, bounds}.
   embedText(textBlock) {
-    const {text, width, fontSize, color, maxLines} = textBlock;
-    const key = [width, fontSize, color, maxLines, text].join(' ');
+    const {width, fontSize, color} = textBlock;
+    const key = `${width} ${getParagraphKey(textBlock)}`;
     if (!this.textImagesByKey.has(key)) {
       const paragraph = layoutParagraph(textBlock, this.fonts);
       const bounds = getTextBounds(textBlock, paragraph);

@@ -159,6 +159,8 @@ function createChipPrimitives({w, h, payload}) {
       fontSize,
       color: textColor,
       maxLines: 1,
+      // The time stays beside the icon when the label is Arabic.
+      forcesLeftToRight: true,
       x: textX,
       y: (height - fontSize * LINE_HEIGHT) / 2,
       // The text may use half of the padding: another device's font can be wider.

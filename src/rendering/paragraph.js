@@ -20,10 +20,26 @@ export function isRightToLeftText(text) {
   return RIGHT_TO_LEFT_PATTERN.test(firstLetter);
 }
 
-function buildParagraph({text, fontSize, color, maxLines}, fonts) {
+export function isRightToLeftBlock({text, forcesLeftToRight}) {
+  return !forcesLeftToRight && isRightToLeftText(text);
+}
+
+// Equal for text blocks that look the same at the same width.
+export function getParagraphKey({
+  text,
+  fontSize,
+  color,
+  maxLines,
+  forcesLeftToRight,
+}) {
+  return [fontSize, color, maxLines, forcesLeftToRight, text].join(' ');
+}
+
+function buildParagraph(textBlock, fonts) {
+  const {text, fontSize, color = '#000000', maxLines} = textBlock;
   const style = {
     textAlign: TextAlign.Start,
-    textDirection: isRightToLeftText(text)
+    textDirection: isRightToLeftBlock(textBlock)
       ? TextDirection.RTL
       : TextDirection.LTR,
     replaceTabCharacters: true,
@@ -48,18 +64,16 @@ function buildParagraph({text, fontSize, color, maxLines}, fonts) {
 }
 
 // Returns a laid-out SkParagraph that a cache owns: use it at once, and do not keep or dispose it.
-// Without width, the text does not wrap.
-export function layoutParagraph(
-  {text, fontSize, color = '#000000', width = UNBOUNDED_WIDTH, maxLines = 0},
-  fonts,
-) {
-  const key = [fontSize, color, maxLines, text].join(' ');
+// textBlock is {text, fontSize, color?, width?, maxLines?, forcesLeftToRight?}. Without width, the
+// text does not wrap.
+export function layoutParagraph(textBlock, fonts) {
+  const key = getParagraphKey(textBlock);
   let paragraph = paragraphs.get(key);
   if (!paragraph) {
-    paragraph = buildParagraph({text, fontSize, color, maxLines}, fonts);
+    paragraph = buildParagraph(textBlock, fonts);
     paragraphs.set(key, paragraph);
   }
-  paragraph.layout(width);
+  paragraph.layout(textBlock.width ?? UNBOUNDED_WIDTH);
   return paragraph;
 }
 
