@@ -23,9 +23,10 @@ export const LanguageStore = types
         return;
       }
       const targetDirection = isRtl ? 'rtl' : 'ltr';
-      if (
-        (await keyValueStorage.getItem(RELOAD_GUARD_KEY)) !== targetDirection
-      ) {
+      const hasReloaded =
+        (await keyValueStorage.getItem(RELOAD_GUARD_KEY)) === targetDirection;
+      // While an edit is only in memory, the direction changes at the next launch instead.
+      if (!hasReloaded && (await getRoot(self).workspace.flushAllChanges())) {
         await keyValueStorage.setItem(RELOAD_GUARD_KEY, targetDirection);
         await layoutDirection.applyDirection(isRtl);
       }

@@ -1,5 +1,5 @@
 import {reaction} from 'mobx';
-import {addDisposer, getEnv, getRoot, types} from 'mobx-state-tree';
+import {addDisposer, getEnv, getRoot, isAlive, types} from 'mobx-state-tree';
 import {
   deleteRecoveryCopy,
   listRecoveryCopyIds,
@@ -62,10 +62,6 @@ export const WorkspaceStore = types
       }
     }
 
-    function flushAllChanges() {
-      self.note_storages.forEach(storage => storage.flushChanges());
-    }
-
     return {
       initializeStore() {
         const root = getRoot(self);
@@ -76,9 +72,18 @@ export const WorkspaceStore = types
         // The system may end a background app, and a returning user may have freed storage.
         addDisposer(
           self,
-          reaction(() => root.device.app_state, flushAllChanges),
+          reaction(() => root.device.app_state, self.flushAllChanges),
         );
         return restoreRecoveryCopies();
+      },
+
+      // Resolves to whether every edit would survive the end of the process.
+      async flushAllChanges() {
+        const storages = [...self.note_storages.values()];
+        await Promise.all(storages.map(storage => storage.flushChanges()));
+        return storages.every(
+          storage => isAlive(storage) && storage.save_state !== 'failed',
+        );
       },
 
       openStorage(noteId) {
