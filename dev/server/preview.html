@@ -34,6 +34,10 @@
       #root :is(input, textarea):focus {
         outline: none;
       }
+      /* A phone mirrors the alignment of Text in a right-to-left layout. */
+      #root [dir='rtl'] [style*='text-align: left']:not(input, textarea) {
+        text-align: right !important;
+      }
       #preview-tools {
         display: flex;
         gap: 12px;
