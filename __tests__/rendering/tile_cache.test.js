@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {recordPicture} from '../../src/rendering/skia_objects';
+import {BATCH_ITEM_COUNT} from '../../src/rendering/tile_draft';
 import {yieldToEventLoop} from '../../src/rendering/time_slicing';
 import {createElement, createStroke} from '../../test/item_factories';
 import {
@@ -21,6 +22,10 @@ import {
   TILED_AREAS,
   TILED_BOUNDS,
 } from '../../test/tiles';
+
+function createDenseLines() {
+  return Array.from({length: 100}, (_, index) => createLine(100 + index));
+}
 
 describe('TileCache', () => {
   it('draws nothing again for unchanged content', () => {
@@ -159,6 +164,43 @@ describe('TileCache', () => {
     );
 
     expect(completions).toEqual([false, false, false, true]);
+  });
+
+  it('spreads the drawing of one dense tile over calls', () => {
+    const {cache, setContent, listDrawnItems} = createDrawnCache([]);
+    setContent({items: createDenseLines()});
+
+    cache.updateTiles(TILED_AREAS, 1, 0);
+
+    expect(listDrawnItems()).toHaveLength(BATCH_ITEM_COUNT);
+  });
+
+  it('shows the previous image of a dense tile until its redraw is complete', () => {
+    const {cache, setContent} = createDrawnCache(createDenseLines());
+    const expectedBitmap = drawFromTiles(cache);
+    setContent({background: 'yellowGrid'});
+
+    cache.updateTiles(TILED_AREAS, 1, 0);
+
+    expect(countDifferentPixels(drawFromTiles(cache), expectedBitmap, 0)).toBe(
+      0,
+    );
+  });
+
+  it('applies an erasure that happens while a dense tile is redrawn', () => {
+    const items = [createLine(20), ...createDenseLines()];
+    const {cache, setContent, drawContents} = createDrawnCache([]);
+    setContent({items});
+    cache.updateTiles(TILED_AREAS, 1, 0);
+
+    drawContents({items: items.slice(1)});
+
+    const bitmap = drawFromTiles(cache);
+    expect([20, 100, 199].map(y => getPixel(bitmap, 150, y))).toEqual([
+      WHITE,
+      BLACK,
+      BLACK,
+    ]);
   });
 
   it('draws a new stroke on all its tiles even when the time budget is spent', () => {

@@ -19,14 +19,18 @@ export async function renderPagePng(
   {widthPx, bounds = PAGE_BOUNDS},
 ) {
   const renderer = getPageRenderer(services);
-  const items = renderer.findItemsInBounds(content.items, bounds);
-  await renderer.loadImages(items);
+  const images = content.items.filter(item => item.kind === 'image');
+  await renderer.loadImages(renderer.findItemsInBounds(images, bounds));
   const surface = createAreaSurface(bounds, widthPx / bounds.w);
   try {
     const canvas = surface.getCanvas();
     renderer.drawBackground(canvas, content.background);
-    await forEachInTimeSlices(items, item =>
-      renderer.drawItems(canvas, [item], content),
+    await forEachInTimeSlices(content.items, item =>
+      renderer.drawItems(
+        canvas,
+        renderer.findItemsInBounds([item], bounds),
+        content,
+      ),
     );
     const image = surface.makeImageSnapshot();
     const bytes = image.encodeToBytes();

@@ -2,6 +2,7 @@ import {getUnionBounds} from '../ink/item_bounds';
 import {replaceItems} from '../ink/item_list';
 import {expandToPixels} from './skia_objects';
 import {Tile} from './tile';
+import {BATCH_ITEM_COUNT, TileDraft} from './tile_draft';
 
 // More items than this, as in a paste, are drawn within the time budget.
 const MAX_APPENDED_ITEM_COUNT = 4;
@@ -10,22 +11,29 @@ const MAX_APPENDED_ITEM_COUNT = 4;
 export class PageTile extends Tile {
   constructor(position, page) {
     super(position);
+    this.position = position;
     this.page = page;
     // The visible items that touch the tile, in z order, or null until they are searched.
     this.items = null;
-    // The items that the image shows, or null if they would now look different.
+    // The items that the image shows once draft is in it, or null if they would now look different.
     this.drawnItems = null;
     // The area to redraw from the background up, or null.
     this.dirtyBounds = this.bounds;
-    // Items to draw over the image. Empty while dirtyBounds is set.
+    // Items to draw over the image. Empty while the tile needs a redraw.
     this.appendedItems = [];
+    // An unfinished redraw, or null. Later changes wait for it, so they cannot starve it.
+    this.draft = null;
+  }
+
+  needsRedraw() {
+    return Boolean(this.dirtyBounds || this.draft);
   }
 
   isCurrent() {
-    return !this.dirtyBounds && this.appendedItems.length === 0;
+    return !this.needsRedraw() && this.appendedItems.length === 0;
   }
 
-  // Returns null if the tile is current.
+  // The area that changed since the last update began, or null.
   getOutdatedBounds() {
     return (
       this.dirtyBounds ??
@@ -63,7 +71,7 @@ export class PageTile extends Tile {
 
   canAppendItems(items) {
     return (
-      !this.dirtyBounds &&
+      !this.needsRedraw() &&
       this.appendedItems.length + items.length <= MAX_APPENDED_ITEM_COUNT &&
       items[0].z > (this.items.at(-1)?.z ?? -Infinity)
     );
@@ -74,8 +82,19 @@ export class PageTile extends Tile {
     this.page.history.discardEntries(this);
   }
 
-  // Makes an outdated tile current.
-  updateContent() {
+  // Does one step of work on an outdated tile, until about the time deadline. Returns whether the
+  // image changed.
+  updateContent(deadline) {
+    if (!this.draft) {
+      this.beginUpdate();
+    }
+    if (this.draft) {
+      this.continueDraft(deadline);
+    }
+    return !this.draft;
+  }
+
+  beginUpdate() {
     const {history} = this.page;
     this.items ??= this.page.findTileItems(this);
     if (!history.restorePixels(this, this.items)) {
@@ -83,24 +102,48 @@ export class PageTile extends Tile {
       if (this.drawnItems) {
         history.savePixels(this, this.drawnItems, bounds);
       }
-      this.updateImage(bounds, canvas => this.drawChanges(canvas));
+      if (this.dirtyBounds) {
+        this.redrawArea(bounds);
+      } else {
+        this.updateImage(bounds, canvas =>
+          this.page.drawItems(canvas, this.appendedItems),
+        );
+      }
     }
     this.drawnItems = this.items;
     this.dirtyBounds = null;
     this.appendedItems = [];
   }
 
-  drawChanges(canvas) {
-    const {page, dirtyBounds} = this;
-    if (dirtyBounds) {
-      const bounds = expandToPixels(dirtyBounds, this.scale);
-      page.drawBackground(canvas);
-      page.drawItems(
-        canvas,
-        page.renderer.findItemsInBounds(this.items, bounds),
-      );
-    } else {
-      page.drawItems(canvas, this.appendedItems);
+  redrawArea(bounds) {
+    const {page} = this;
+    const items = page.renderer.findItemsInBounds(
+      this.items,
+      expandToPixels(bounds, this.scale),
+    );
+    if (items.length > BATCH_ITEM_COUNT) {
+      this.draft = new TileDraft(this.position, page, bounds, items);
+      return;
     }
+    this.updateImage(bounds, canvas => {
+      page.drawBackground(canvas);
+      page.drawItems(canvas, items);
+    });
+  }
+
+  continueDraft(deadline) {
+    const {draft} = this;
+    draft.continueDrawing(deadline);
+    if (draft.isComplete()) {
+      this.updatePixels(canvas => canvas.drawImage(draft.image, 0, 0));
+      draft.dispose();
+      this.draft = null;
+    }
+  }
+
+  dispose() {
+    this.discardHistory();
+    this.draft?.dispose();
+    super.dispose();
   }
 }

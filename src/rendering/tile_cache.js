@@ -65,18 +65,14 @@ export class TileCache {
     this.markTilesUsed(neededTiles);
 
     let drawnTileCount = 0;
-    let isComplete = true;
+    let hasTime = true;
     neededTiles.forEach(tile => {
-      if (tile.isCurrent()) {
-        return;
-      }
-      if (tile.dirtyBounds && drawnTileCount && performance.now() >= deadline) {
-        isComplete = false;
-      } else {
-        tile.updateContent();
-        drawnTileCount += 1;
+      while (!tile.isCurrent() && (hasTime || !tile.needsRedraw())) {
+        drawnTileCount += Number(tile.updateContent(deadline));
+        hasTime = performance.now() < deadline;
       }
     });
+    const isComplete = [...neededTiles].every(tile => tile.isCurrent());
     return {drawnTileCount, isComplete};
   }
 

@@ -95,8 +95,8 @@ export class TiledPage {
     this.renderer.drawBackground(canvas, this.content.background);
   }
 
-  drawItems(canvas, items) {
-    this.renderer.drawItems(canvas, items, this.content);
+  drawItems(canvas, items, content = this.content) {
+    this.renderer.drawItems(canvas, items, content);
     items
       .filter(item => item.kind === 'image')
       .forEach(item => this.requestImage(item.payload.fileName));
@@ -149,7 +149,6 @@ export class TiledPage {
 
   removeTile(tile) {
     this.tiles.delete(tile.key);
-    tile.discardHistory();
     tile.dispose();
   }
 }
