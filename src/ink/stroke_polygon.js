@@ -1,5 +1,5 @@
 // Largest distance between the polygon and the curve that it approximates, in page points.
-const FLATTENING_TOLERANCE = 0.035;
+const FLATTENING_TOLERANCE = 0.05;
 // Most edges in one half circle or one curve.
 const MAX_STEP_COUNT = 48;
 const MIN_HALF_CIRCLE_STEP_COUNT = 6;
