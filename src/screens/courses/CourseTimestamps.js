@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
-import {SafeAreaView} from 'react-native-safe-area-context';
+import {SafeArea} from '../../components/controls/safe_area';
 import {EmptyState} from '../../components/feedback/empty_state';
 import {useStore} from '../../components/hooks/store_context';
 import {useOpenNote} from '../../components/library/use_open_note';
@@ -32,17 +32,12 @@ export const CourseTimestamps = observer(function CourseTimestamps({route}) {
     );
   }
   return (
-    <SafeAreaView edges={['left', 'right']} style={styles.column}>
+    <SafeArea edges={['left', 'right']} style={styles.column}>
       <TimestampList chips={chips} onSelect={openChip} />
-    </SafeAreaView>
+    </SafeArea>
   );
 });
 
 const styles = StyleSheet.create({
-  column: {
-    flex: 1,
-    width: '100%',
-    maxWidth: READABLE_WIDTH,
-    alignSelf: 'center',
-  },
+  column: {width: '100%', maxWidth: READABLE_WIDTH, alignSelf: 'center'},
 });

@@ -1,10 +1,9 @@
 import {useEffect, useLayoutEffect, useRef, useState} from 'react';
-import {StyleSheet} from 'react-native';
 import {observer} from 'mobx-react';
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {SafeAreaView} from 'react-native-safe-area-context';
 import {ActionButton} from '../../components/controls/action_button';
+import {SafeArea} from '../../components/controls/safe_area';
 import {EmptyState} from '../../components/feedback/empty_state';
 import {useStore} from '../../components/hooks/store_context';
 import {AccessGate} from '../../components/library/access_gate';
@@ -65,7 +64,7 @@ export const Editor = observer(function Editor({route, navigation}) {
   const note = library.getNote(params.noteId);
 
   return (
-    <SafeAreaView style={styles.screen}>
+    <SafeArea>
       {note ? (
         <AccessGate
           notebookId={note.notebook_id}
@@ -80,10 +79,6 @@ export const Editor = observer(function Editor({route, navigation}) {
           />
         </EmptyState>
       )}
-    </SafeAreaView>
+    </SafeArea>
   );
-});
-
-const styles = StyleSheet.create({
-  screen: {flex: 1},
 });
