@@ -2,7 +2,16 @@
 import 'intl-pluralrules';
 import {createInstance} from 'i18next';
 import {LIMIT_BY_ERROR_CODE} from '@scrawlback/common/error_codes.js';
+import {getFormatLocale} from '../utils/format_locale';
 import {LANGUAGES} from './languages';
+
+function createNumberFormatter(languageCode, options) {
+  const numberFormat = new Intl.NumberFormat(
+    getFormatLocale(languageCode),
+    options,
+  );
+  return value => numberFormat.format(value);
+}
 
 export function createI18n() {
   const i18n = createInstance();
@@ -14,6 +23,7 @@ export function createI18n() {
     // React Native renders text, never markup.
     interpolation: {escapeValue: false},
   });
+  i18n.services.formatter.addCached('number', createNumberFormatter);
   return i18n;
 }
 

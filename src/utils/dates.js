@@ -1,3 +1,5 @@
+import {getFormatLocale} from './format_locale';
+
 const FORMAT_OPTIONS = {
   time: {hour: 'numeric', minute: '2-digit'},
   day: {month: 'short', day: 'numeric'},
@@ -19,7 +21,10 @@ function formatTime(timeMs, languageCode, formatName) {
   if (!formatters.has(key)) {
     formatters.set(
       key,
-      new Intl.DateTimeFormat(languageCode, FORMAT_OPTIONS[formatName]),
+      new Intl.DateTimeFormat(
+        getFormatLocale(languageCode),
+        FORMAT_OPTIONS[formatName],
+      ),
     );
   }
   return formatters.get(key).format(timeMs);
