@@ -54,10 +54,7 @@ const passwordTextSchema = z
   .normalize('NFKC')
   .max(MAX_PASSWORD_LENGTH, 'password_too_long');
 
-export const currentPasswordSchema = passwordTextSchema.min(
-  1,
-  'password_required',
-);
+const currentPasswordSchema = passwordTextSchema.min(1, 'password_required');
 
 export const newPasswordSchema = passwordTextSchema.min(
   MIN_PASSWORD_LENGTH,
@@ -79,7 +76,7 @@ export const inviteCodeSchema = z
   .overwrite(normalizeCode)
   .refine(isInviteCode, 'invite_code_not_found');
 
-export const recoveryCodeSchema = z
+const recoveryCodeSchema = z
   .string('recovery_code_invalid')
   .overwrite(normalizeCode)
   .min(1, 'recovery_code_invalid');

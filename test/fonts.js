@@ -1,6 +1,7 @@
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
-import {createFakeFonts, FONT_FILES} from '../dev/fakes/fonts';
+import {createFakeFonts} from '../dev/fakes/fonts';
+import {FONT_FILES} from '../dev/server/font_files';
 
 let loadedFonts;
 

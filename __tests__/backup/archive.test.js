@@ -3,7 +3,6 @@ import {mkdirSync, mkdtempSync, rmSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {strToU8, zipSync} from 'fflate';
 import {exportArchive, importArchive} from '../../src/backup/archive';
-import {concatenateBytes} from '../../src/backup/compressed_lines';
 import {buildManifestPath} from '../../src/backup/file_format';
 import {writeManifest} from '../../src/backup/manifest';
 import {
@@ -12,6 +11,7 @@ import {
   encodeTarEntry,
   listTarEntries,
 } from '../../src/backup/tar';
+import {concatenateBytes} from '../../src/utils/bytes';
 import {
   addCompleteLibrary,
   addNote,

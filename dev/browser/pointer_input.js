@@ -1,7 +1,7 @@
 import {useEffect, useEffectEvent, useRef} from 'react';
 import {View} from 'react-native';
+import {NEUTRAL_PRESSURE} from '../../src/ink/stroke_points';
 
-const NEUTRAL_PRESSURE = 0.5;
 const ERASER_BUTTON_MASK = 32;
 const PHASES = {
   pointerdown: 'down',

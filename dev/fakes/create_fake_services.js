@@ -1,4 +1,5 @@
 import appConfig from '../../app.json';
+import {formatHex} from '../../src/utils/bytes';
 import {createFakeCloudStorage} from './cloud_storage';
 import {FakeContextMenu} from './context_menu';
 import {
@@ -28,12 +29,7 @@ function createFakeCrypto(webCrypto) {
   return {
     createUuid: () => webCrypto.randomUUID(),
     async computeSha256(bytes) {
-      const digest = new Uint8Array(
-        await webCrypto.subtle.digest('SHA-256', bytes),
-      );
-      return Array.from(digest, byte =>
-        byte.toString(16).padStart(2, '0'),
-      ).join('');
+      return formatHex(await webCrypto.subtle.digest('SHA-256', bytes));
     },
   };
 }

@@ -1,3 +1,5 @@
+import {concatenateBytes} from '../../src/utils/bytes';
+
 // bytesByPath is a Map. onChange(path, bytes) reports each write, with undefined for a deletion.
 export function createFakeFiles(bytesByPath = new Map(), onChange = () => {}) {
   function getBytes(path) {
@@ -26,10 +28,7 @@ export function createFakeFiles(bytesByPath = new Map(), onChange = () => {}) {
     writeBytes: async (path, bytes) => setBytes(path, new Uint8Array(bytes)),
     async appendBytes(path, bytes) {
       const existingBytes = bytesByPath.get(path) ?? new Uint8Array();
-      const joinedBytes = new Uint8Array(existingBytes.length + bytes.length);
-      joinedBytes.set(existingBytes);
-      joinedBytes.set(bytes, existingBytes.length);
-      await setBytes(path, joinedBytes);
+      await setBytes(path, concatenateBytes([existingBytes, bytes]));
     },
     hasFile: async path => bytesByPath.has(path),
     getFileSize: async path => getBytes(path).length,

@@ -1,7 +1,5 @@
 import {Skia} from '@shopify/react-native-skia';
 
-export {FONT_FILES} from '../server/font_files';
-
 // CanvasKit has no system fonts. fontBytesByFamily is {family: Uint8Array}, in fallback order.
 export function createFakeFonts(fontBytesByFamily) {
   const fontProvider = Skia.TypefaceFontProvider.Make();

@@ -13,7 +13,7 @@ export async function submitName(page, label, text, submitLabel = 'Create') {
   await expect(field).toBeHidden();
 }
 
-export async function createNotebook(page, title) {
+async function createNotebook(page, title) {
   await pressButton(page, 'New notebook');
   await submitName(page, 'Title', title);
 }

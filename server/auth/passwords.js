@@ -19,7 +19,7 @@ export async function resetPasswordAttempts(rateLimiters, {email, address}) {
 }
 
 // Returns whether `password` is correct. `account` is null for an unknown email.
-// The strict limit includes the address, so that a stranger cannot lock an account.
+// The strict limit includes the address, so that another client cannot lock an account.
 export async function verifyPassword(
   rateLimiters,
   {account, email, password, address},

@@ -37,7 +37,7 @@ export function createMembershipRepository(database) {
       );
     },
 
-    // Also bars an account that has already left, which could otherwise evade its removal.
+    // Also records the removal of an account that has already left, which could otherwise rejoin.
     removeMember(classroomId, accountId) {
       return database.runTransaction(async transaction => {
         await lockClassroom(transaction, classroomId);

@@ -6,7 +6,7 @@ const MIGRATIONS_DIRECTORY = fileURLToPath(
 );
 
 // Applies the pending migrations in one transaction, and returns their names.
-// Processes that start together take turns through an advisory lock.
+// An advisory lock serializes processes that start together.
 export async function migrateDatabase(databaseUrl) {
   const migrations = await runMigrations({
     databaseUrl,

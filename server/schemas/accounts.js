@@ -5,7 +5,7 @@ export const refreshTokenBodySchema = z.object({refreshToken: z.string()});
 
 export const userSchema = z.object({uid: idSchema, displayName: z.string()});
 
-export const accountSchema = userSchema.extend({email: z.string()});
+const accountSchema = userSchema.extend({email: z.string()});
 
 export const accountWithStorageSchema = accountSchema.extend({
   storageUsedBytes: z.number(),

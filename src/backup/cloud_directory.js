@@ -33,7 +33,7 @@ function createCloudDirectory(cloudStorage, installationId, cloudFiles) {
     },
     confirmUploaded: paths =>
       cloudStorage.confirmUploaded(paths.map(path => prefix + path)),
-    // Manifests go first, so that an interruption leaves none that names a deleted file.
+    // Manifests are deleted first, so that an interruption leaves none that names a deleted file.
     async deleteFiles(paths) {
       const manifestPaths = paths.filter(path =>
         MANIFEST_PATH_PATTERN.test(path),

@@ -1,23 +1,12 @@
 import {DecodeUTF8, Gunzip, Gzip, strToU8} from 'fflate';
 import {AppError} from '../utils/app_error';
+import {concatenateBytes} from '../utils/bytes';
 import {MAX_FILE_BYTES} from './file_format';
 
 // Hermes compresses or decompresses this much in a few milliseconds.
 const STEP_BYTES = 8192;
 // With a fixed mtime, equal text gives equal bytes and therefore the same file name.
 const GZIP_OPTIONS = {level: 1, mem: 4, mtime: 0};
-
-export function concatenateBytes(chunks) {
-  const bytes = new Uint8Array(
-    chunks.reduce((length, chunk) => length + chunk.length, 0),
-  );
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
-}
 
 // lines is an iterable of strings. Resolves to the bytes of a gzip file.
 export async function compressLines({yieldControl}, lines) {

@@ -21,7 +21,7 @@ export async function markDamagedFiles(directory, skippedNotes) {
 }
 
 // Deletes each marked file that is unreadable here too, so that the backup uploads it again. The
-// markers go when the backup prunes.
+// backup's pruning deletes the markers.
 export async function deleteDamagedFiles(context, directory) {
   const {sizesByPath} = directory;
   const markedPaths = [...sizesByPath.keys()].filter(path =>

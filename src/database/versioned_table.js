@@ -1,3 +1,4 @@
+import {insertRow} from './rows';
 import {runInTransaction} from './transactions';
 
 // Writes to folders, notebooks or notes, keeping the merge metadata that restore relies on.
@@ -9,12 +10,8 @@ export function createVersionedTable({database, installationId}, tableName) {
 
   return {
     insertRow(row) {
-      const columns = [...Object.keys(row), 'version_vector'];
-      database.runSync(
-        `INSERT INTO ${tableName} (${columns.join(', ')})
-         VALUES (${columns.map(() => '?').join(', ')})`,
-        [...Object.values(row), JSON.stringify({[installationId]: 1})],
-      );
+      const version_vector = JSON.stringify({[installationId]: 1});
+      insertRow(database, tableName, {...row, version_vector});
     },
 
     updateRow(id, changes) {
@@ -27,7 +24,7 @@ export function createVersionedTable({database, installationId}, tableName) {
       );
     },
 
-    // Deletes the row for good and leaves its tombstone.
+    // Deletes the row permanently and leaves its tombstone.
     purgeRow(id) {
       runInTransaction(database, () => {
         database.runSync(

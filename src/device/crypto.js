@@ -1,12 +1,10 @@
 import {CryptoDigestAlgorithm, digest, randomUUID} from 'expo-crypto';
+import {formatHex} from '../utils/bytes';
 
 export const crypto = {
   createUuid: randomUUID,
 
   async computeSha256(bytes) {
-    const hash = await digest(CryptoDigestAlgorithm.SHA256, bytes);
-    return Array.from(new Uint8Array(hash), byte =>
-      byte.toString(16).padStart(2, '0'),
-    ).join('');
+    return formatHex(await digest(CryptoDigestAlgorithm.SHA256, bytes));
   },
 };

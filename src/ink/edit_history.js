@@ -1,4 +1,4 @@
-export const MAX_HISTORY_LENGTH = 100;
+const MAX_HISTORY_LENGTH = 100;
 
 export const EMPTY_HISTORY = {undoEdits: [], redoEdits: []};
 

@@ -1,7 +1,7 @@
 import {getDistance, parseSamples, PointerTrack} from './pointer_track';
 
 export const LONG_PRESS_DURATION_MS = 500;
-// A touch that lands this soon after the stylus lifts is the writing hand settling.
+// A touch that lands this soon after the stylus lifts is treated as the palm.
 const PALM_GUARD_MS = 250;
 const RESTING_DURATION_MS = 1000;
 const DOUBLE_TAP_INTERVAL_MS = 400;

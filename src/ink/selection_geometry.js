@@ -124,17 +124,22 @@ function getMinWidth({kind, payload}) {
     : MIN_TEXT_COLUMN_WIDTH * (payload.cols ?? 1);
 }
 
+export function isLineShape(type) {
+  return type === 'line' || type === 'arrow';
+}
+
 // The {w, h} of a freely resizable element after the drag. Lines and arrows change only in length.
 export function computeElementSize(element, drag) {
   const {w, h} = getDraggedSize(element, drag);
-  const isLinear = ['line', 'arrow'].includes(element.payload.type);
   return {
-    w: Math.min(Math.max(w, getMinWidth(element)), PAGE_WIDTH),
-    h: isLinear ? element.h : clampValue(h, MIN_FRAME_LENGTH, PAGE_HEIGHT),
+    w: clampValue(w, getMinWidth(element), PAGE_WIDTH),
+    h: isLineShape(element.payload.type)
+      ? element.h
+      : clampValue(h, MIN_FRAME_LENGTH, PAGE_HEIGHT),
   };
 }
 
-// Keeps the element's top left corner in place, whatever its rotation.
+// Keeps the element's top left corner fixed, whatever its rotation.
 export function resizeElement(element, {w, h}) {
   const resizedElement = {...element, w, h};
   const [expectedCorner] = getFrameCorners(element);

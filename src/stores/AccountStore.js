@@ -4,6 +4,7 @@ import {AccountApi} from '../api/AccountApi';
 import {AuthApi} from '../api/AuthApi';
 import {AuthSession} from '../api/AuthSession';
 import {parseInput} from '../utils/input_parsing';
+import {createTaskQueue} from '../utils/task_queue';
 
 const KEYCHAIN_KEY = 'session';
 
@@ -39,20 +40,17 @@ export const AccountStore = types
     const services = getEnv(self);
     const {keychain} = services;
     const authApi = new AuthApi(services);
+    const enqueueKeychainWrite = createTaskQueue();
     let accountApi = null;
-    let lastKeychainWrite = Promise.resolve();
 
     // Writes run in order, so that a slow one cannot bring the tokens back after a sign-out.
     function saveCredentials() {
       const {credentials} = self;
-      lastKeychainWrite = lastKeychainWrite
-        .then(() =>
-          credentials
-            ? keychain.writeSecret(KEYCHAIN_KEY, JSON.stringify(credentials))
-            : keychain.deleteSecret(KEYCHAIN_KEY),
-        )
-        .catch(console.error);
-      return lastKeychainWrite;
+      return enqueueKeychainWrite(() =>
+        credentials
+          ? keychain.writeSecret(KEYCHAIN_KEY, JSON.stringify(credentials))
+          : keychain.deleteSecret(KEYCHAIN_KEY),
+      ).catch(console.error);
     }
 
     async function acceptCredentials(credentials) {
@@ -92,7 +90,7 @@ export const AccountStore = types
         };
         return saveCredentials();
       },
-      // The user did not choose to end an expired session, so their drafts wait for their return.
+      // The user did not choose to end an expired session, so it keeps their drafts.
       async endSession({isExpired = false} = {}) {
         self.session?.closeSession();
         self.expired_email = isExpired ? self.email : null;

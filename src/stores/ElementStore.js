@@ -2,6 +2,7 @@ import {comparer, reaction} from 'mobx';
 import {addDisposer, getEnv, getRoot, isAlive, types} from 'mobx-state-tree';
 import {getCenter} from '../ink/item_transforms';
 import {PAGE_BOUNDS, PAGE_WIDTH} from '../ink/page_size';
+import {isLineShape} from '../ink/selection_geometry';
 import {measureElementHeight} from '../rendering/element_layout';
 import {AppError} from '../utils/app_error';
 import {isBlankTextBox} from '../utils/text_box';
@@ -10,7 +11,6 @@ import {
   createShapeDraft,
   createStickerDraft,
   DEFAULT_DRAFTS,
-  isLineShape,
 } from './elements/element_drafts';
 import {findFreeBox} from './elements/element_placement';
 import {importImage} from './elements/image_import';

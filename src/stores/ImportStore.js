@@ -7,6 +7,7 @@ import {
   getCourseLink,
   getCourseSource,
 } from '../utils/lecture_sources';
+import {createTaskQueue} from '../utils/task_queue';
 import {saveCourseContent} from './course_metadata';
 import {describeImportResult} from './import_result';
 import {MAX_NOTEBOOK_TITLE_LENGTH} from './LibraryStore';
@@ -31,7 +32,7 @@ export const ImportStore = types
     const lecturesApi = new LecturesApi(getEnv(self));
     // The imports that have found the server unreachable since the device last connected.
     const unreachableIds = new Set();
-    let lastQueueRun = Promise.resolve();
+    const enqueueTask = createTaskQueue();
     let retryTimeoutId = null;
 
     function createCourseNotebook(courseTitle) {
@@ -146,12 +147,9 @@ export const ImportStore = types
         self.processQueue();
       },
 
-      // Runs are chained, so that only one import is in progress at a time.
+      // Only one import is in progress at a time.
       processQueue() {
-        lastQueueRun = lastQueueRun
-          .then(runQueuedImports)
-          .catch(root.feedback.showError);
-        return lastQueueRun;
+        return enqueueTask(runQueuedImports).catch(root.feedback.showError);
       },
 
       setProgress(progress) {

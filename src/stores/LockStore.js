@@ -1,5 +1,6 @@
 import {observable, reaction, runInAction} from 'mobx';
 import {addDisposer, getEnv, getRoot, isAlive, types} from 'mobx-state-tree';
+import {writeData} from './repository_access';
 
 const RELOCK_DELAY_MS = 60000;
 
@@ -49,7 +50,7 @@ export const LockStore = types
     },
   }))
   .actions(self => {
-    const {biometrics, clock, i18n, privacyScreen, repositories} = getEnv(self);
+    const {biometrics, clock, i18n, privacyScreen} = getEnv(self);
     let backgroundStart = null;
     let pendingAuthentication = null;
 
@@ -98,8 +99,9 @@ export const LockStore = types
     }
 
     function saveLocked(notebookId, isLocked) {
-      repositories.notebooks.setLocked(notebookId, isLocked);
-      getRoot(self).notifyDataChanged();
+      writeData(self, ({notebooks}) =>
+        notebooks.setLocked(notebookId, isLocked),
+      );
       self.closeNotebook(notebookId);
     }
 

@@ -66,16 +66,13 @@ export async function refreshStaleMetadata({
   nowMs,
   onChange,
 }) {
+  const {courses, videos} = repositories;
   const cutoffMs = nowMs - MAX_METADATA_AGE_MS;
-  for (const course of repositories.courses.listCoursesRefreshedBefore(
-    cutoffMs,
-  )) {
+  for (const course of courses.listCoursesRefreshedBefore(cutoffMs)) {
     await refreshCourse(repositories, lecturesApi, course);
     onChange();
   }
-  for (const videoId of repositories.videos.listVideoIdsRefreshedBefore(
-    cutoffMs,
-  )) {
+  for (const videoId of videos.listVideoIdsRefreshedBefore(cutoffMs)) {
     await refreshVideo(repositories, lecturesApi, videoId);
     onChange();
   }

@@ -4,7 +4,7 @@ import {parseName} from './names';
 import {formatTimestamp} from './timestamps';
 
 export const CHIP_TAGS = ['important', 'question', 'exam'];
-export const MAX_CHIP_LABEL_LENGTH = 60;
+const MAX_CHIP_LABEL_LENGTH = 60;
 // Bounds the time of a lecture whose duration is unknown.
 const MAX_SECONDS = 100 * 3600 - 1;
 

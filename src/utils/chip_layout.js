@@ -5,6 +5,7 @@ import {
 } from '../ink/item_bounds';
 import {clampValue} from '../ink/item_transforms';
 import {PAGE_HEIGHT, PAGE_WIDTH} from '../ink/page_size';
+import {getDistance} from '../ink/pointer_track';
 
 // All lengths are page points.
 const PAGE_MARGIN = 8;
@@ -44,10 +45,9 @@ function listBoxesAround(origin) {
       boxes.push(clampToPage({...origin, x, y}));
     }
   }
-  const getDistance = box =>
-    Math.round(Math.hypot(box.x - origin.x, box.y - origin.y));
+  const getBoxDistance = box => Math.round(getDistance(origin, box));
   return boxes.sort(
-    (first, second) => getDistance(first) - getDistance(second),
+    (first, second) => getBoxDistance(first) - getBoxDistance(second),
   );
 }
 

@@ -2,8 +2,8 @@ import {AppError} from './app_error';
 
 // These take a table element's payload and return a new one.
 
-export const MAX_TABLE_ROWS = 20;
-export const MAX_TABLE_COLUMNS = 8;
+const MAX_TABLE_ROWS = 20;
+const MAX_TABLE_COLUMNS = 8;
 
 function replaceCells(table, cells) {
   const rows = cells.length;

@@ -9,7 +9,7 @@ import {
 } from './credentials';
 import {disk, nativeFileSystem, resetFileSystem} from './file_system';
 
-export const INSTALLATION_ID = 'installation-1';
+const INSTALLATION_ID = 'installation-1';
 
 export const deviceSupport = {
   getInstallationId: jest.fn(async () => INSTALLATION_ID),

@@ -1,6 +1,7 @@
 import {decodePoints, encodePoints} from '../../ink/stroke_codec';
 import {getElementText, normalizeSearchText} from '../../utils/search_text';
 import {isBlankTextBox} from '../../utils/text_box';
+import {parseElementRow} from '../rows';
 
 // An item is a stroke or an element.
 export function createItemRepository({database}) {
@@ -23,7 +24,7 @@ export function createItemRepository({database}) {
          FROM elements WHERE page_id = ?`,
         [pageId],
       )
-      .map(row => ({...row, payload: JSON.parse(row.payload)}));
+      .map(parseElementRow);
   }
 
   function saveStroke(pageId, stroke) {

@@ -1,3 +1,4 @@
+import {insertRow} from '../rows';
 import {createVersionedTable} from '../versioned_table';
 
 export function createPageRepository(context) {
@@ -12,10 +13,7 @@ export function createPageRepository(context) {
   }
 
   function insertPage({id, note_id, position, background}) {
-    database.runSync(
-      'INSERT INTO pages (id, note_id, position, background) VALUES (?, ?, ?, ?)',
-      [id, note_id, position, background],
-    );
+    insertRow(database, 'pages', {id, note_id, position, background});
   }
 
   function renewRevision(pageId) {

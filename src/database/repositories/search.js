@@ -1,3 +1,5 @@
+import {parseElementRow} from '../rows';
+
 // notebookIds limits a query to the notebooks that the user can access.
 const NOTE_FILTER =
   'notes.deleted_at IS NULL AND notes.notebook_id IN (SELECT value FROM json_each(?))';
@@ -29,7 +31,7 @@ export function createSearchRepository({database}) {
     },
 
     // Returns the elements whose text contains all of words, which are normalized. CROSS JOIN fixes
-    // the join order, and the first word's own test spares most rows the slower subquery.
+    // the join order, and testing the first word separately skips the subquery for most rows.
     findElements({words, notebookIds, limit}) {
       return database
         .getAllSync(
@@ -51,7 +53,7 @@ export function createSearchRepository({database}) {
             limit,
           ],
         )
-        .map(row => ({...row, payload: JSON.parse(row.payload)}));
+        .map(parseElementRow);
     },
   };
 }

@@ -1,6 +1,10 @@
-import {upsertRow} from './snapshot_rows';
+import {insertRow, upsertRow} from '../rows';
+import {createCourseRepository} from './courses';
 
-export function createSnapshotCourseRepository({database}) {
+export function createSnapshotCourseRepository(context) {
+  const {database} = context;
+  const {getCourse, saveVideoOrder} = createCourseRepository(context);
+
   function selectRows(sql, ...params) {
     return database.getAllSync(sql, params);
   }
@@ -14,14 +18,14 @@ export function createSnapshotCourseRepository({database}) {
 
   // A known video keeps its metadata and takes the further progress.
   function mergeVideo(video) {
-    const columns = Object.keys(video);
-    database.runSync(
-      `INSERT INTO videos (${columns.join(', ')}) VALUES (${columns.map(() => '?').join(', ')})
-       ON CONFLICT DO UPDATE SET
+    insertRow(
+      database,
+      'videos',
+      video,
+      `ON CONFLICT DO UPDATE SET
          position_sec = max(position_sec, excluded.position_sec),
          completed = max(completed, excluded.completed),
          watched_at = coalesce(watched_at, excluded.watched_at)`,
-      Object.values(video),
     );
   }
 
@@ -43,15 +47,11 @@ export function createSnapshotCourseRepository({database}) {
     if (deletion) {
       return;
     }
-    if (!selectRows('SELECT id FROM courses WHERE id = ?', course.id).length) {
-      upsertRow(database, 'courses', course);
+    if (!getCourse(course.id)) {
+      insertRow(database, 'courses', course);
     }
     const videoIds = new Set([...listVideoIds(course.id), ...video_ids]);
-    database.runSync(
-      `INSERT OR REPLACE INTO course_videos (course_id, provider_video_id, position)
-       SELECT ?, value, key FROM json_each(?)`,
-      [course.id, JSON.stringify([...videoIds])],
-    );
+    saveVideoOrder(course.id, [...videoIds]);
   }
 
   // An unfinished import stays on its device: a snapshot has the videos imported so far.

@@ -1,4 +1,4 @@
-import {upsertRow} from './snapshot_rows';
+import {insertRow, upsertRow} from '../rows';
 
 // A stroke batch is the JSON text of [[id, z, tool, color, width, hex of points, video_id,
 // video_time_ms], ...]. SQLite writes and reads it, so no JavaScript runs for each stroke.
@@ -38,10 +38,12 @@ export function createSnapshotPageRepository({database}) {
     replacePages(noteId, pages) {
       database.runSync('DELETE FROM pages WHERE note_id = ?', [noteId]);
       for (const {id, position, background, elements, strokeBatches} of pages) {
-        database.runSync(
-          'INSERT INTO pages (id, note_id, position, background) VALUES (?, ?, ?, ?)',
-          [id, noteId, position, background],
-        );
+        insertRow(database, 'pages', {
+          id,
+          note_id: noteId,
+          position,
+          background,
+        });
         elements.forEach(element =>
           upsertRow(database, 'elements', {...element, page_id: id}),
         );

@@ -1,6 +1,6 @@
+import {upsertRow} from '../rows';
 import {createSnapshotCourseRepository} from './snapshot_courses';
 import {createSnapshotPageRepository} from './snapshot_pages';
-import {upsertRow} from './snapshot_rows';
 
 const SELECT_NOTES = `
   SELECT notes.*, coalesce(content_vector, notes.version_vector) AS content_vector

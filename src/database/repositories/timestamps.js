@@ -1,12 +1,9 @@
 import {decodePoints} from '../../ink/stroke_codec';
+import {parseElementRow} from '../rows';
 
 const INK_SAMPLE_INTERVAL_MS = 5000;
 const CHIP_COLUMNS = `elements.id, elements.page_id, pages.revision,
   elements.x, elements.y, elements.w, elements.h, elements.payload`;
-
-function parseChipRow(row) {
-  return {...row, payload: JSON.parse(row.payload)};
-}
 
 export function createTimestampRepository({database}) {
   return {
@@ -21,7 +18,7 @@ export function createTimestampRepository({database}) {
            ORDER BY elements.y`,
           [pageId],
         )
-        .map(parseChipRow);
+        .map(parseElementRow);
     },
 
     // Returns the chips that lead to the course's lectures, from any note that is not deleted, by
@@ -43,7 +40,7 @@ export function createTimestampRepository({database}) {
            ORDER BY course_videos.position, elements.payload ->> 'seconds'`,
           [courseId],
         )
-        .map(parseChipRow);
+        .map(parseElementRow);
     },
 
     // Returns {time_ms, page_id, y} for the page's first item in each five seconds of the video.

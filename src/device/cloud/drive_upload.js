@@ -1,6 +1,7 @@
 import {randomUUID} from 'expo-crypto';
 
 import {AppError} from '../../utils/app_error';
+import {concatenateBytes} from '../../utils/bytes';
 import {
   CHUNK_BYTES,
   MAX_RETRY_COUNT,
@@ -29,16 +30,12 @@ async function uploadMultipart(client, metadata, bytes) {
       `--${boundary}\r\nContent-Type: ${FILE_CONTENT_TYPE}\r\n\r\n`,
   );
   const suffix = encoder.encode(`\r\n--${boundary}--`);
-  const body = new Uint8Array(prefix.length + bytes.length + suffix.length);
-  body.set(prefix);
-  body.set(bytes, prefix.length);
-  body.set(suffix, prefix.length + bytes.length);
 
   await client.sendRequest({
     url: client.buildUrl(UPLOAD_PATH, {uploadType: 'multipart'}),
     method: 'POST',
     headers: {'Content-Type': `multipart/related; boundary=${boundary}`},
-    body,
+    body: concatenateBytes([prefix, bytes, suffix]),
   });
 }
 

@@ -3,13 +3,14 @@ import {addDisposer, getEnv, getRoot, isAlive, types} from 'mobx-state-tree';
 import {backUpToCloud} from '../../backup/cloud_backup';
 import {listCloudBackups} from '../../backup/cloud_restore';
 import {AppError} from '../../utils/app_error';
+import {createTaskQueue} from '../../utils/task_queue';
 import {persistStore} from '../persistence';
 import {readData} from '../repository_access';
 import {createTaskContext} from './task_context';
 
 export const BACKUP_INTERVAL_MS = 15 * 60 * 1000;
 
-// The half of BackupStore that uploads: its status, its triggers and the task queue.
+// The base model of BackupStore: the upload's status and triggers, and the task queue.
 export const CloudBackup = types
   .model('CloudBackup', {
     last_backup_at: types.maybeNull(types.number),
@@ -42,7 +43,7 @@ export const CloudBackup = types
   }))
   .actions(self => {
     const {cloudStorage, clock, installationId, repositories} = getEnv(self);
-    let lastTask = Promise.resolve();
+    const runInOrder = createTaskQueue();
     let queuedBackup = null;
     let cachedSnapshot = null;
 
@@ -166,11 +167,9 @@ export const CloudBackup = types
 
       // Runs task(context) after every earlier task, so no snapshot holds half of a restore's step.
       enqueueTask(activity, task) {
-        const result = lastTask.then(() =>
+        return runInOrder(() =>
           isAlive(self) ? runTask(activity, task) : undefined,
         );
-        lastTask = Promise.allSettled([result]);
-        return result;
       },
 
       // Requests during a backup share one later backup. Never rejects: see problem_code.

@@ -18,7 +18,7 @@ import {PostDrafts} from './PostDrafts';
 
 const LOST_ACCESS_CODES = ['not_a_member', 'classroom_not_found'];
 
-// What the device holds of an account's classrooms (queries, media and drafts), and when it goes.
+// Stores and deletes the local data of an account's classrooms: queries, media and drafts.
 export const ClassroomData = types
   .model('ClassroomData', {
     drafts: types.optional(PostDrafts, {}),

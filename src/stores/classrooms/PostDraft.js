@@ -3,13 +3,15 @@ import {
   hasVisibleText,
   postTextSchema,
 } from '@scrawlback/common/input_rules.js';
-import {MAX_ATTACHMENTS_PER_POST} from '@scrawlback/common/limits.js';
+import {
+  MAX_ATTACHMENTS_PER_POST,
+  MAX_IMAGE_EDGE_PX,
+} from '@scrawlback/common/limits.js';
 import {AppError} from '../../utils/app_error';
 import {parseInput} from '../../utils/input_parsing';
 import {copyDraftFile, getDraftDirectory} from './draft_files';
-import {publishDraft} from './post_publishing';
+import {createPostFromDraft} from './post_publishing';
 
-const MAX_IMAGE_EDGE_PX = 2048;
 const CANCELLATION_CODES = ['export_cancelled', 'transfer_cancelled'];
 
 export const PostDraft = types
@@ -197,7 +199,7 @@ export const PostDraft = types
             return undefined;
           }
           const post = await classrooms.runMemberRequest(classroomId, () =>
-            publishDraft(self, api, postText, signal),
+            createPostFromDraft(self, api, postText, signal),
           );
           feeds.addPost(post);
           await self.clearSentContent(text);

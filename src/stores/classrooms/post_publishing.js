@@ -38,9 +38,9 @@ function matchesDraft(post, draft, text) {
   );
 }
 
-// Resolves to the one post that holds the draft's content, whatever became of earlier attempts.
+// Resolves to the one post that holds the draft's content, whatever earlier attempts stored.
 // signal cancels the uploads.
-export async function publishDraft(draft, api, text, signal) {
+export async function createPostFromDraft(draft, api, text, signal) {
   try {
     const post = await uploadAndCreatePost(draft, api, text, signal);
     // Any other post came from an attempt whose response was lost. The user has changed the draft

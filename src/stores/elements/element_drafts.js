@@ -1,3 +1,4 @@
+import {isLineShape} from '../../ink/selection_geometry';
 import {createEmptyCells} from '../../utils/table_cells';
 import {TOOL_COLORS, TOOL_WIDTHS} from '../ToolStore';
 
@@ -37,10 +38,6 @@ export const DEFAULT_DRAFTS = {
     payload: {rows: 3, cols: 3, cells: createEmptyCells(3, 3), fontSize: 20},
   },
 };
-
-export function isLineShape(type) {
-  return type === 'line' || type === 'arrow';
-}
 
 export function createShapeDraft(type, color, w = 210) {
   return {

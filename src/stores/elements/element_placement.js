@@ -4,6 +4,7 @@ import {
   intersectsBounds,
 } from '../../ink/item_bounds';
 import {getCenter} from '../../ink/item_transforms';
+import {getDistance} from '../../ink/pointer_track';
 
 const SEARCH_STEP = 32;
 const CLEARANCE = 8;
@@ -33,15 +34,12 @@ function listBoxes({w, h}, area) {
 // Returns the box of the given size inside area that is nearest to point and covers none of items,
 // or undefined if there is none.
 export function findFreeBox(size, area, point, items) {
-  function getDistance(box) {
-    const {x, y} = getCenter(box);
-    return Math.hypot(x - point.x, y - point.y);
-  }
+  const getBoxDistance = box => getDistance(getCenter(box), point);
 
   const obstacles = items
     .map(item => inflateBounds(getItemBounds(item), CLEARANCE))
     .filter(bounds => intersectsBounds(bounds, area));
   return listBoxes(size, area)
-    .sort((first, second) => getDistance(first) - getDistance(second))
+    .sort((first, second) => getBoxDistance(first) - getBoxDistance(second))
     .find(box => !obstacles.some(bounds => intersectsBounds(bounds, box)));
 }

@@ -1,6 +1,6 @@
+import {MAX_IMAGE_EDGE_PX} from '@scrawlback/common/limits.js';
 import {getImagePath} from '../../rendering/image_cache';
 
-const MAX_IMAGE_EDGE_PX = 2048;
 const FILE_EXTENSIONS = {'image/jpeg': 'jpg', 'image/png': 'png'};
 
 // Lets the user pick a photo and stores it under its content hash.

@@ -1,7 +1,7 @@
 import {getEnv, getRoot, types} from 'mobx-state-tree';
 import {readData, writeData} from '../repository_access';
 
-export const RETENTION_DAYS = 30;
+const RETENTION_DAYS = 30;
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 // The age of an item that was deleted on this device is measured with the monotonic clock, so a
