@@ -11,7 +11,7 @@ export const databaseSettingsSchema = z.object({
   ),
 });
 
-function createIntegerSchema(minimum, maximum) {
+export function createIntegerSchema(minimum, maximum) {
   const message = `must be an integer from ${minimum} to ${maximum}`;
   return z.coerce
     .number(message)
