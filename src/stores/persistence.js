@@ -20,9 +20,14 @@ export function applyValidProperties(store, values) {
 // Loads the store's properties from key-value storage, then saves them at every change.
 export async function persistStore(store, storageKey) {
   const {keyValueStorage} = getEnv(store);
-  const storedJson = await keyValueStorage.getItem(storageKey);
-  if (storedJson) {
-    applyValidProperties(store, JSON.parse(storedJson));
+  try {
+    const storedJson = await keyValueStorage.getItem(storageKey);
+    if (storedJson) {
+      applyValidProperties(store, JSON.parse(storedJson));
+    }
+  } catch (error) {
+    // The store keeps its defaults, because an unreadable value would otherwise fail every launch.
+    console.error(error);
   }
   addDisposer(
     store,
