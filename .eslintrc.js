@@ -30,16 +30,34 @@ const siblingZones = INDEPENDENT_DIRECTORIES.map(directory => ({
 
 const boundaryZones = [
   {
-    target: ['./src', './common', './server', './index.js'],
-    from: ['./dev', './test'],
+    target: ['./src', './common', './server', './modules', './index.js'],
+    from: ['./dev', './test', './__tests__', './e2e', './benchmarks'],
   },
+  {target: './src/device', from: './src', except: ['./device', './utils']},
+  {target: './src/device', from: './server'},
   {
     target: LAYERS.flat().map(getSourcePath),
     from: ['./src/device', './modules', './server'],
   },
   {target: ['./common', './server'], from: './src'},
   {target: './common', from: './server'},
-  {target: './dev', from: ['./src/device', './test']},
+  {target: './dev', from: ['./src/device', './modules', './test']},
+];
+
+// The app reaches these through `services`, so that the preview and the tests can hand in fakes.
+const PHONE_ONLY_PACKAGES = [
+  'expo',
+  'expo-*',
+  '!expo-symbols',
+  '@dr.pogodin/react-native-fs',
+  '@react-native-*/*',
+  'react-native-biometrics',
+  'react-native-image-picker',
+  'react-native-keychain',
+  'react-native-pdf',
+  'react-native-share',
+  'react-native-webview',
+  'react-native-youtube-iframe',
 ];
 
 const MISSING_IN_HERMES = 'Hermes does not implement it.';
@@ -60,6 +78,27 @@ module.exports = {
     'react/no-unstable-nested-components': ['error', {allowAsProps: true}],
   },
   overrides: [
+    {
+      files: ['src/**', 'common/**'],
+      excludedFiles: 'src/device/**',
+      rules: {
+        'no-restricted-imports': [
+          'error',
+          {
+            patterns: [
+              {
+                group: PHONE_ONLY_PACKAGES,
+                message: 'Add an adapter in src/device/.',
+              },
+              {
+                group: ['@scrawlback/server'],
+                message: 'Shared code belongs in common/.',
+              },
+            ],
+          },
+        ],
+      },
+    },
     {
       files: ['src/**', 'common/**'],
       globals: {
