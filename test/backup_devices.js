@@ -1,13 +1,11 @@
 import {createFakeCloudStorage} from '../dev/fakes/cloud_storage';
 import {createFakeDatabase} from '../dev/fakes/database';
 import {backUpToCloud} from '../src/backup/cloud_backup';
-import {openCloudDirectory} from '../src/backup/cloud_directory';
 import {restoreFromCloud} from '../src/backup/cloud_restore';
-import {listManifestPaths} from '../src/backup/file_format';
-import {readManifest, writeManifest} from '../src/backup/manifest';
 import {serializeSorted} from '../src/backup/versions';
 import {registerCleanup} from './cleanup';
 import {createElement, createStroke} from './item_factories';
+import {seedCourse} from './playback';
 import {openTestRepositories, seedNote, TEST_VIDEO} from './repositories';
 import {createTestServices, launchTestStore} from './store';
 
@@ -166,18 +164,13 @@ export async function createImageElement({crypto, files}, bytes) {
   return createElement('image', {payload: {fileName}});
 }
 
-export function addCourse({repositories: {courses, videos}}) {
-  const id = 'playlist:PL1';
-  videos.saveVideo(TEST_VIDEO);
-  courses.queueCourse({
-    id,
-    source_kind: 'playlist',
-    source_id: 'PL1',
-    title: 'Algebra',
-  });
-  courses.saveVideoOrder(id, [TEST_VIDEO.provider_video_id]);
-  courses.setImportState(id, 'done');
-  return id;
+export async function addImageNote(device) {
+  const image = await createImageElement(device, new Uint8Array([1, 2, 3]));
+  return addNote(device, {title: 'Photo', items: [image]});
+}
+
+export function addCourse({repositories}) {
+  return seedCourse(repositories, [TEST_VIDEO]);
 }
 
 // Fills every table, with every kind of item in a locked notebook. Resolves to that note's ids.
@@ -259,28 +252,4 @@ export function interceptCalls(service, beforeCall) {
   return Object.fromEntries(
     Object.keys(service).map(name => [name, interceptMethod(name)]),
   );
-}
-
-export async function readCloudManifest(device) {
-  const directory = await openCloudDirectory(device, device.installationId);
-  return readManifest(device, directory, listManifestPaths(directory)[0]);
-}
-
-export async function rewriteCloudManifest(device, changes) {
-  const manifest = {...(await readCloudManifest(device)), ...changes};
-  const directory = await openCloudDirectory(device, device.installationId);
-  await directory.deleteFiles(listManifestPaths(directory));
-  await writeManifest(device, directory, manifest, 1);
-}
-
-// Resolves to the cloud path of the file that holds the note in the device's backup.
-export async function findNotePath(device, noteId) {
-  const {notes} = await readCloudManifest(device);
-  const {file} = notes.find(note => note.id === noteId);
-  return `${device.installationId}/${file.path}`;
-}
-
-// A second call repairs the file.
-export function flipCloudByte(cloud, path) {
-  cloud.bytesByPath.get(path)[1] ^= 1;
 }

@@ -3,8 +3,7 @@ import {
   buildPlaylistUrl,
   parseLectureLink,
 } from '@scrawlback/common/lecture_link.js';
-import {registerCleanup} from './cleanup';
-import {startFakeServer} from './fake_server';
+import {startServer} from './classrooms';
 import {createTestServices, launchTestStore} from './store';
 
 export const PLAYLIST_ID = 'PLalgebra0123456789';
@@ -30,8 +29,7 @@ export function createPlaylist(videos, title = 'Algebra') {
 
 // Starts a server that knows one playlist, and returns it with a device that uses it.
 export async function startLectureServer(videos = createVideos(3)) {
-  const server = await startFakeServer({playlists: [createPlaylist(videos)]});
-  registerCleanup(server.close);
+  const server = await startServer({playlists: [createPlaylist(videos)]});
   return {server, services: createTestServices({apiBaseUrl: server.baseUrl})};
 }
 

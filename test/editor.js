@@ -1,4 +1,4 @@
-import {createStroke} from './item_factories';
+import {createLine} from './rendering';
 import {seedNote} from './repositories';
 import {launchTestStore, terminateStore} from './store';
 
@@ -43,11 +43,7 @@ export function reopenNote({store, noteId}) {
 
 // Adds a horizontal pen stroke to the current page and returns it.
 export function addLine(editor, y = 100) {
-  const stroke = createStroke([
-    [100, y],
-    [200, y],
-  ]);
-  editor.addStroke(editor.current_page.id, stroke);
+  editor.addStroke(editor.current_page.id, createLine(y));
   return editor.current_page.items.at(-1);
 }
 

@@ -44,26 +44,24 @@ afterAll(() => {
   serverProcess?.kill();
 });
 
-/**
- * Starts an empty server on a free loopback port.
- *
- * Options: `playlists` (default: the sample playlist) and `accessTokenLifetimeMs`.
- *
- * Returns `baseUrl` and these asynchronous controls:
- * - close()
- * - setPlaylist({playlistId, title, videos}): a null video is a private or deleted entry
- * - setVideo({providerVideoId, title, durationSec})
- * - deleteLecture(videoIdOrPlaylistId)
- * - expireAccessTokens(): the tokens issued so far get 401, and a refresh succeeds
- * - revokeSessions(): a refresh gets 401 too
- * - failRequests({method, path, mode, status, code, skipCount, count}): all are optional.
- *   `path` matches the end of the request's path. `mode` is 'status' (the default, with 500
- *   and 'server_error'), 'disconnect', 'timeout' (never answers) or 'lost_response' (runs
- *   the route, then disconnects). It lets `skipCount` requests pass, then fails `count`.
- * - clearFailures()
- * - getRequests(): [{method, path, query}]
- * - clearRequests()
- */
+// Starts an empty server on a free loopback port.
+//
+// Options: `playlists` (default: the sample playlist) and `accessTokenLifetimeMs`.
+//
+// Returns `baseUrl` and these asynchronous controls:
+// - close()
+// - setPlaylist({playlistId, title, videos}): a null video is a private or deleted entry
+// - setVideo({providerVideoId, title, durationSec})
+// - deleteLecture(videoIdOrPlaylistId)
+// - expireAccessTokens(): the tokens issued so far get 401, and a refresh succeeds
+// - revokeSessions(): a refresh gets 401 too
+// - failRequests({method, path, mode, status, code, skipCount, count}): all are optional.
+//   `path` matches the end of the request's path. `mode` is 'status' (the default, with 500
+//   and 'server_error'), 'disconnect', 'timeout' (never answers) or 'lost_response' (runs
+//   the route, then disconnects). It lets `skipCount` requests pass, then fails `count`.
+// - clearFailures()
+// - getRequests(): [{method, path, query}]
+// - clearRequests()
 export async function startFakeServer(options = {}) {
   const {baseUrl, controlNames} = await sendCommand({
     name: 'startServer',

@@ -1,5 +1,6 @@
 import {openTestEditor} from './editor';
-import {createElement, createStroke} from './item_factories';
+import {createElement} from './item_factories';
+import {createLine} from './rendering';
 import {TEST_VIDEO} from './repositories';
 
 export const VIDEO_ID = TEST_VIDEO.provider_video_id;
@@ -13,13 +14,11 @@ export const COURSE_ID = 'playlist:PLalgebra0123456789';
 
 // A horizontal line from x 100 to 200, written at that second of the video.
 export function createTimedStroke(seconds, y = 100, videoId = VIDEO_ID) {
-  return createStroke(
-    [
-      [100, y],
-      [200, y],
-    ],
-    {width: 10, video_id: videoId, video_time_ms: seconds * 1000},
-  );
+  return createLine(y, {
+    width: 10,
+    video_id: videoId,
+    video_time_ms: seconds * 1000,
+  });
 }
 
 export function createChip(payload, y = 300) {
@@ -36,6 +35,7 @@ export function listChips(page) {
   return page.items.filter(item => item.kind === 'timestamp');
 }
 
+// Returns the course's id.
 export function seedCourse(
   {courses, videos},
   lectures = [TEST_VIDEO, OTHER_VIDEO],
@@ -53,6 +53,7 @@ export function seedCourse(
     lectures.map(video => video.provider_video_id),
   );
   courses.setImportState(COURSE_ID, 'done');
+  return COURSE_ID;
 }
 
 // For store tests, which have no video view: opens a note of TEST_VIDEO whose player is ready.

@@ -14,12 +14,12 @@ import {
   createImageElement,
   createRestoredDevice,
   dumpTables,
-  findNotePath,
   interceptCalls,
   listCloudPaths,
   listNoteContents,
   listVisibleNotes,
 } from '../../test/backup_devices';
+import {findNotePath} from '../../test/backup_files';
 import {generateHandwriting} from '../../test/generated_handwriting';
 import {createStoredStroke} from '../../test/item_factories';
 

@@ -2,62 +2,19 @@
 // messages as the iOS WebView does, and the android project as the Android WebView does.
 import '../../test/device/native_modules';
 
-import {act, render, screen} from '@testing-library/react-native/pure';
-import {createRef, useState} from 'react';
+import {act, render} from '@testing-library/react-native/pure';
 import {Linking} from 'react-native';
 
-import {VideoPlayer} from '../../src/device/views/video_player';
-import {loadedPages} from '../../test/device/web_view';
+import {
+  app,
+  callbacks,
+  ControlledPlayer,
+  getWebViewProps,
+  playFromTime,
+  renderReadyPlayer,
+} from '../../test/device/controlled_player';
 import {advanceTime, loadIframeApi} from '../../test/device/youtube_page';
 import {PlayerState} from '../../test/device/youtube_player';
-
-const playerRef = createRef();
-const callbacks = {
-  onReady: jest.fn(),
-  onEnded: jest.fn(),
-  onProgress: jest.fn(),
-  onError: jest.fn(),
-};
-let app;
-
-// Mirrors the player's reports into its props, as the app does.
-function ControlledPlayer(props) {
-  const [isPlaying, setIsPlaying] = useState(false);
-  const [playbackRate, setPlaybackRate] = useState(1);
-  app = {isPlaying, setIsPlaying, playbackRate, setPlaybackRate};
-  return (
-    <VideoPlayer
-      ref={playerRef}
-      videoId="abcdefghijk"
-      isPlaying={isPlaying}
-      playbackRate={playbackRate}
-      onPlayingChange={setIsPlaying}
-      onPlaybackRateChange={setPlaybackRate}
-      {...callbacks}
-      {...props}
-    />
-  );
-}
-
-function renderReadyPlayer({isPlaying = false, ...props} = {}) {
-  render(<ControlledPlayer {...props} />);
-  const youtubePlayer = loadIframeApi();
-  act(() => app.setIsPlaying(isPlaying));
-  advanceTime();
-  return youtubePlayer;
-}
-
-function playFromTime(seconds) {
-  act(() => {
-    playerRef.current.seekTo(seconds);
-    app.setIsPlaying(true);
-  });
-  advanceTime();
-}
-
-function getWebViewProps() {
-  return screen.UNSAFE_getByType('WebView').props;
-}
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -253,83 +210,5 @@ describe('reports', () => {
     }
 
     expect(Linking.openURL.mock.calls).toEqual([['https://www.youtube.com/']]);
-  });
-});
-
-describe('failures', () => {
-  it.each([
-    [100, 'unavailable'],
-    [150, 'unavailable'],
-    [5, 'load_failed'],
-    [153, 'load_failed'],
-  ])('reports the player error %i as %s', (errorCode, expectedReason) => {
-    renderReadyPlayer().emitEvent('onError', errorCode);
-    advanceTime();
-
-    expect(callbacks.onError.mock.calls).toEqual([[expectedReason]]);
-  });
-
-  it('loads no page for a videoId that is not a video id', () => {
-    render(<ControlledPlayer videoId="'+alert()+'" />);
-
-    expect(screen.toJSON()).toBeNull();
-    expect(callbacks.onError).toHaveBeenCalledWith('unavailable');
-  });
-
-  it('reports load_failed when the IFrame API script does not load', () => {
-    render(<ControlledPlayer />);
-
-    loadedPages.at(-1).scriptElement.onerror({type: 'error'});
-    advanceTime();
-
-    expect(callbacks.onError).toHaveBeenCalledWith('load_failed');
-  });
-
-  it('reports load_failed when the player is not ready after 20 s', () => {
-    render(<ControlledPlayer />);
-
-    advanceTime(20000, 1000);
-
-    expect(callbacks.onError).toHaveBeenCalledWith('load_failed');
-  });
-
-  it.each(['onContentProcessDidTerminate', 'onRenderProcessGone'])(
-    'resumes in a new WebView after %s',
-    eventName => {
-      const terminatedPlayer = renderReadyPlayer();
-      playFromTime(125);
-
-      act(() => getWebViewProps()[eventName]());
-      const youtubePlayer = loadIframeApi();
-
-      expect(youtubePlayer).not.toBe(terminatedPlayer);
-      expect(youtubePlayer).toMatchObject({
-        state: PlayerState.PLAYING,
-        options: {playerVars: {start: 125}},
-      });
-    },
-  );
-
-  it('keeps restarting a WebView that plays between its terminations', () => {
-    let youtubePlayer = renderReadyPlayer({isPlaying: true});
-
-    for (const seconds of [100, 200, 300, 400]) {
-      youtubePlayer.currentTime = seconds;
-      advanceTime(500);
-      act(() => getWebViewProps().onRenderProcessGone());
-      youtubePlayer = loadIframeApi();
-    }
-
-    expect(callbacks.onError).not.toHaveBeenCalled();
-  });
-
-  it('reports load_failed instead of restarting a fourth time in a row', () => {
-    render(<ControlledPlayer />);
-
-    for (let count = 0; count < 4; count++) {
-      act(() => getWebViewProps().onRenderProcessGone());
-    }
-
-    expect(callbacks.onError.mock.calls).toEqual([['load_failed']]);
   });
 });

@@ -1,0 +1,27 @@
+import {openCloudDirectory} from '../src/backup/cloud_directory';
+import {listManifestPaths} from '../src/backup/file_format';
+import {readManifest, writeManifest} from '../src/backup/manifest';
+
+async function readCloudManifest(device) {
+  const directory = await openCloudDirectory(device, device.installationId);
+  return readManifest(device, directory, listManifestPaths(directory)[0]);
+}
+
+export async function rewriteCloudManifest(device, changes) {
+  const manifest = {...(await readCloudManifest(device)), ...changes};
+  const directory = await openCloudDirectory(device, device.installationId);
+  await directory.deleteFiles(listManifestPaths(directory));
+  await writeManifest(device, directory, manifest, 1);
+}
+
+// Resolves to the cloud path of the file that holds the note in the device's backup.
+export async function findNotePath(device, noteId) {
+  const {notes} = await readCloudManifest(device);
+  const {file} = notes.find(note => note.id === noteId);
+  return `${device.installationId}/${file.path}`;
+}
+
+// A second call repairs the file.
+export function flipCloudByte(cloud, path) {
+  cloud.bytesByPath.get(path)[1] ^= 1;
+}
