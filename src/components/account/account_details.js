@@ -44,7 +44,9 @@ export const AccountDetails = observer(function AccountDetails() {
     <ScrollingScreen>
       <View style={styles.profile}>
         <Avatar uid={account.uid} name={account.display_name} size={80} />
-        <AppText color="secondaryText">{account.email}</AppText>
+        <AppText color="secondaryText" style={styles.email}>
+          {account.email}
+        </AppText>
       </View>
       <RowGroup>
         <RowCell
@@ -88,4 +90,5 @@ export const AccountDetails = observer(function AccountDetails() {
 
 const styles = StyleSheet.create({
   profile: {alignItems: 'center', gap: 12},
+  email: {maxWidth: '100%', textAlign: 'center'},
 });

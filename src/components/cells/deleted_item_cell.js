@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
 import {ActionButton} from '../controls/action_button';
@@ -10,6 +10,9 @@ import {createThemedStyles} from '../theme/theme';
 import {RowCell} from './row_cell';
 import {SwipeToDelete} from './swipe_to_delete';
 
+// At the default text size. With less room, the buttons wrap below the summary.
+const MIN_SUMMARY_WIDTH = 220;
+
 export const DeletedItemCell = observer(function DeletedItemCell({
   item,
   onRestore,
@@ -17,6 +20,7 @@ export const DeletedItemCell = observer(function DeletedItemCell({
 }) {
   const {t} = useTranslation();
   const {library} = useStore();
+  const {fontScale} = useWindowDimensions();
   const styles = useStyles();
   const isNotebook = item.kind === 'notebook';
   const details = [
@@ -41,21 +45,23 @@ export const DeletedItemCell = observer(function DeletedItemCell({
           }
           title={item.title}
           description={details.join(' · ')}
-          style={styles.summary}
+          style={[styles.summary, {flexBasis: MIN_SUMMARY_WIDTH * fontScale}]}
         />
-        <ActionButton
-          variant="plain"
-          label={t('common.restore')}
-          aria-label={t('recentlyDeleted.restoreItem', {name: item.title})}
-          onPress={onRestore}
-          style={styles.restoreButton}
-        />
-        <IconButton
-          icon="delete"
-          color="danger"
-          label={t('recentlyDeleted.deleteItem', {name: item.title})}
-          onPress={onPurge}
-        />
+        <View style={styles.buttons}>
+          <ActionButton
+            variant="plain"
+            label={t('common.restore')}
+            aria-label={t('recentlyDeleted.restoreItem', {name: item.title})}
+            onPress={onRestore}
+            style={styles.restoreButton}
+          />
+          <IconButton
+            icon="delete"
+            color="danger"
+            label={t('recentlyDeleted.deleteItem', {name: item.title})}
+            onPress={onPurge}
+          />
+        </View>
       </View>
     </SwipeToDelete>
   );
@@ -65,9 +71,12 @@ const useStyles = createThemedStyles(colors => ({
   row: {
     paddingEnd: 4,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     backgroundColor: colors.background,
   },
-  summary: {flex: 1, paddingEnd: 0},
-  restoreButton: {maxWidth: '40%', paddingHorizontal: 8},
+  summary: {flexGrow: 1, flexShrink: 1, paddingEnd: 0},
+  buttons: {flexDirection: 'row', alignItems: 'center'},
+  restoreButton: {paddingHorizontal: 8},
 }));

@@ -78,10 +78,12 @@ export const NotebookCoverCell = observer(function NotebookCoverCell({
             </AppText>
           </View>
         </View>
+        {notebook.locked && (
+          <View style={styles.lock}>
+            <Icon name={isOpen ? 'unlock' : 'lock'} color="onCover" />
+          </View>
+        )}
         <View style={styles.footer}>
-          {notebook.locked && (
-            <Icon name={isOpen ? 'unlock' : 'lock'} size={16} color="onCover" />
-          )}
           <AppText variant="caption" color="onCover" style={styles.noteCount}>
             {noteCountText}
           </AppText>
@@ -119,13 +121,12 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: LIGHT_COLORS.divider,
   },
   title: {textAlign: 'center', color: LIGHT_COLORS.text},
+  lock: {paddingTop: 8, alignItems: 'center'},
   footer: {
     minHeight: TOUCH_TARGET,
     paddingEnd: 28,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 4,
+    justifyContent: 'center',
   },
-  noteCount: {flexShrink: 1, fontWeight: '600'},
+  noteCount: {fontWeight: '600'},
   menuButton: {position: 'absolute', bottom: 8, end: '11%'},
 }));

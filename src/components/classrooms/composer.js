@@ -1,5 +1,4 @@
 import {
-  ActivityIndicator,
   Keyboard,
   ScrollView,
   TextInput,
@@ -10,7 +9,9 @@ import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '../controls/icon_button';
 import {MenuButton} from '../controls/menus';
+import {Spinner} from '../feedback/spinner';
 import {useStore} from '../hooks/store_context';
+import {useInputAlignment} from '../hooks/use_input_alignment';
 import {showSheet} from '../sheets/sheet';
 import {createThemedStyles, TOUCH_TARGET, useColors} from '../theme/theme';
 import {DraftAttachments} from './draft_attachments';
@@ -76,6 +77,7 @@ export const Composer = observer(function Composer({
   );
   const maxHeight =
     draft.text === '' ? minHeight : Math.max(minHeight, height / 5);
+  const alignment = useInputAlignment();
   const colors = useColors();
   const styles = useStyles();
 
@@ -107,14 +109,10 @@ export const Composer = observer(function Composer({
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           value={draft.text}
           onChangeText={draft.setText}
-          style={[styles.input, {minHeight, maxHeight}]}
+          style={[styles.input, alignment, {minHeight, maxHeight}]}
         />
         {draft.is_busy ? (
-          <ActivityIndicator
-            aria-label={t('common.loading')}
-            color={colors.accent}
-            style={styles.spinner}
-          />
+          <Spinner style={styles.spinner} />
         ) : (
           <IconButton
             icon="send"

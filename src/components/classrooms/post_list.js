@@ -1,5 +1,5 @@
 import {useEffect, useRef, useState} from 'react';
-import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {observer} from 'mobx-react';
 import {FlashList} from '@shopify/flash-list';
 import {useMutation} from '@tanstack/react-query';
@@ -8,8 +8,8 @@ import {PostCell} from '../cells/post_cell';
 import {ActionButton} from '../controls/action_button';
 import {MenuButton} from '../controls/menus';
 import {Banner} from '../feedback/banner';
+import {Spinner} from '../feedback/spinner';
 import {useStore} from '../hooks/store_context';
-import {useColors} from '../theme/theme';
 import {ReadableColumn} from './readable_column';
 import {usePostActions} from './use_post_actions';
 
@@ -52,7 +52,6 @@ const FeedPost = observer(function FeedPost({post, classroom, isReadOnly}) {
 function OlderPostsStatus({request}) {
   const {t} = useTranslation();
   const {feedback} = useStore();
-  const colors = useColors();
   return (
     <ReadableColumn isPadded>
       {request.isError ? (
@@ -63,11 +62,9 @@ function OlderPostsStatus({request}) {
           action={{label: t('common.retry'), onPress: () => request.mutate()}}
         />
       ) : (
-        <ActivityIndicator
-          aria-hidden
-          animating={request.isPending}
-          color={colors.accent}
-        />
+        <View style={styles.spinnerRow}>
+          {request.isPending && <Spinner />}
+        </View>
       )}
     </ReadableColumn>
   );
@@ -144,6 +141,8 @@ export function PostList({classroom, feed, isReadOnly, sentPostId}) {
 }
 
 const styles = StyleSheet.create({
+  // A fixed height keeps the posts still when the spinner appears.
+  spinnerRow: {height: 20},
   container: {flex: 1},
   newPostsButton: {
     position: 'absolute',

@@ -18,6 +18,7 @@ export function ActionButton({
   variant = 'primary',
   isLoading = false,
   disabled,
+  maxFontSizeMultiplier,
   style,
   ...touchableProps
 }) {
@@ -32,7 +33,11 @@ export function ActionButton({
       {...touchableProps}>
       {isLoading && <ActivityIndicator color={colors[content]} />}
       {icon && !isLoading && <Icon name={icon} size={20} color={content} />}
-      <AppText variant="heading" color={content} style={styles.label}>
+      <AppText
+        variant="heading"
+        color={content}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.label}>
         {label}
       </AppText>
     </Touchable>

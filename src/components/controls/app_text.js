@@ -1,6 +1,9 @@
 import {StyleSheet, Text} from 'react-native';
-import {useLocale} from '@react-navigation/native';
 import {useColors} from '../theme/theme';
+
+// React Native mirrors 'left' in a right-to-left layout, so text aligns with the interface while
+// its first letter sets its writing direction.
+const START_ALIGNMENT = {textAlign: 'left'};
 
 // variant is a key of the style sheet below, and color is the name of a theme colour.
 export function AppText({
@@ -10,15 +13,9 @@ export function AppText({
   ...textProps
 }) {
   const colors = useColors();
-  // iOS aligns text by its writing direction, which otherwise follows the system language.
-  const {direction} = useLocale();
   return (
     <Text
-      style={[
-        styles[variant],
-        {color: colors[color], writingDirection: direction},
-        style,
-      ]}
+      style={[styles[variant], START_ALIGNMENT, {color: colors[color]}, style]}
       {...textProps}
     />
   );

@@ -1,4 +1,4 @@
-import {KeyboardAvoidingView, ScrollView, StyleSheet} from 'react-native';
+import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {useHeaderHeight} from '@react-navigation/elements';
 import {READABLE_WIDTH} from '../theme/theme';
@@ -12,8 +12,8 @@ export function ScrollingScreen({children}) {
       keyboardVerticalOffset={headerHeight}
       style={styles.screen}>
       <ScrollView keyboardShouldPersistTaps="handled">
-        <SafeAreaView edges={['left', 'right', 'bottom']} style={styles.column}>
-          {children}
+        <SafeAreaView edges={['left', 'right', 'bottom']}>
+          <View style={styles.column}>{children}</View>
         </SafeAreaView>
       </ScrollView>
     </KeyboardAvoidingView>

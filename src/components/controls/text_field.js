@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {TextInput} from 'react-native-paper';
+import {AlertText} from '../feedback/alert_text';
 import {CORNER_RADIUS} from '../theme/theme';
 import {AppText} from './app_text';
 
@@ -20,13 +21,7 @@ export function TextField({label, errorMessage, hint, ...inputProps}) {
         {...inputProps}
       />
       {errorMessage ? (
-        <AppText
-          role="alert"
-          aria-live="polite"
-          variant="detail"
-          color="danger">
-          {errorMessage}
-        </AppText>
+        <AlertText message={errorMessage} color="danger" />
       ) : (
         hint && (
           <AppText variant="detail" color="secondaryText">

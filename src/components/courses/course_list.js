@@ -17,6 +17,7 @@ export const CourseList = observer(function CourseList() {
   const {courses} = useStore();
   const importLink = useImportLink();
   const [{width}, handleLayout] = useLayoutSize();
+  const columnCount = Math.max(1, Math.floor(width / MIN_COLUMN_WIDTH));
 
   if (courses.all_courses.length === 0) {
     return (
@@ -38,8 +39,10 @@ export const CourseList = observer(function CourseList() {
       onLayout={handleLayout}
       style={styles.screen}>
       <FlashList
+        // FlashList keeps the row heights of the previous column count.
+        key={columnCount}
         data={courses.all_courses}
-        numColumns={Math.max(1, Math.floor(width / MIN_COLUMN_WIDTH))}
+        numColumns={columnCount}
         keyExtractor={course => course.id}
         renderItem={({item}) => <CourseCell course={item} />}
         // A new course is first, and must not be inserted above the visible area.

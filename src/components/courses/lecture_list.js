@@ -4,6 +4,7 @@ import {useNavigation} from '@react-navigation/native';
 import {buildVideoUrl} from '@scrawlback/common/lecture_link.js';
 import {FlashList} from '@shopify/flash-list';
 import {useTranslation} from 'react-i18next';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {LectureCell} from '../cells/lecture_cell';
 import {RowCell} from '../cells/row_cell';
 import {RowGroup} from '../cells/row_group';
@@ -44,6 +45,7 @@ export const LectureList = observer(function LectureList({course}) {
   const {shareOut} = useServices();
   const openLecture = useOpenLecture();
   const [{width}, handleLayout] = useLayoutSize();
+  const {left, right} = useSafeAreaInsets();
 
   function renderLecture({item: lecture}) {
     const videoId = lecture.provider_video_id;
@@ -73,7 +75,11 @@ export const LectureList = observer(function LectureList({course}) {
           <EmptyState icon="videoOff" message={t('courses.noLectures')} />
         }
         contentContainerStyle={{
-          paddingHorizontal: Math.max(0, (width - READABLE_WIDTH) / 2),
+          paddingHorizontal: Math.max(
+            left,
+            right,
+            (width - READABLE_WIDTH) / 2,
+          ),
         }}
       />
     </View>

@@ -1,18 +1,25 @@
 import {useEffect} from 'react';
-import {Keyboard, ScrollView, StyleSheet, View} from 'react-native';
+import {Keyboard, ScrollView, View} from 'react-native';
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
-import {Dialog, Portal} from 'react-native-paper';
+import {Modal, Portal} from 'react-native-paper';
 import {ActionButton} from '../controls/action_button';
 import {AppText} from '../controls/app_text';
 import {useStore} from '../hooks/store_context';
+import {createThemedStyles} from '../theme/theme';
 
+// Paper's Dialog has no prop for its backdrop's label, which is English, so this uses its Modal.
 function ConfirmationDialog({dialog, onClose}) {
   const {t} = useTranslation();
+  const styles = useStyles();
   useEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
-      <Dialog visible onDismiss={() => onClose(false)} style={styles.dialog}>
+      <Modal
+        visible
+        overlayAccessibilityLabel={t('common.close')}
+        onDismiss={() => onClose(false)}
+        contentContainerStyle={styles.dialog}>
         <ScrollView role="alertdialog" contentContainerStyle={styles.content}>
           <AppText role="heading" variant="title">
             {dialog.title}
@@ -35,7 +42,7 @@ function ConfirmationDialog({dialog, onClose}) {
             />
           </View>
         </ScrollView>
-      </Dialog>
+      </Modal>
     </Portal>
   );
 }
@@ -53,15 +60,16 @@ export const DialogHost = observer(function DialogHost() {
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(colors => ({
   dialog: {
     width: '88%',
     maxWidth: 420,
     maxHeight: '88%',
     alignSelf: 'center',
     borderRadius: 20,
+    backgroundColor: colors.raised,
   },
-  content: {paddingHorizontal: 24, paddingBottom: 20, gap: 8},
+  content: {padding: 24, paddingBottom: 20, gap: 8},
   actions: {
     marginTop: 12,
     flexDirection: 'row',
@@ -69,4 +77,4 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: 8,
   },
-});
+}));

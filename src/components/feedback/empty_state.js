@@ -2,7 +2,7 @@ import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {AppText} from '../controls/app_text';
 import {Illustration} from './illustration';
 
-const MIN_WINDOW_HEIGHT_FOR_ILLUSTRATION = 500;
+const MIN_WINDOW_HEIGHT_FOR_ILLUSTRATION = 600;
 
 // For empty and error states. children are the buttons that say what to do next.
 export function EmptyState({icon, title, message, children}) {

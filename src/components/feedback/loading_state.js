@@ -1,19 +1,10 @@
-import {ActivityIndicator, StyleSheet} from 'react-native';
-import {useTranslation} from 'react-i18next';
-import {useColors} from '../theme/theme';
+import {StyleSheet} from 'react-native';
+import {Spinner} from './spinner';
 
 export function LoadingState() {
-  const {t} = useTranslation();
-  return (
-    <ActivityIndicator
-      aria-label={t('common.loading')}
-      size="large"
-      color={useColors().accent}
-      style={styles.indicator}
-    />
-  );
+  return <Spinner size="large" style={styles.spinner} />;
 }
 
 const styles = StyleSheet.create({
-  indicator: {flexGrow: 1, padding: 32},
+  spinner: {flexGrow: 1, padding: 32},
 });

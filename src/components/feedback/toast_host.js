@@ -1,31 +1,34 @@
-import {useEffect} from 'react';
-import {
-  AccessibilityInfo,
-  KeyboardAvoidingView,
-  Platform,
-  StyleSheet,
-  View,
-} from 'react-native';
+import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {observer} from 'mobx-react';
 import {Snackbar} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStore} from '../hooks/store_context';
+import {useVoiceOverAnnouncement} from '../hooks/use_voice_over_announcement';
+import {CORNER_RADIUS} from '../theme/theme';
 
 const TOAST_DURATION_MS = 5000;
 // Clears the tab bar and the editor's bottom toolbar.
 const BOTTOM_OFFSET = 60;
 
+function Toast({message, action, onDismiss}) {
+  useVoiceOverAnnouncement(message);
+  return (
+    <Snackbar
+      visible
+      duration={TOAST_DURATION_MS}
+      action={action}
+      onDismiss={onDismiss}
+      style={styles.toast}
+      wrapperStyle={styles.wrapper}>
+      {message}
+    </Snackbar>
+  );
+}
+
 export const ToastHost = observer(function ToastHost() {
   const {classrooms, feedback} = useStore();
   const insets = useSafeAreaInsets();
   const {toast} = feedback;
-
-  useEffect(() => {
-    // Snackbar is a live region, which only Android announces.
-    if (toast && Platform.OS === 'ios') {
-      AccessibilityInfo.announceForAccessibility(toast.message);
-    }
-  }, [toast]);
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay]}>
@@ -33,15 +36,11 @@ export const ToastHost = observer(function ToastHost() {
         testID="toast-area"
         style={[styles.toastArea, {marginBottom: classrooms.composer_height}]}>
         {toast && (
-          <Snackbar
+          <Toast
             key={feedback.toast_count}
-            visible
-            duration={TOAST_DURATION_MS}
-            action={toast.action}
+            {...toast}
             onDismiss={feedback.dismissToast}
-            wrapperStyle={styles.wrapper}>
-            {toast.message}
-          </Snackbar>
+          />
         )}
       </View>
       {/* This spacer is always mounted, because it learns the keyboard's height only from events. */}
@@ -56,5 +55,6 @@ export const ToastHost = observer(function ToastHost() {
 const styles = StyleSheet.create({
   overlay: {pointerEvents: 'box-none'},
   toastArea: {flex: 1, pointerEvents: 'box-none'},
+  toast: {borderRadius: CORNER_RADIUS},
   wrapper: {paddingBottom: 0, maxWidth: 560, alignSelf: 'center'},
 });

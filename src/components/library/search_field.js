@@ -1,8 +1,8 @@
 import {TextInput, View} from 'react-native';
-import {useLocale} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Icon} from '../controls/icon';
 import {IconButton} from '../controls/icon_button';
+import {useInputAlignment} from '../hooks/use_input_alignment';
 import {
   CORNER_RADIUS,
   createThemedStyles,
@@ -12,7 +12,7 @@ import {
 
 export function SearchField({query, onChangeQuery}) {
   const {t} = useTranslation();
-  const {direction} = useLocale();
+  const alignment = useInputAlignment();
   const colors = useColors();
   const styles = useStyles();
   return (
@@ -29,7 +29,7 @@ export function SearchField({query, onChangeQuery}) {
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
-        style={[styles.input, direction === 'rtl' && styles.rtlInput]}
+        style={[styles.input, alignment]}
       />
       {query !== '' && (
         <IconButton
@@ -63,6 +63,4 @@ const useStyles = createThemedStyles(colors => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  // Unlike Text, TextInput does not mirror its alignment.
-  rtlInput: {textAlign: 'right'},
 }));

@@ -68,7 +68,15 @@ export const ImportSheet = observer(function ImportSheet({payload: {draft}}) {
   return (
     <Sheet
       title={step === 'entry' ? t('courses.addLink') : t('import.title')}
-      hasUnsavedInput={hasUnsavedInput}>
+      hasUnsavedInput={hasUnsavedInput}
+      footer={
+        step === 'confirmation' && (
+          <ActionButton
+            label={t('import.confirm')}
+            onPress={() => feedback.runReportingErrors(draft.queueImport)}
+          />
+        )
+      }>
       {step === 'summary' ? (
         <ImportSummary draft={draft} />
       ) : (
@@ -92,12 +100,6 @@ export const ImportSheet = observer(function ImportSheet({payload: {draft}}) {
           {draft.has_scope_choice && <ScopeChoice draft={draft} />}
           {(step === 'confirmation' || step === 'queued') && (
             <NotebookChoice draft={draft} />
-          )}
-          {step === 'confirmation' && (
-            <ActionButton
-              label={t('import.confirm')}
-              onPress={() => feedback.runReportingErrors(draft.queueImport)}
-            />
           )}
           {step === 'queued' && (
             <ActionButton

@@ -1,5 +1,5 @@
 import {useCallback, useLayoutEffect} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {observer} from 'mobx-react';
 import {useFocusEffect} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
@@ -42,6 +42,8 @@ const DeleteAllButton = observer(function DeleteAllButton() {
     <ActionButton
       variant="plain"
       label={t('recentlyDeleted.deleteAll')}
+      // A native header does not grow with the text size.
+      maxFontSizeMultiplier={1.3}
       disabled={items.length === 0}
       onPress={() => confirmPurge(t('recentlyDeleted.deleteAllTitle'), items)}
     />
@@ -111,29 +113,32 @@ export const RecentlyDeleted = observer(function RecentlyDeleted({navigation}) {
   }
   return (
     <SafeAreaView edges={['left', 'right']} style={styles.screen}>
-      <FlashList
-        data={recentlyDeleted.visible_items}
-        keyExtractor={item => item.id}
-        ListHeaderComponent={<ListHeader />}
-        maintainVisibleContentPosition={{disabled: true}}
-        renderItem={({item}) => (
-          <DeletedItemCell
-            item={item}
-            onRestore={() =>
-              feedback.runReportingErrors(() => restoreItem(item))
-            }
-            onPurge={() =>
-              confirmPurge(t('recentlyDeleted.deleteNowTitle'), [item])
-            }
-          />
-        )}
-      />
+      <View style={styles.column}>
+        <FlashList
+          data={recentlyDeleted.visible_items}
+          keyExtractor={item => item.id}
+          ListHeaderComponent={<ListHeader />}
+          maintainVisibleContentPosition={{disabled: true}}
+          renderItem={({item}) => (
+            <DeletedItemCell
+              item={item}
+              onRestore={() =>
+                feedback.runReportingErrors(() => restoreItem(item))
+              }
+              onPurge={() =>
+                confirmPurge(t('recentlyDeleted.deleteNowTitle'), [item])
+              }
+            />
+          )}
+        />
+      </View>
     </SafeAreaView>
   );
 });
 
 const styles = StyleSheet.create({
-  screen: {
+  screen: {flex: 1},
+  column: {
     flex: 1,
     width: '100%',
     maxWidth: READABLE_WIDTH,
