@@ -11,7 +11,9 @@ import {drawSelectionOutline} from './outlines';
 import {SharedPicture} from './shared_picture';
 import {OVERSCAN} from './viewport_camera';
 
-const TILE_BUDGET_MS = 6;
+// Per frame. During a gesture, tiles leave most of the frame to the pointer's events.
+const GESTURE_TILE_BUDGET_MS = 6;
+const IDLE_TILE_BUDGET_MS = 12;
 // While zooming out, tiles are redrawn smaller at this ratio, or their number would keep growing.
 const MIN_TILE_SCALE_RATIO = 0.75;
 // Momentum runs on the UI thread and can outrun drawing, so this many more pages show their paper.
@@ -136,7 +138,9 @@ export class PagePainter {
       : tiles.updateTiles(
           [...visibleAreas, ...drawnAreas],
           this.tileScale,
-          TILE_BUDGET_MS,
+          this.liveLayer || camera.isMoving
+            ? GESTURE_TILE_BUDGET_MS
+            : IDLE_TILE_BUDGET_MS,
         );
     if (drawnTileCount > 0 || camera.view !== this.drawnView) {
       this.recordPages(drawnAreas);
