@@ -3,9 +3,9 @@ import {openLectureScreen, waitForTimeline} from '../../test/lecture_screen';
 import {openNoteFromLibrary} from '../../test/library';
 import {createTimedStroke} from '../../test/playback';
 import {tapPage} from '../../test/pointer_input';
-import {pressButton, restartApp} from '../../test/screens';
+import {PHONE_SIZE, pressButton, restartApp} from '../../test/screens';
 
-const TIP = 'Your handwriting can replay the lecture.';
+const TIP = 'Your handwriting can replay the lecture. Try it';
 
 it('offers review mode after the first stroke beside a lecture', async () => {
   await openLectureScreen();
@@ -19,9 +19,22 @@ it('offers review mode after the first stroke beside a lecture', async () => {
 it('explains review mode once the offer is accepted', async () => {
   await openLectureScreen({items: [createTimedStroke(125)]});
 
-  await pressButton('Try it');
+  await pressButton(TIP);
 
   expect(screen.getByText(/Tap anything you wrote/)).toBeOnTheScreen();
+});
+
+it('hides the offer while the page panel is open on a phone', async () => {
+  await openLectureScreen({
+    windowSize: PHONE_SIZE,
+    items: [createTimedStroke(125)],
+  });
+  await screen.findByText(TIP);
+
+  await pressButton('Pages');
+  await screen.findAllByTestId('page-image', {includeHiddenElements: true});
+
+  expect(screen.queryByText(TIP)).toBeNull();
 });
 
 it.each(['Close', 'Review mode'])(

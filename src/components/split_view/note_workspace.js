@@ -20,6 +20,9 @@ export const NoteWorkspace = observer(function NoteWorkspace({editor}) {
   const {toolbarPlacement, hasHeader, hasInsertTools, split} = layout;
   const isCompact = toolbarPlacement !== 'top';
   const [isPagePanelOpen, setIsPagePanelOpen] = useState(false);
+  // On a phone, the page panel and the save warning need the banner's height.
+  const hasReviewBanner =
+    !isCompact || (!isPagePanelOpen && editor.save_state === 'saved');
 
   const renderPageOverlay = useCallback(
     ({page, scale}) => (
@@ -74,7 +77,7 @@ export const NoteWorkspace = observer(function NoteWorkspace({editor}) {
             <PagePanel editor={editor} isCompact={isCompact} />
           )}
         </View>
-        <ReviewBanner />
+        {hasReviewBanner && <ReviewBanner />}
         {toolbarPlacement === 'bottom' && toolbar}
       </SplitView>
     </View>

@@ -18,6 +18,7 @@ export const ReviewModeButton = observer(function ReviewModeButton({hasLabel}) {
   return (
     <Touchable
       aria-label={t('playback.reviewMode')}
+      accessibilityHint={t('playback.reviewHint')}
       aria-selected={isSelected}
       onPress={() => playback.toggleReviewMode()}
       style={[styles.button, isSelected && styles.selected]}>
