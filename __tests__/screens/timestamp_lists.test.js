@@ -2,6 +2,7 @@ import {act, screen, waitFor, within} from '@testing-library/react-native';
 import {seedPages} from '../../test/editor';
 import {openLectureScreen, waitForTimeline} from '../../test/lecture_screen';
 import {matchTitle} from '../../test/library';
+import {simulateBackground} from '../../test/lifecycle';
 import {countDarkPixels, decodeBitmap} from '../../test/pixels';
 import {createChip, seedCourse} from '../../test/playback';
 import {getPlayerState} from '../../test/player';
@@ -165,11 +166,7 @@ describe('the course timestamp list', () => {
     });
     expect(screen.getByText('Basis')).toBeOnTheScreen();
 
-    await act(async () => {
-      services.lifecycle.setState('background');
-      services.clock.advanceTime(60000);
-      services.lifecycle.setState('active');
-    });
+    await act(async () => simulateBackground(services, 60000));
 
     expect(screen.queryByText('Basis', HIDDEN)).toBeNull();
   });

@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {CROP_ASPECT_RATIO} from '../../utils/chip_crop';
 import {formatTimestamp} from '../../utils/timestamps';
@@ -10,38 +10,50 @@ import {CORNER_RADIUS, createThemedStyles} from '../theme/theme';
 import {describeChip} from '../timestamps/chip_labels';
 import {ChipPill} from '../timestamps/chip_pill';
 
-// Crops are rendered at one width and stretched, so every list and layout shares their files.
-const CROP_RENDER_WIDTH = 420;
+// Narrower rows scale the crop down, so every list and layout shares its file.
+const MAX_CROP_WIDTH = 320;
+const MIN_LABEL_WIDTH = 110;
 const PILL_HEIGHT = 26;
+const TIME_COLUMN_WIDTH = 84;
+const MAX_PILL_SCALE = 1.5;
 
 // A chip's time and label, with a crop of the handwriting next to it. With actions, the row has a
 // long-press menu.
 export function TimestampCell({chip, isCurrent, ...touchableProps}) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const {fontScale} = useWindowDimensions();
+  const pillScale = Math.min(fontScale, MAX_PILL_SCALE);
   const {seconds, tag, label} = chip.payload;
   const Container = touchableProps.actions ? MenuItemTouchable : Touchable;
   return (
     <Container
       aria-label={describeChip(formatTimestamp(seconds), chip.payload, t)}
+      aria-selected={isCurrent}
       style={[styles.row, isCurrent && styles.currentRow]}
       {...touchableProps}>
-      <View style={styles.timeColumn}>
-        <ChipPill payload={{seconds, tag}} height={PILL_HEIGHT} />
+      <View
+        style={[styles.timeColumn, {minWidth: TIME_COLUMN_WIDTH * pillScale}]}>
+        <ChipPill payload={{seconds, tag}} height={PILL_HEIGHT * pillScale} />
       </View>
       <View style={styles.content}>
+        <View style={styles.cropColumn}>
+          <PageImage
+            pageId={chip.page_id}
+            revision={chip.revision}
+            chipId={chip.id}
+            width={MAX_CROP_WIDTH}
+            style={styles.crop}
+          />
+        </View>
         {label !== '' && (
-          <AppText variant="label" numberOfLines={2}>
+          <AppText
+            variant="label"
+            numberOfLines={2}
+            style={[styles.label, {flexBasis: MIN_LABEL_WIDTH * fontScale}]}>
             {label}
           </AppText>
         )}
-        <PageImage
-          pageId={chip.page_id}
-          revision={chip.revision}
-          chipId={chip.id}
-          width={CROP_RENDER_WIDTH}
-          style={styles.crop}
-        />
       </View>
     </Container>
   );
@@ -56,8 +68,18 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
   },
   currentRow: {backgroundColor: colors.accentSurface},
-  timeColumn: {minWidth: 84, paddingEnd: 8, alignItems: 'flex-start'},
-  content: {flex: 1, gap: 2},
+  timeColumn: {paddingEnd: 8, alignItems: 'flex-start'},
+  // The label is beside the crop where both fit, and above it otherwise.
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    alignItems: 'center',
+    columnGap: 12,
+    rowGap: 2,
+  },
+  cropColumn: {width: '100%', maxWidth: MAX_CROP_WIDTH},
+  label: {flexGrow: 1, flexShrink: 1},
   crop: {
     width: '100%',
     height: 'auto',
