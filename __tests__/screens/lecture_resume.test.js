@@ -67,3 +67,13 @@ it('offers the next lecture on a phone when the video ends', async () => {
 
   expect(screen.getByLabelText('Next lecture, Matrices')).toBeOnTheScreen();
 });
+
+it('goes back 10 seconds from the end of the video on a phone', async () => {
+  const {store} = await openFirstLectureOfCourse({windowSize: PHONE_SIZE});
+  await setPlayerTime(3000);
+  act(() => store.playback.player.handleEnded());
+
+  await pressButton('Back 10 seconds');
+
+  expect(getPlayerState().seconds).toBe(2990);
+});

@@ -92,6 +92,17 @@ describe('the controls', () => {
     expect(getPlayerState().seconds).toBe(1500);
   });
 
+  it('leave out the duration where two times do not fit', async () => {
+    await openLectureScreen();
+    const scrubber = screen.getByLabelText('Lecture position');
+
+    fireEvent(scrubber, 'layout', {
+      nativeEvent: {layout: {width: 92, height: 52}},
+    });
+
+    expect(scrubber).toHaveTextContent('0:00');
+  });
+
   it('mark chips and writing on the scrubber', async () => {
     await openLectureScreen({
       items: [createChip({seconds: 750}), createTimedStroke(1500)],

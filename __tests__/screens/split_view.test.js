@@ -41,6 +41,18 @@ function emitKeyboardEvent(eventName, height) {
   );
 }
 
+function resizeWindow(layout) {
+  fireEvent(screen.getByTestId('note-workspace'), 'layout', {
+    nativeEvent: {layout},
+  });
+}
+
+async function insertTextBox(app) {
+  await pressButton('Insert');
+  await pressButton('Text box');
+  await waitForSheetsToClose(app);
+}
+
 describe('the split view', () => {
   it('remembers a dragged size after a restart', async () => {
     const app = await openLectureScreen();
@@ -87,9 +99,7 @@ describe('the split view', () => {
     const {store} = await openLectureScreen();
     act(() => store.playback.scrubTo(240));
 
-    fireEvent(screen.getByTestId('note-workspace'), 'layout', {
-      nativeEvent: {layout: PHONE_SIZE},
-    });
+    resizeWindow(PHONE_SIZE);
 
     expect(screen.getByLabelText('Lecture position')).toHaveAccessibilityValue({
       text: '0:00',
@@ -105,7 +115,7 @@ describe('the split view', () => {
     expect(getPlayer()).toHaveStyle({width: DEFAULT_PLAYER_WIDTH + 80});
   });
 
-  it('pauses a player that is dragged shut', async () => {
+  it('pauses a player that is collapsed by a drag', async () => {
     await openLectureScreen();
     await pressButton('Play');
 
@@ -120,11 +130,8 @@ describe('the split view', () => {
     const player = getPlayer();
     const viewport = getViewport();
 
-    for (const layout of [PHONE_LANDSCAPE_SIZE, PHONE_SIZE]) {
-      fireEvent(screen.getByTestId('note-workspace'), 'layout', {
-        nativeEvent: {layout},
-      });
-    }
+    resizeWindow(PHONE_LANDSCAPE_SIZE);
+    resizeWindow(PHONE_SIZE);
 
     expect(player).toBeOnTheScreen();
     expect(player).toHaveStyle({width: PHONE_SIZE.width});
@@ -132,11 +139,9 @@ describe('the split view', () => {
   });
 
   it("keeps playing above an upright phone's keyboard", async () => {
-    await openLectureScreen({windowSize: PHONE_SIZE});
+    const app = await openLectureScreen({windowSize: PHONE_SIZE});
     await pressButton('Play');
-    await pressButton('Insert');
-    await pressButton('Text box');
-    await screen.findByLabelText('Type here');
+    await insertTextBox(app);
 
     await emitKeyboardEvent('keyboardWillShow', 336);
 
@@ -149,9 +154,7 @@ describe('the split view', () => {
   it('resumes a lecture that the keyboard had hidden', async () => {
     const app = await openLectureScreen({windowSize: PHONE_LANDSCAPE_SIZE});
     await pressButton('Play');
-    await pressButton('Insert');
-    await pressButton('Text box');
-    await waitForSheetsToClose(app);
+    await insertTextBox(app);
     await emitKeyboardEvent('keyboardWillShow', 200);
     expect(getPlayerState().isPlaying).toBe(false);
 
@@ -161,10 +164,8 @@ describe('the split view', () => {
   });
 
   it('hides the player for as long as the keyboard leaves it no room', async () => {
-    await openLectureScreen({windowSize: PHONE_LANDSCAPE_SIZE});
-    await pressButton('Insert');
-    await pressButton('Text box');
-    await screen.findByLabelText('Type here');
+    const app = await openLectureScreen({windowSize: PHONE_LANDSCAPE_SIZE});
+    await insertTextBox(app);
 
     await emitKeyboardEvent('keyboardWillShow', 200);
     expect(screen.queryByTestId('video-player')).toBeNull();

@@ -56,7 +56,7 @@ describe('computeEditorLayout', () => {
     expect(split.playerSize).toBe(820);
   });
 
-  it("trades the header for the player above a phone's keyboard", () => {
+  it("hides the header to keep the player above a phone's keyboard", () => {
     expect(computeLayout(390, 763, {keyboardOverlap: 302})).toMatchObject({
       hasHeader: false,
       split: {playerSize: 200, hasRoomForPlayer: true},

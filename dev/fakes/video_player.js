@@ -6,7 +6,7 @@ import {drawSlideSvg, findSampleVideo} from '../server/slides/slide_svg';
 const TICK_INTERVAL_MS = 250;
 
 // Shows slides and a clock. Like the real player, it has its own state: a tap pauses or plays it,
-// seeking does not resume it, and it obeys isPlaying only when that changes.
+// seeking does not resume it, and it applies isPlaying only when that changes.
 export function FakeVideoPlayer({
   ref,
   videoId,
@@ -53,8 +53,8 @@ export function FakeVideoPlayer({
   });
   useEffect(() => finishLoading(), []);
 
-  const obeyIsPlaying = useEffectEvent(changeRunning);
-  useEffect(() => obeyIsPlaying(isPlaying), [isPlaying, isReady]);
+  const applyIsPlaying = useEffectEvent(changeRunning);
+  useEffect(() => applyIsPlaying(isPlaying), [isPlaying, isReady]);
 
   const advanceClock = useEffectEvent(() => {
     if (!controls.isClockRunning) {

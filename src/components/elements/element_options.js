@@ -1,3 +1,5 @@
+import {useRef} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {STICKERS} from '../../rendering/stickers';
 import {STICKY_COLORS} from '../../stores/elements/element_drafts';
@@ -132,8 +134,26 @@ const OPTIONS_BY_KIND = {
   image: ImageOptions,
 };
 
-// The toolbar's controls for the element that is being edited.
+// The toolbar's controls for the element that is being edited. The scroll indicator is visible
+// before any scrolling, because the row can be clipped exactly between two controls.
 export function ElementOptions({element: {kind, payload}}) {
   const Options = OPTIONS_BY_KIND[kind];
-  return <Options kind={kind} payload={payload} />;
+  const scrollViewRef = useRef(null);
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      horizontal
+      persistentScrollbar
+      onContentSizeChange={() => scrollViewRef.current?.flashScrollIndicators()}
+      keyboardShouldPersistTaps="always"
+      style={styles.scrollView}
+      contentContainerStyle={styles.row}>
+      <Options kind={kind} payload={payload} />
+    </ScrollView>
+  );
 }
+
+const styles = StyleSheet.create({
+  scrollView: {flex: 1, marginHorizontal: 6},
+  row: {alignItems: 'center'},
+});

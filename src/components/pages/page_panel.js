@@ -4,7 +4,7 @@ import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import {getPageCellHeight, PageCell} from '../cells/page_cell';
-import {ActionButton} from '../controls/action_button';
+import {IconButton} from '../controls/icon_button';
 import {useStore} from '../hooks/store_context';
 import {createThemedStyles} from '../theme/theme';
 
@@ -73,8 +73,9 @@ export const PagePanel = observer(function PagePanel({editor, isCompact}) {
         windowSize={5}
         containerStyle={styles.list}
       />
-      <ActionButton
-        variant="secondary"
+      <IconButton
+        icon="add"
+        color="accent"
         label={t('pagePanel.newPage')}
         onPress={() =>
           feedback.runReportingErrors(() =>
@@ -94,5 +95,5 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.divider,
   },
   list: {flex: 1},
-  addButton: {margin: 8, paddingHorizontal: 8},
+  addButton: {width: 'auto', margin: 8, backgroundColor: colors.accentSurface},
 }));

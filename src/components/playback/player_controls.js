@@ -1,4 +1,4 @@
-import {ActivityIndicator, View} from 'react-native';
+import {View} from 'react-native';
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
 import {PLAYBACK_RATES} from '../../stores/models/Player';
@@ -7,9 +7,10 @@ import {AppText} from '../controls/app_text';
 import {IconButton} from '../controls/icon_button';
 import {MenuButton} from '../controls/menus';
 import {Touchable} from '../controls/touchable';
+import {Spinner} from '../feedback/spinner';
 import {useStore} from '../hooks/store_context';
 import {showSheet} from '../sheets/sheet';
-import {createThemedStyles, TOUCH_TARGET, useColors} from '../theme/theme';
+import {createThemedStyles, TOUCH_TARGET} from '../theme/theme';
 import {LeftToRight} from './left_to_right';
 import {Scrubber, SKIP_SECONDS} from './scrubber';
 import {CONTROL_FONT_SCALE_LIMIT} from './time_text';
@@ -18,18 +19,11 @@ export const PlayButton = observer(function PlayButton() {
   const {t} = useTranslation();
   const {playback} = useStore();
   const styles = useStyles();
-  const colors = useColors();
   const {is_ready: isReady, failure} = playback.player;
   const isPlaying = playback.is_play_requested;
 
   if (!isReady && !failure) {
-    return (
-      <ActivityIndicator
-        aria-label={t('common.loading')}
-        color={colors.accent}
-        style={styles.playButton}
-      />
-    );
+    return <Spinner style={styles.playButton} />;
   }
   return (
     <IconButton
@@ -54,6 +48,17 @@ const SkipButton = observer(function SkipButton({seconds, ...buttonProps}) {
     />
   );
 });
+
+export function RewindButton() {
+  const {t} = useTranslation();
+  return (
+    <SkipButton
+      icon="rewind10"
+      label={t('playback.rewind')}
+      seconds={-SKIP_SECONDS}
+    />
+  );
+}
 
 const SpeedButton = observer(function SpeedButton() {
   const {t} = useTranslation();
@@ -88,11 +93,7 @@ export function PlayerControls({isStacked, hasListButton}) {
   const styles = useStyles();
   const transportButtons = (
     <View style={[styles.transport, isStacked && styles.centeredTransport]}>
-      <SkipButton
-        icon="rewind10"
-        label={t('playback.rewind')}
-        seconds={-SKIP_SECONDS}
-      />
+      <RewindButton />
       <PlayButton />
       <SkipButton
         icon="forward10"

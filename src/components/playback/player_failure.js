@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {ActionButton} from '../controls/action_button';
 import {AppText} from '../controls/app_text';
 import {Icon} from '../controls/icon';
+import {AlertText} from '../feedback/alert_text';
 import {useStore} from '../hooks/store_context';
 import {createThemedStyles} from '../theme/theme';
 
@@ -29,7 +30,7 @@ function describeFailure(failure, t) {
   }
 }
 
-// Takes the place of a video that cannot be shown.
+// Replaces a video that cannot be shown.
 export function PlayerFailure({failure}) {
   const {t} = useTranslation();
   const {playback, feedback} = useStore();
@@ -40,15 +41,11 @@ export function PlayerFailure({failure}) {
       alwaysBounceVertical={false}
       style={styles.frame}
       contentContainerStyle={styles.content}>
-      <Icon name={icon} size={28} color="secondaryText" />
-      <AppText
-        role="alert"
-        aria-live="polite"
-        variant="heading"
-        style={styles.text}>
-        {title}
-      </AppText>
-      <AppText variant="detail" color="secondaryText" style={styles.text}>
+      <View style={styles.titleRow}>
+        <Icon name={icon} color="secondaryText" />
+        <AlertText message={title} variant="heading" style={styles.title} />
+      </View>
+      <AppText variant="detail" color="secondaryText" style={styles.message}>
         {message}
       </AppText>
       <View style={styles.actions}>
@@ -77,7 +74,14 @@ const useStyles = createThemedStyles(colors => ({
     justifyContent: 'center',
     gap: 4,
   },
-  text: {textAlign: 'center'},
+  titleRow: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+  },
+  title: {flexShrink: 1},
+  message: {textAlign: 'center'},
   actions: {
     marginTop: 8,
     maxWidth: '100%',

@@ -6,13 +6,14 @@ import {AppText} from '../controls/app_text';
 import {useStore} from '../hooks/store_context';
 import {createThemedStyles} from '../theme/theme';
 import {NoteTimestamps} from '../timestamps/note_timestamps';
+import {LeftToRight} from './left_to_right';
 import {NextLecture} from './next_lecture';
 import {OtherLectureBar} from './other_lecture_bar';
-import {PlayButton, PlayerControls} from './player_controls';
+import {PlayButton, PlayerControls, RewindButton} from './player_controls';
 import {PlayerFailure} from './player_failure';
 import {VideoView} from './video_view';
 
-// There is no room for a second bar, so the way back or onward replaces the controls.
+// A second bar does not fit, so OtherLectureBar or NextLecture replaces the controls.
 const CompactControls = observer(function CompactControls({isStacked}) {
   const {playback} = useStore();
   const styles = useStyles();
@@ -22,7 +23,10 @@ const CompactControls = observer(function CompactControls({isStacked}) {
   if (playback.player.has_ended && playback.next_video) {
     return (
       <View style={styles.endBar}>
-        <PlayButton />
+        <LeftToRight style={styles.endBarButtons}>
+          <RewindButton />
+          <PlayButton />
+        </LeftToRight>
         <NextLecture style={styles.endBarLecture} />
       </View>
     );
@@ -91,7 +95,8 @@ export const PlayerPane = observer(function PlayerPane({split}) {
 const useStyles = createThemedStyles(colors => ({
   pane: {overflow: 'hidden', backgroundColor: colors.background},
   videoFrame: {overflow: 'hidden', backgroundColor: colors.media},
-  endBar: {paddingStart: 8, flexDirection: 'row', alignItems: 'center'},
+  endBar: {paddingStart: 4, flexDirection: 'row', alignItems: 'center'},
+  endBarButtons: {flexDirection: 'row'},
   endBarLecture: {flex: 1},
   section: {
     borderTopWidth: StyleSheet.hairlineWidth,

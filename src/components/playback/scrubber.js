@@ -17,6 +17,8 @@ import {TimeText} from './time_text';
 export const SKIP_SECONDS = 10;
 const THUMB_SIZE = 14;
 const TRACK_INSET = 8;
+// Two times in h:mm:ss fit side by side from this width.
+const MIN_WIDTH_FOR_DURATION = 132;
 const ACCESSIBILITY_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 
 // Dragging previews the position on the page, and the video seeks once, on release.
@@ -75,7 +77,7 @@ export const Scrubber = observer(function Scrubber({style}) {
       </View>
       <View style={styles.times}>
         <TimeText seconds={seconds} variant="caption" />
-        {durationSec !== null && (
+        {durationSec !== null && width >= MIN_WIDTH_FOR_DURATION && (
           <TimeText
             seconds={durationSec}
             variant="caption"

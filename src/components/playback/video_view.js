@@ -33,7 +33,7 @@ export const VideoView = observer(function VideoView({width, height}) {
     };
   }, [player, startSeconds]);
 
-  // A media key can start a hidden or covered video. The view obeys only a change of isPlaying, so
+  // A media key can start a hidden or covered video. The view applies only a change of isPlaying, so
   // the pause has to follow the render that shows it playing.
   useEffect(() => {
     if (isHidden && isPlayRequested) {

@@ -7,7 +7,7 @@ export function TileSheet({payload: {title, options}}) {
   const closeSheet = useCloseSheet();
   return (
     <Sheet title={title}>
-      <TileGrid columnCount={options.length > 4 ? 3 : 4} wideColumnCount={4}>
+      <TileGrid columnCount={options.length > 4 ? 3 : 2} wideColumnCount={4}>
         {options.map(option => (
           <Tile
             key={option.id}

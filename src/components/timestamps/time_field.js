@@ -1,13 +1,17 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '../controls/icon_button';
 import {TextField} from '../controls/text_field';
 
 const STEP_SECONDS = 5;
+const LABEL_LINE_HEIGHT = 20;
 
 // A time that can be typed, or corrected in steps through onStep(differenceSeconds).
 export function TimeField({onStep, ...fieldProps}) {
   const {t} = useTranslation();
+  const {fontScale} = useWindowDimensions();
+  // Level with the input, below the field's label.
+  const buttonStyle = {marginTop: LABEL_LINE_HEIGHT * fontScale + 6};
   return (
     <View style={styles.row}>
       <View style={styles.field}>
@@ -24,14 +28,14 @@ export function TimeField({onStep, ...fieldProps}) {
         color="accent"
         label={t('timestamps.earlier')}
         onPress={() => onStep(-STEP_SECONDS)}
-        style={styles.stepButton}
+        style={buttonStyle}
       />
       <IconButton
         icon="add"
         color="accent"
         label={t('timestamps.later')}
         onPress={() => onStep(STEP_SECONDS)}
-        style={styles.stepButton}
+        style={buttonStyle}
       />
     </View>
   );
@@ -40,6 +44,4 @@ export function TimeField({onStep, ...fieldProps}) {
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: 4},
   field: {flex: 1},
-  // Level with the input, below the field's label.
-  stepButton: {marginTop: 26},
 });

@@ -1,3 +1,4 @@
+import {useWindowDimensions} from 'react-native';
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
 import {Icon} from '../controls/icon';
@@ -5,6 +6,9 @@ import {Touchable} from '../controls/touchable';
 import {useStore} from '../hooks/store_context';
 import {TimeText} from '../playback/time_text';
 import {createThemedStyles, TOUCH_TARGET} from '../theme/theme';
+
+// In a narrower window, the icon and a time in h:mm:ss would push the tools off the screen.
+const MIN_WINDOW_WIDTH_FOR_ICON = 360;
 
 const CurrentTime = observer(function CurrentTime() {
   const {player} = useStore().playback;
@@ -20,6 +24,7 @@ const CurrentTime = observer(function CurrentTime() {
 export const TimestampButton = observer(function TimestampButton() {
   const {t} = useTranslation();
   const {playback} = useStore();
+  const hasIcon = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_ICON;
   const styles = useStyles();
   return (
     <Touchable
@@ -27,7 +32,7 @@ export const TimestampButton = observer(function TimestampButton() {
       disabled={!playback.player.is_ready}
       onPress={() => playback.chips.insertChip()}
       style={styles.button}>
-      <Icon name="timestamp" size={20} color="onTimestamp" />
+      {hasIcon && <Icon name="timestamp" size={20} color="onTimestamp" />}
       <CurrentTime />
     </Touchable>
   );
@@ -36,9 +41,8 @@ export const TimestampButton = observer(function TimestampButton() {
 const useStyles = createThemedStyles(colors => ({
   button: {
     height: TOUCH_TARGET,
-    minWidth: 88,
-    paddingStart: 12,
-    paddingEnd: 14,
+    minWidth: 80,
+    paddingHorizontal: 12,
     borderRadius: TOUCH_TARGET / 2,
     flexDirection: 'row',
     alignItems: 'center',

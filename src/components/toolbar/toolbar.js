@@ -1,4 +1,4 @@
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
 import {TOOLBAR_HEIGHT} from '../../utils/editor_layout';
@@ -39,14 +39,7 @@ export const Toolbar = observer(function Toolbar({
             onPress={() => elements.finishEditing()}
             style={styles.doneButton}
           />
-          <ScrollView
-            key={element.id}
-            horizontal
-            keyboardShouldPersistTaps="always"
-            style={styles.options}
-            contentContainerStyle={styles.optionRow}>
-            <ElementOptions element={element} />
-          </ScrollView>
+          <ElementOptions key={element.id} element={element} />
         </>
       ) : (
         <>
@@ -73,6 +66,4 @@ const useStyles = createThemedStyles(colors => ({
   header: {paddingHorizontal: 4},
   headerWithoutTitle: {flexBasis: '100%', flexShrink: 1},
   doneButton: {backgroundColor: colors.accent},
-  options: {flex: 1, marginHorizontal: 6},
-  optionRow: {alignItems: 'center'},
 }));
