@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {expect, test} from '@playwright/test';
-import sharp from 'sharp';
+import {createImage} from '../test/server/files.js';
 import {
   createAndOpenNote,
   getByTitle,
@@ -40,11 +40,7 @@ function readLibrary(page) {
 }
 
 async function insertPhoto(page) {
-  const buffer = await sharp({
-    create: {width: 300, height: 200, channels: 3, background: '#3CC483'},
-  })
-    .png()
-    .toBuffer();
+  const buffer = await createImage(300, 200).png().toBuffer();
   await page.evaluate(
     bytes => {
       window.previewServices.imagePicker.chooseImages = () => [

@@ -1,14 +1,15 @@
 import {expect, test} from '@playwright/test';
-import sharp from 'sharp';
+import {createImage} from '../test/server/files.js';
+import {queryColumn} from './support/database.js';
 import {createAndOpenNote} from './support/library.js';
 import {openPreview, pressButton, restartPreview} from './support/preview.js';
 
-function readStoredPayloads(page) {
-  return page.evaluate(() =>
-    window.previewServices.database
-      .getAllSync('SELECT payload FROM elements ORDER BY z', [])
-      .map(row => JSON.parse(row.payload)),
+async function readStoredPayloads(page) {
+  const payloads = await queryColumn(
+    page,
+    'SELECT payload FROM elements ORDER BY z',
   );
+  return payloads.map(payload => JSON.parse(payload));
 }
 
 function chooseOption(page, name) {
@@ -16,11 +17,7 @@ function chooseOption(page, name) {
 }
 
 async function choosePhoto(page, buttonName, format) {
-  const buffer = await sharp({
-    create: {width: 3000, height: 2000, channels: 3, background: '#3CC483'},
-  })
-    .toFormat(format)
-    .toBuffer();
+  const buffer = await createImage(3000, 2000).toFormat(format).toBuffer();
   const fileChooser = page.waitForEvent('filechooser');
   await pressButton(page, buttonName);
   await (

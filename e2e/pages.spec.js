@@ -1,19 +1,10 @@
 import {expect, test} from '@playwright/test';
+import {queryColumn} from './support/database.js';
 import {createAndOpenNote} from './support/library.js';
 import {drawRectangle} from './support/pen.js';
 import {openPreview, pressButton} from './support/preview.js';
 
 const LONG_PRESS_DURATION_MS = 1000;
-
-function queryColumn(page, sql) {
-  return page.evaluate(
-    query =>
-      window.previewServices.database
-        .getAllSync(query, [])
-        .flatMap(Object.values),
-    sql,
-  );
-}
 
 function listPageIds(page) {
   return queryColumn(page, 'SELECT id FROM pages ORDER BY position');

@@ -1,7 +1,11 @@
 import {expect, test} from '@playwright/test';
 import {getByTitle} from './support/library.js';
 import {countStoredStrokes, tapPage} from './support/pen.js';
-import {expectPlayerState, setPlayerTime} from './support/player.js';
+import {
+  expectPlayerState,
+  setPlayerTime,
+  stopPlayerClock,
+} from './support/player.js';
 import {
   loadSampleLibrary,
   openPreview,
@@ -41,6 +45,7 @@ test('review mode plays from tapped handwriting, fades later ink and follows the
 test('the course timestamp list finds an exam topic and plays it', async ({
   page,
 }) => {
+  await stopPlayerClock(page);
   await openTab(page, 'Courses');
   await getByTitle(page, 'Introduction to Linear Algebra').click();
   await pressButton(page, 'All timestamps');
@@ -48,7 +53,10 @@ test('the course timestamp list finds an exam topic and plays it', async ({
 
   await pressButton(page, '34:40, Exam');
 
-  await expectPlayerState(page, {videoId: 'SampleLec01', isPlaying: true});
-  await expect(page.getByTestId('video-player')).toContainText('34:4');
+  await expectPlayerState(page, {
+    videoId: 'SampleLec01',
+    seconds: 2080,
+    isPlaying: true,
+  });
   await expect(page.getByLabel('Play from 34:40')).toBeInViewport();
 });

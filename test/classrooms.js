@@ -41,8 +41,8 @@ export async function launchSignedInDevice(server, displayName) {
 }
 
 // The classroom "Physics", with the devices of its owner A and its member B.
-export async function startClassroom(serverOptions) {
-  const server = await startServer(serverOptions);
+export async function startClassroom() {
+  const server = await startServer();
   const owner = await launchSignedInDevice(server, 'A');
   const member = await launchSignedInDevice(server, 'B');
   const classroom = await owner.store.classrooms.createClassroom('Physics');

@@ -46,7 +46,7 @@ afterAll(() => {
 
 // Starts an empty server on a free loopback port.
 //
-// Options: `playlists` (default: the sample playlist) and `accessTokenLifetimeMs`.
+// `options.playlists` defaults to the sample playlist.
 //
 // Returns `baseUrl` and these asynchronous controls:
 // - close()

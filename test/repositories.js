@@ -8,19 +8,9 @@ export const TEST_VIDEO = {
 };
 
 // For seeding a device before it launches, and for tests that need no store.
-export async function openTestRepositories({
-  database,
-  installation,
-  clock,
-  crypto,
-}) {
-  prepareDatabase(database);
-  return createRepositories({
-    database,
-    installationId: await installation.getId(),
-    clock,
-    createUuid: crypto.createUuid,
-  });
+export async function openTestRepositories(services) {
+  prepareDatabase(services.database);
+  return createRepositories(services, await services.installation.getId());
 }
 
 // Creates a one-page note that holds items, in a new notebook unless notebookId is given.

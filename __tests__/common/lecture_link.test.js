@@ -52,7 +52,7 @@ describe('parseLectureLink', () => {
     ['zero-width space', '\u200B'],
     ['soft hyphen', '\u00AD'],
     ['Arabic letter mark', '\u061C'],
-  ])('ignores the %s inside an id', (description, character) => {
+  ])('ignores the %s inside an id', (_title, character) => {
     const url = buildPlaylistUrl(
       LIST.slice(0, 20) + character + LIST.slice(20),
     );

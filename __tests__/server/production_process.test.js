@@ -155,7 +155,7 @@ describeWithPostgres('the production server', () => {
       {TRUSTED_PROXIES: '127.0.0.1'},
       401,
     ],
-  ])('%s', async (title, settings, expectedStatus) => {
+  ])('%s', async (_title, settings, expectedStatus) => {
     const server = await deployment.startServer(settings);
 
     await Promise.all(

@@ -95,17 +95,20 @@ describe('the end of a session', () => {
   it.each([
     ['sign-out', () => account.signOut()],
     ['account deletion', () => account.deleteAccount({password: PASSWORD})],
-  ])('removes cached posts, drafts and media at %s', async (_, endSession) => {
-    expect(await readStoredText(member)).toMatch(/Cached post/);
-    expect(listFilePaths(member)).toHaveLength(2);
+  ])(
+    'removes cached posts, drafts and media at %s',
+    async (_title, endSession) => {
+      expect(await readStoredText(member)).toMatch(/Cached post/);
+      expect(listFilePaths(member)).toHaveLength(2);
 
-    await endSession();
+      await endSession();
 
-    expect(await readStoredText(member)).not.toMatch(
-      /Cached post|Unsent draft|Physics/,
-    );
-    expect(listFilePaths(member)).toEqual([]);
-  });
+      expect(await readStoredText(member)).not.toMatch(
+        /Cached post|Unsent draft|Physics/,
+      );
+      expect(listFilePaths(member)).toEqual([]);
+    },
+  );
 
   it('keeps the notes at sign-out', async () => {
     const {noteId} = seedNote(member.repositories);

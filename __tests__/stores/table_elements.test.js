@@ -22,7 +22,7 @@ describe('editing a table', () => {
     ['inserts a column', insertColumn, {rows: 2, cols: 3}, 'a,,b / c,,d'],
     ['removes a row', removeRow, {rows: 1, cols: 2}, 'a,b'],
     ['removes a column', removeColumn, {rows: 2, cols: 1}, 'a / c'],
-  ])('%s', async (_, changeTable, expectedSize, expectedCells) => {
+  ])('%s', async (_title, changeTable, expectedSize, expectedCells) => {
     const elements = await startEditingTable();
 
     elements.updateContent(table => changeTable(table, 1));
@@ -37,7 +37,7 @@ describe('editing a table', () => {
     ['a 9th column', insertColumn, 20, 8],
     ['to remove the only row', removeRow, 1, 2],
     ['to remove the only column', removeColumn, 2, 1],
-  ])('refuses %s', async (_, changeTable, rows, cols) => {
+  ])('refuses %s', async (_title, changeTable, rows, cols) => {
     const payload = {rows, cols, cells: createEmptyCells(rows, cols)};
     const elements = await startEditingTable({payload});
 

@@ -126,7 +126,7 @@ describe('long text', () => {
   it.each([
     ['more lines than a page holds', 'Line\n'.repeat(70)],
     ['a million characters', 'x'.repeat(1000000)],
-  ])('is refused at %s, keeping the earlier text', async (_, text) => {
+  ])('is refused at %s, keeping the earlier text', async (_title, text) => {
     const app = await startTyping('Rank');
 
     enterText(app, text);

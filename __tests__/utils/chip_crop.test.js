@@ -47,7 +47,7 @@ it.each([
     [288, 60, 400, 174].flatMap(x => createWord({x: x - 50})),
   ],
   ['an image', [createElement('image', {x: 80, y: 150, w: 300, h: 300})]],
-])('holds all of %s', (_, items) => {
+])('holds all of %s', (_title, items) => {
   const crop = cropItems(items);
 
   const union = getUnionBounds([crop.bounds, getItemsBounds(items)]);
@@ -83,7 +83,7 @@ it.each([
       ]),
     ],
   ],
-])('leaves out %s', (_, otherItems) => {
+])('leaves out %s', (_title, otherItems) => {
   const word = createWord();
 
   expect(listIds(cropItems(word, otherItems).items)).toEqual(listIds(word));

@@ -41,7 +41,7 @@ describe('placeChip', () => {
   it.each([
     ['right to left', 500, 400],
     ['up to the right edge', 600, 760],
-  ])('does not cover a word written %s', (_, startX, endX) => {
+  ])('does not cover a word written %s', (_title, startX, endX) => {
     const word = createStroke([
       [startX, 200],
       [endX, 200],

@@ -3,13 +3,8 @@ import {loadSampleLibrary} from '../sample_library';
 import {SAMPLE_PLAYLIST_URL} from '../server/api/sample_course';
 
 async function addSampleLibrary(services) {
-  const {database, installation, clock, crypto} = services;
-  const repositories = createRepositories({
-    database,
-    installationId: await installation.getId(),
-    clock,
-    createUuid: crypto.createUuid,
-  });
+  const {database, installation} = services;
+  const repositories = createRepositories(services, await installation.getId());
   await loadSampleLibrary({...services, repositories});
   await database.saveDatabase();
   location.reload();

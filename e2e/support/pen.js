@@ -1,3 +1,5 @@
+import {queryColumn} from './database.js';
+
 // A point is [x, y, pressure?] in page points.
 
 const PAGE_WIDTH = 768;
@@ -113,12 +115,7 @@ export async function dragFingers(page, fingers, {isFling = false} = {}) {
   await session.detach();
 }
 
-export function countStoredStrokes(page) {
-  return page.evaluate(
-    () =>
-      window.previewServices.database.getFirstSync(
-        'SELECT count(*) AS row_count FROM strokes',
-        [],
-      ).row_count,
-  );
+export async function countStoredStrokes(page) {
+  const [rowCount] = await queryColumn(page, 'SELECT count(*) FROM strokes');
+  return rowCount;
 }

@@ -1,11 +1,18 @@
 import {expect} from '@playwright/test';
 
-// Moves the video from inside the player, and stops its clock until the next page load.
+// Playback then leaves the video's time unchanged, until the next page load.
+export function stopPlayerClock(page) {
+  return page.evaluate(() => {
+    window.previewServices.views.VideoPlayer.controls.isClockRunning = false;
+  });
+}
+
+// Moves the video from inside the player, and stops its clock.
 export async function setPlayerTime(page, seconds) {
   await expect(page.getByTestId('video-player')).toContainText(':');
+  await stopPlayerClock(page);
   await page.evaluate(targetSeconds => {
     const {controls} = window.previewServices.views.VideoPlayer;
-    controls.isClockRunning = false;
     controls.playerRef.current.seekTo(targetSeconds);
   }, seconds);
 }

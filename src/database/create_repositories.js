@@ -13,8 +13,13 @@ import {createTimestampRepository} from './repositories/timestamps';
 import {createVideoRepository} from './repositories/videos';
 import {runInTransaction} from './transactions';
 
-// context is {database, installationId, clock, createUuid}.
-export function createRepositories(context) {
+export function createRepositories({database, clock, crypto}, installationId) {
+  const context = {
+    database,
+    installationId,
+    clock,
+    createUuid: crypto.createUuid,
+  };
   const pages = createPageRepository(context);
   return {
     folders: createFolderRepository(context),

@@ -6,15 +6,9 @@ import {RootStore} from './RootStore';
 
 // The store's environment is services plus repositories, installationId and i18n.
 export async function launchStore(services) {
-  const {database, installation, clock, crypto} = services;
-  prepareDatabase(database);
-  const installationId = await installation.getId();
-  const repositories = createRepositories({
-    database,
-    installationId,
-    clock,
-    createUuid: crypto.createUuid,
-  });
+  prepareDatabase(services.database);
+  const installationId = await services.installation.getId();
+  const repositories = createRepositories(services, installationId);
   const store = RootStore.create(
     {},
     {...services, repositories, installationId, i18n: createI18n()},

@@ -10,12 +10,9 @@ import {createUnsignedTokenService} from './unsigned_token_service.js';
 
 const controlsByBaseUrl = new Map();
 
-async function startServer({
-  playlists = [SAMPLE_PLAYLIST],
-  accessTokenLifetimeMs,
-}) {
+async function startServer({playlists = [SAMPLE_PLAYLIST]}) {
   const store = createMemoryStore();
-  const tokenService = createUnsignedTokenService(accessTokenLifetimeMs);
+  const tokenService = createUnsignedTokenService();
   const lectureProvider = createMemoryLectureProvider();
   playlists.forEach(lectureProvider.setPlaylist);
   const app = buildApp(

@@ -5,9 +5,7 @@ import {ACCESS_TOKEN_LIFETIME_MS} from '../../server/auth/token_service.js';
 const encodeUnsignedToken = createSigner({algorithm: 'none'});
 
 // Issues unsigned JWTs, and accepts exactly the unexpired ones that it issued.
-export function createUnsignedTokenService(
-  lifetimeMs = ACCESS_TOKEN_LIFETIME_MS,
-) {
+export function createUnsignedTokenService() {
   const claimsByToken = new Map();
 
   return {
@@ -15,7 +13,7 @@ export function createUnsignedTokenService(
       const claims = {
         sub: accountId,
         sid: sessionId,
-        exp: Math.floor((Date.now() + lifetimeMs) / 1000),
+        exp: Math.floor((Date.now() + ACCESS_TOKEN_LIFETIME_MS) / 1000),
         jti: randomUUID(),
       };
       const accessToken = encodeUnsignedToken(claims);

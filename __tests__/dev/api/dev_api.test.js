@@ -19,9 +19,14 @@ jest.mock('../../../server/postgres/migration_runner.js', () => ({
 const VIDEO_ID = 'Lec01_abc-9';
 
 describe('the development API', () => {
-  let youTube, devApi;
+  let youTube, devApi, timeoutController;
 
   beforeEach(async () => {
+    // A request times out only when timeoutController aborts, however slow the machine is.
+    timeoutController = new AbortController();
+    jest
+      .spyOn(AbortSignal, 'timeout')
+      .mockReturnValue(timeoutController.signal);
     youTube = await startFakeYouTube({
       videos: {[VIDEO_ID]: {title: 'Vectors', duration: 'PT1M'}},
     });
@@ -31,7 +36,10 @@ describe('the development API', () => {
     });
   });
 
-  afterEach(() => youTube.close());
+  afterEach(() => {
+    jest.restoreAllMocks();
+    return youTube.close();
+  });
 
   async function resolveLink(url) {
     return (
@@ -54,8 +62,8 @@ describe('the development API', () => {
     ]);
   });
 
-  it('gives a generic title when oEmbed does not answer', async () => {
-    youTube.failure = {isTimeout: true};
+  it('gives a generic title when the oEmbed request times out', async () => {
+    timeoutController.abort();
 
     expect((await resolveLink(buildVideoUrl(VIDEO_ID))).title).toBe(
       `YouTube video ${VIDEO_ID}`,

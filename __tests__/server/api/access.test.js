@@ -4,7 +4,7 @@ import {
 } from '../../../test/server/api_client.js';
 import {describeApi} from '../../../test/server/api_suite.js';
 import {createPdf, createPng} from '../../../test/server/files.js';
-import {createTestPlaylist} from '../../../test/server/playlists.js';
+import {TEST_PLAYLIST} from '../../../test/server/playlists.js';
 
 const ROLES = [
   'anonymous',
@@ -54,8 +54,6 @@ const STATUSES_BY_ROUTE = {
   'GET /media/{mediaId}/thumbnail':                   [401, 403, 403, 200, 200, 200],
 };
 
-const PLAYLIST = createTestPlaylist({entryCount: 1});
-
 function createValidBody(route, {author, classroom}) {
   const {email, refreshToken, recoveryCode} = author;
   const password = TEST_PASSWORD;
@@ -84,7 +82,10 @@ function fillRouteParameters(route, {author, classroom, post}) {
     .replace('{postId}', post.id)
     .replace('{uid}', author.uid)
     .replace('/media/{mediaId}', post.attachments[0].url)
-    .replace('/resolve', `/resolve?url=${encodeURIComponent(PLAYLIST.url)}`);
+    .replace(
+      '/resolve',
+      `/resolve?url=${encodeURIComponent(TEST_PLAYLIST.url)}`,
+    );
 }
 
 describeApi('access by role', api => {
@@ -114,7 +115,7 @@ describeApi('access by role', api => {
     return {...users, classroom, post};
   }
 
-  beforeAll(() => api.services.lectureProvider.setPlaylist(PLAYLIST));
+  beforeAll(() => api.services.lectureProvider.setPlaylist(TEST_PLAYLIST));
 
   beforeEach(() =>
     api.services.rateLimiters.signUpByAddress.resetAttempts('127.0.0.1'),

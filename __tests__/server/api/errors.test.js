@@ -42,7 +42,7 @@ describeApi('error responses', api => {
     ['a null body', null],
     ['an array body', []],
     ['an oversized body', {name: 'x'.repeat(100_000)}],
-  ])('gives a code to a request with %s', async (description, body) => {
+  ])('gives a code to a request with %s', async (_title, body) => {
     expectError(
       await user.sendRequest('POST /classrooms', body),
       400,

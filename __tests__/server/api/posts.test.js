@@ -53,7 +53,7 @@ describeApi('creating a post', api => {
     ['2,000 letters', 'x'.repeat(2000)],
     ['2,000 emoji', '😀'.repeat(2000)],
     ['quotes, markup and right-to-left text', `'); -- <b>"$1"</b> \\ مرحبا`],
-  ])('stores %s unchanged', async (description, text) => {
+  ])('stores %s unchanged', async (_title, text) => {
     await member.createPost(classroom, {text});
 
     expect((await owner.readFeed(classroom)).posts[0].text).toBe(text);
@@ -84,7 +84,7 @@ describeApi('creating a post', api => {
       'invalid_character',
       'must not contain control characters',
     ],
-  ])('refuses %s and stores nothing', async (description, text, code, rule) => {
+  ])('refuses %s and stores nothing', async (_title, text, code, rule) => {
     await expectRefusal(
       {text},
       {status: 400, code, message: `body.text ${rule}`},

@@ -2,10 +2,9 @@ import {randomUUID} from 'node:crypto';
 import {RATE_LIMITS} from '../../../server/rate_limits.js';
 import {TEST_PASSWORD} from '../../../test/server/api_client.js';
 import {describeApi, expectError} from '../../../test/server/api_suite.js';
-import {createTestPlaylist} from '../../../test/server/playlists.js';
+import {TEST_PLAYLIST} from '../../../test/server/playlists.js';
 
-const PLAYLIST = createTestPlaylist({entryCount: 1});
-const RESOLVE_ROUTE = `GET /lectures/resolve?url=${encodeURIComponent(PLAYLIST.url)}`;
+const RESOLVE_ROUTE = `GET /lectures/resolve?url=${encodeURIComponent(TEST_PLAYLIST.url)}`;
 const UNKNOWN_CREDENTIALS = {
   email: 'unknown@example.com',
   password: TEST_PASSWORD,
@@ -34,7 +33,7 @@ describeApi('rate limits', api => {
 
   it('admits a class of 100 behind one address', async () => {
     const {owner, classroom} = await api.createClassroomWithMember();
-    api.services.lectureProvider.setPlaylist(PLAYLIST);
+    api.services.lectureProvider.setPlaylist(TEST_PLAYLIST);
     const maxPlaylistPageCount = 10;
 
     await repeatTask(100, async () => {
@@ -124,7 +123,7 @@ describeApi('rate limits', api => {
     ['another IPv4-mapped one', '::ffff:192.0.2.6', '::ffff:192.0.2.7', 200],
   ])(
     'after locking an address, answers %s (%s, %s) with %i',
-    async (description, lockedAddress, address, expectedStatus) => {
+    async (_title, lockedAddress, address, expectedStatus) => {
       const user = await api.signUpUser();
 
       await repeatTask(10, () => sendLogin(user, 'wrong', lockedAddress));

@@ -90,7 +90,7 @@ describeApi('uploads', api => {
       '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>',
     ],
     ['an empty file', ''],
-  ])('refuses %s named .png', async (description, content) => {
+  ])('refuses %s named .png', async (_title, content) => {
     await expectRefusal(
       createFileForm(content, 'photo.png'),
       415,

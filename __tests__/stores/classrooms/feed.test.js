@@ -109,7 +109,7 @@ describe("another member's new display name", () => {
           createAuthorNamesQuery(classrooms.api, classroom.id),
         ),
     ],
-  ])('reaches a loaded post with %s', async (_, revealName) => {
+  ])('reaches a loaded post with %s', async (_title, revealName) => {
     await revealName();
 
     const [earlierPost] = await pollFeed(member, classroom);
@@ -161,7 +161,7 @@ describe('membership', () => {
     ['a post', () => sendPost(member, classroom, {text: 'Unsent draft'})],
   ])(
     "drops a removed member's copy of the classroom when %s reveals the removal",
-    async (_, sendRequest) => {
+    async (_title, sendRequest) => {
       await cacheImagePost();
       await fillDraft(member, classroom, {text: 'Unsent draft', imageCount: 1});
       await owner.store.classrooms.removeMember(
