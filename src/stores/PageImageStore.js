@@ -4,6 +4,7 @@ import {PAGE_BOUNDS} from '../ink/page_size';
 import {renderPagePng} from '../rendering/page_images';
 import {forEachInTimeSlices, yieldToEventLoop} from '../rendering/time_slicing';
 import {computeChipCrop} from '../utils/chip_crop';
+import {createTaskQueue} from '../utils/task_queue';
 
 const CACHE_DIRECTORY = 'cache/page_images';
 const CLEANUP_DELAY_MS = 5000;
@@ -56,23 +57,20 @@ export const PageImageStore = types
   }))
   .actions(self => {
     const {files, fonts, repositories} = getEnv(self);
-    let lastTask = Promise.resolve();
+    const runInOrder = createTaskQueue();
     let cleanupTimer = null;
     let idleTimer = null;
 
     // Tasks run one at a time, and none starts while the user writes or types.
     function enqueueTask(task, signal) {
       const isNeeded = () => isAlive(self) && !signal?.aborted;
-      const result = lastTask.then(async () => {
+      return runInOrder(async () => {
         if (isNeeded()) {
           await yieldToEventLoop();
           await when(() => !isAlive(self) || !self.is_user_editing);
         }
         return isNeeded() ? task() : null;
       });
-      // The caller receives the rejection through result.
-      lastTask = result.catch(() => {});
-      return result;
     }
 
     async function findCachedPath(request) {

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
+import {useLocale} from '@react-navigation/native';
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
 import {clampValue} from '../../ink/item_transforms';
@@ -39,6 +40,7 @@ export const SelectionActionBar = observer(function SelectionActionBar({
 }) {
   const {t} = useTranslation();
   const {tools} = useStore();
+  const {direction} = useLocale();
   // The selection whose colours are showing. Any change of the selection closes them.
   const [recoloredSelection, setRecoloredSelection] = useState(null);
   const {selection, recolorable_items} = editor;
@@ -92,7 +94,9 @@ export const SelectionActionBar = observer(function SelectionActionBar({
   function renderBar(buttonCount, buttons) {
     const position = getBarPosition(selectionBounds, view, buttonCount);
     return (
-      <FloatingBar role="toolbar" style={[styles.bar, position]}>
+      <FloatingBar
+        role="toolbar"
+        style={[styles.bar, direction === 'rtl' && styles.mirrored, position]}>
         {buttons}
       </FloatingBar>
     );
@@ -111,4 +115,6 @@ export const SelectionActionBar = observer(function SelectionActionBar({
 
 const styles = StyleSheet.create({
   bar: {position: 'absolute'},
+  // The page is always left to right, and changing direction here would turn left into right.
+  mirrored: {flexDirection: 'row-reverse'},
 });

@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
 import {ActionButton} from '../controls/action_button';
@@ -23,13 +23,16 @@ const SaveStateBanner = observer(function SaveStateBanner({editor}) {
     label: t('common.retry'),
     onPress: () => editor.flushChanges(),
   };
+  // With large text, the banner can be taller than the viewport.
   return (
-    <Banner
-      isError
-      icon="warning"
-      message={messages[save_state]}
-      action={save_state === 'retrying' ? undefined : retryAction}
-    />
+    <ScrollView alwaysBounceVertical={false} style={styles.bannerFrame}>
+      <Banner
+        isError
+        icon="warning"
+        message={messages[save_state]}
+        action={save_state === 'retrying' ? undefined : retryAction}
+      />
+    </ScrollView>
   );
 });
 
@@ -117,6 +120,7 @@ export const ViewportStatus = observer(function ViewportStatus({
 
 const styles = StyleSheet.create({
   layer: {position: 'absolute', inset: 12, gap: 8, pointerEvents: 'box-none'},
+  bannerFrame: {flexGrow: 0},
   buttons: {
     flexDirection: 'row',
     justifyContent: 'flex-end',
