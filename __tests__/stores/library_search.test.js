@@ -1,17 +1,16 @@
 import {MAX_ELEMENT_RESULTS} from '../../src/stores/models/LibrarySearch';
 import {createElement} from '../../test/item_factories';
-import {seedCourse} from '../../test/library_data';
+import {seedCourse} from '../../test/playback';
 import {seedNote, TEST_VIDEO} from '../../test/repositories';
 import {launchTestStore} from '../../test/store';
 
 const NO_NOTE_RESULTS = {notes: [], elements: []};
 
 let store;
-let services;
 let repositories;
 
 beforeEach(async () => {
-  ({store, services, repositories} = await launchTestStore());
+  ({store, repositories} = await launchTestStore());
 });
 
 function findResults(query) {
@@ -109,7 +108,7 @@ describe('sources', () => {
   });
 
   it('finds a lecture that has no note', () => {
-    seedCourse(services, repositories);
+    seedCourse(repositories);
 
     expect(findResults('vectors').lectures).toMatchObject([
       {id: TEST_VIDEO.provider_video_id},
@@ -117,7 +116,7 @@ describe('sources', () => {
   });
 
   it('finds the note of a lecture in place of the lecture', () => {
-    seedCourse(services, repositories);
+    seedCourse(repositories);
     const {noteId} = seedNote(repositories, {video: TEST_VIDEO});
 
     expect(findResults('vectors')).toMatchObject({
