@@ -34,8 +34,9 @@ export function createDrawnCache(items, options) {
   };
 }
 
-export function drawFromTiles(cache) {
+export function drawFromTiles(cache, scale = 1) {
   return drawBitmap(canvas => cache.drawPage(canvas, 'page', TILED_BOUNDS), {
     bounds: TILED_BOUNDS,
+    scale,
   });
 }

@@ -66,6 +66,24 @@ describe('TileCache', () => {
     expect(listDrawnItems()).toEqual([neighbour]);
   });
 
+  it('leaves no seam around an erased stroke at a fractional scale', () => {
+    const scale = 1.37;
+    const items = [createLine(185, HIGHLIGHTER), createStroke([[150, 186]])];
+    const {cache, setContent} = createDrawnCache(items);
+    cache.updateTiles(TILED_AREAS, scale);
+
+    setContent({items: [items[0]]});
+    cache.updateTiles(TILED_AREAS, scale);
+
+    const expectedBitmap = drawPageBitmap(
+      {items: [items[0]]},
+      {bounds: TILED_BOUNDS, scale},
+    );
+    expect(
+      countDifferentPixels(drawFromTiles(cache, scale), expectedBitmap, 20),
+    ).toBe(0);
+  });
+
   it('redraws at a review tick only if the tick passes the time of an item', () => {
     const {cache, setContent} = createDrawnCache([
       createLine(100, {video_id: 'a', video_time_ms: 5000}),

@@ -1,8 +1,7 @@
 import {getUnionBounds} from '../ink/item_bounds';
 import {replaceItems} from '../ink/item_list';
-import {expandToPixels} from './skia_objects';
 import {Tile} from './tile';
-import {BATCH_ITEM_COUNT, TileDraft} from './tile_draft';
+import {TileDraft} from './tile_draft';
 
 // More items than this, as in a paste, are drawn within the time budget.
 const MAX_APPENDED_ITEM_COUNT = 4;
@@ -11,7 +10,6 @@ const MAX_APPENDED_ITEM_COUNT = 4;
 export class PageTile extends Tile {
   constructor(position, page) {
     super(position);
-    this.position = position;
     this.page = page;
     // The visible items that touch the tile, in z order, or null until they are searched.
     this.items = null;
@@ -103,7 +101,7 @@ export class PageTile extends Tile {
         history.savePixels(this, this.drawnItems, bounds);
       }
       if (this.dirtyBounds) {
-        this.redrawArea(bounds);
+        this.draft = new TileDraft(this, bounds);
       } else {
         this.updateImage(bounds, canvas =>
           this.page.drawItems(canvas, this.appendedItems),
@@ -115,27 +113,13 @@ export class PageTile extends Tile {
     this.appendedItems = [];
   }
 
-  redrawArea(bounds) {
-    const {page} = this;
-    const items = page.renderer.findItemsInBounds(
-      this.items,
-      expandToPixels(bounds, this.scale),
-    );
-    if (items.length > BATCH_ITEM_COUNT) {
-      this.draft = new TileDraft(this.position, page, bounds, items);
-      return;
-    }
-    this.updateImage(bounds, canvas => {
-      page.drawBackground(canvas);
-      page.drawItems(canvas, items);
-    });
-  }
-
   continueDraft(deadline) {
     const {draft} = this;
     draft.continueDrawing(deadline);
     if (draft.isComplete()) {
-      this.updatePixels(canvas => canvas.drawImage(draft.image, 0, 0));
+      const patch = draft.createPatch();
+      this.applyPatches([patch]);
+      patch.image.dispose();
       draft.dispose();
       this.draft = null;
     }

@@ -72,16 +72,36 @@ export class Tile {
     this.image = null;
   }
 
-  // The tile's own pixels that bounds touches.
+  // The tile's own pixels that bounds touches. A margin of one pixel keeps the result from being
+  // empty when bounds only touches the tile's edge.
   getPixelBounds({x, y, w, h}) {
-    const {scale} = this;
+    const {scale, leftPx, topPx} = this;
     const pixelBounds = {
-      x: x * scale - this.leftPx,
-      y: y * scale - this.topPx,
+      x: x * scale - leftPx,
+      y: y * scale - topPx,
       w: w * scale,
       h: h * scale,
     };
-    return getIntersectionBounds(expandToPixels(pixelBounds, 1), PIXEL_BOUNDS);
+    return getIntersectionBounds(
+      inflateBounds(expandToPixels(pixelBounds, 1), 1),
+      PIXEL_BOUNDS,
+    );
+  }
+
+  getPageBounds({x, y, w, h}) {
+    const {scale, leftPx, topPx} = this;
+    return {
+      x: (x + leftPx) / scale,
+      y: (y + topPx) / scale,
+      w: w / scale,
+      h: h / scale,
+    };
+  }
+
+  // Makes a canvas in the tile's pixels take page points.
+  applyPageTransform(canvas) {
+    canvas.translate(-this.leftPx, -this.topPx);
+    canvas.scale(this.scale, this.scale);
   }
 
   // Replaces the image with a copy on which drawContent(canvas) has drawn, in the tile's pixels.
@@ -106,18 +126,14 @@ export class Tile {
   updateImage(bounds, drawContent) {
     this.updatePixels(canvas => {
       clipToBounds(canvas, this.getPixelBounds(bounds));
-      canvas.translate(-this.leftPx, -this.topPx);
-      canvas.scale(this.scale, this.scale);
+      this.applyPageTransform(canvas);
       drawContent(canvas);
     });
   }
 
   // Returns {image, x, y, w, h}, a copy of the pixels that bounds touches. The caller disposes image.
   createPatch(bounds) {
-    // The margin keeps the copy from being empty when bounds only touches the tile's edge.
-    const pixelBounds = this.getPixelBounds(
-      inflateBounds(bounds, 1 / this.scale),
-    );
+    const pixelBounds = this.getPixelBounds(bounds);
     const image = createAreaImage(pixelBounds, 1, canvas =>
       canvas.drawImage(this.image, 0, 0, getWorkspace().copyPaint),
     );
