@@ -14,6 +14,8 @@ import {createThemedStyles} from '../theme/theme';
 import {ReviewModeButton} from '../timestamps/review_mode_button';
 
 const NOTE_ACTION_IDS = ['rename', 'linkLecture', 'exportPdf'];
+// In a narrower window, a title of two lines would break inside a word.
+const MIN_WINDOW_WIDTH_FOR_WRAPPING = 360;
 
 const EditorMenu = observer(function EditorMenu({editor, split}) {
   const {t} = useTranslation();
@@ -48,7 +50,9 @@ export const EditorHeader = observer(function EditorHeader({
 }) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {fontScale} = useWindowDimensions();
+  const {width, fontScale} = useWindowDimensions();
+  const canWrapTitle =
+    isCompact && fontScale <= 1 && width >= MIN_WINDOW_WIDTH_FOR_WRAPPING;
   const styles = useStyles();
   return (
     <View style={styles.header}>
@@ -60,7 +64,7 @@ export const EditorHeader = observer(function EditorHeader({
       <AppText
         role="heading"
         variant={isCompact ? 'label' : 'heading'}
-        numberOfLines={isCompact && fontScale <= 1 ? 2 : 1}
+        numberOfLines={canWrapTitle ? 2 : 1}
         maxFontSizeMultiplier={2}
         style={styles.title}>
         {editor.title}

@@ -10,7 +10,11 @@ import {useStore} from '../hooks/store_context';
 import {LectureTitle} from './lecture_title';
 
 // Opens the lecture after the note's own, if its course has one. onSelect is called first.
-export const NextLecture = observer(function NextLecture({onSelect, style}) {
+export const NextLecture = observer(function NextLecture({
+  hasThumbnail = true,
+  onSelect,
+  style,
+}) {
   const {t} = useTranslation();
   const video = useStore().playback.next_video;
   const openLecture = useOpenLecture();
@@ -29,10 +33,12 @@ export const NextLecture = observer(function NextLecture({onSelect, style}) {
         aria-label={[t('playback.nextLecture'), video.title].join(', ')}
         onPress={handlePress}
         style={styles.row}>
-        <VideoThumbnail
-          videoId={video.provider_video_id}
-          style={styles.thumbnail}
-        />
+        {hasThumbnail && (
+          <VideoThumbnail
+            videoId={video.provider_video_id}
+            style={styles.thumbnail}
+          />
+        )}
         <LectureTitle caption={t('playback.nextLecture')} title={video.title} />
         <Icon name="chevronForward" size={18} color="outline" />
       </Touchable>

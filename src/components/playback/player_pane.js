@@ -27,7 +27,7 @@ const CompactControls = observer(function CompactControls({isStacked}) {
           <RewindButton />
           <PlayButton />
         </LeftToRight>
-        <NextLecture style={styles.endBarLecture} />
+        <NextLecture hasThumbnail={false} style={styles.endBarLecture} />
       </View>
     );
   }
