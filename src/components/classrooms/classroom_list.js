@@ -1,10 +1,9 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {observer} from 'mobx-react';
 import {useNavigation} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
-import {SafeAreaView} from 'react-native-safe-area-context';
 import {ClassroomCell} from '../cells/classroom_cell';
-import {useLayoutSize} from '../hooks/use_layout_size';
+import {SafeArea} from '../controls/safe_area';
 import {NoClassrooms} from './no_classrooms';
 import {QueryPlaceholder, ReadOnlyBanner} from './query_status';
 import {useClassroomsQuery, useIsReadOnly} from './use_screen_query';
@@ -15,16 +14,13 @@ export const ClassroomList = observer(function ClassroomList() {
   const navigation = useNavigation();
   const query = useClassroomsQuery();
   const isReadOnly = useIsReadOnly(query);
-  const [{width}, handleLayout] = useLayoutSize();
+  const {width} = useWindowDimensions();
 
   if (!query.data) {
     return <QueryPlaceholder query={query} />;
   }
   return (
-    <SafeAreaView
-      edges={['left', 'right']}
-      onLayout={handleLayout}
-      style={styles.container}>
+    <SafeArea edges={['left', 'right']}>
       {isReadOnly && <ReadOnlyBanner query={query} />}
       {query.data.length === 0 ? (
         <NoClassrooms />
@@ -45,11 +41,10 @@ export const ClassroomList = observer(function ClassroomList() {
           )}
         />
       )}
-    </SafeAreaView>
+    </SafeArea>
   );
 });
 
 const styles = StyleSheet.create({
-  container: {flex: 1},
   grid: {padding: 8},
 });

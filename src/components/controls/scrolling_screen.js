@@ -1,7 +1,8 @@
-import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView, ScrollView, StyleSheet} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {useHeaderHeight} from '@react-navigation/elements';
 import {READABLE_WIDTH} from '../theme/theme';
+import {SafeArea} from './safe_area';
 
 // The body of a form or settings screen: a readable column that stays above the keyboard.
 export function ScrollingScreen({children}) {
@@ -11,11 +12,13 @@ export function ScrollingScreen({children}) {
       behavior="padding"
       keyboardVerticalOffset={headerHeight}
       style={styles.screen}>
-      <ScrollView keyboardShouldPersistTaps="handled">
-        <SafeAreaView edges={['left', 'right', 'bottom']}>
-          <View style={styles.column}>{children}</View>
-        </SafeAreaView>
-      </ScrollView>
+      <SafeArea edges={['left', 'right']}>
+        <ScrollView keyboardShouldPersistTaps="handled">
+          <SafeAreaView edges={['bottom']} style={styles.column}>
+            {children}
+          </SafeAreaView>
+        </ScrollView>
+      </SafeArea>
     </KeyboardAvoidingView>
   );
 }

@@ -1,13 +1,12 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {observer} from 'mobx-react';
 import {FlashList} from '@shopify/flash-list';
 import {useTranslation} from 'react-i18next';
-import {SafeAreaView} from 'react-native-safe-area-context';
 import {CourseCell} from '../cells/course_cell';
 import {ActionButton} from '../controls/action_button';
+import {SafeArea} from '../controls/safe_area';
 import {EmptyState} from '../feedback/empty_state';
 import {useStore} from '../hooks/store_context';
-import {useLayoutSize} from '../hooks/use_layout_size';
 import {useImportLink} from './use_open_course';
 
 const MIN_COLUMN_WIDTH = 280;
@@ -16,7 +15,7 @@ export const CourseList = observer(function CourseList() {
   const {t} = useTranslation();
   const {courses} = useStore();
   const importLink = useImportLink();
-  const [{width}, handleLayout] = useLayoutSize();
+  const {width} = useWindowDimensions();
   const columnCount = Math.max(1, Math.floor(width / MIN_COLUMN_WIDTH));
 
   if (courses.all_courses.length === 0) {
@@ -34,10 +33,7 @@ export const CourseList = observer(function CourseList() {
     );
   }
   return (
-    <SafeAreaView
-      edges={['left', 'right']}
-      onLayout={handleLayout}
-      style={styles.screen}>
+    <SafeArea edges={['left', 'right']}>
       <FlashList
         // FlashList keeps the row heights of the previous column count.
         key={columnCount}
@@ -49,11 +45,10 @@ export const CourseList = observer(function CourseList() {
         maintainVisibleContentPosition={{disabled: true}}
         contentContainerStyle={styles.content}
       />
-    </SafeAreaView>
+    </SafeArea>
   );
 });
 
 const styles = StyleSheet.create({
-  screen: {flex: 1},
   content: {padding: 8},
 });

@@ -18,6 +18,8 @@ function Toast({message, action, onDismiss}) {
       duration={TOAST_DURATION_MS}
       action={action}
       onDismiss={onDismiss}
+      // A toast can cover a sheet's controls, so a tap dismisses it.
+      onTouchEnd={action ? undefined : onDismiss}
       style={styles.toast}
       wrapperStyle={styles.wrapper}>
       {message}

@@ -65,7 +65,6 @@ export const ICON_SYMBOLS = {
   moveUp: {sf: 'arrow.up', material: 'arrow_upward'},
   newFolder: {sf: 'folder.badge.plus', material: 'create_new_folder'},
   newNote: {sf: 'square.and.pencil', material: 'edit_square'},
-  next: {sf: 'forward.end', material: 'skip_next'},
   note: {sf: 'scribble.variable', material: 'stylus_note'},
   notebook: {sf: 'book.closed', material: 'book'},
   offline: {sf: 'wifi.slash', material: 'wifi_off'},

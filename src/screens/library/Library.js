@@ -7,8 +7,8 @@ import {
 } from 'react-native';
 import {useHeaderHeight} from '@react-navigation/elements';
 import {useTranslation} from 'react-i18next';
-import {SafeAreaView} from 'react-native-safe-area-context';
 import {IconButton} from '../../components/controls/icon_button';
+import {SafeArea} from '../../components/controls/safe_area';
 import {HeaderActions} from '../../components/header/header_actions';
 import {useStore} from '../../components/hooks/store_context';
 import {FolderSidebar} from '../../components/library/folder_navigation';
@@ -73,7 +73,7 @@ export function Library({navigation}) {
   );
 
   return (
-    <SafeAreaView edges={['left', 'right']} style={styles.screen}>
+    <SafeArea edges={['left', 'right']} style={styles.screen}>
       {hasSidebar && <FolderSidebar onSelectFolder={() => setQuery('')} />}
       <KeyboardAvoidingView
         behavior="padding"
@@ -86,11 +86,11 @@ export function Library({navigation}) {
           <SearchResults query={deferredQuery} />
         )}
       </KeyboardAvoidingView>
-    </SafeAreaView>
+    </SafeArea>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: {flex: 1, flexDirection: 'row'},
+  screen: {flexDirection: 'row'},
   content: {flex: 1},
 });

@@ -1,13 +1,12 @@
 import {useEffect, useLayoutEffect} from 'react';
-import {StyleSheet} from 'react-native';
 import {observer} from 'mobx-react';
 import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {SafeAreaView} from 'react-native-safe-area-context';
 import {NoteCardCell} from '../../components/cells/note_card_cell';
 import {ActionButton} from '../../components/controls/action_button';
 import {IconButton} from '../../components/controls/icon_button';
 import {MenuButton} from '../../components/controls/menus';
+import {SafeArea} from '../../components/controls/safe_area';
 import {EmptyState} from '../../components/feedback/empty_state';
 import {HeaderActions} from '../../components/header/header_actions';
 import {useStore} from '../../components/hooks/store_context';
@@ -108,16 +107,12 @@ export const Notebook = observer(function Notebook({navigation, route}) {
   }, [navigation, shouldLeave]);
 
   return (
-    <SafeAreaView edges={['left', 'right']} style={styles.screen}>
+    <SafeArea edges={['left', 'right']}>
       {notebook && (
         <AccessGate notebookId={notebookId} onDenied={navigation.goBack}>
           <NoteGrid notebookId={notebookId} />
         </AccessGate>
       )}
-    </SafeAreaView>
+    </SafeArea>
   );
-});
-
-const styles = StyleSheet.create({
-  screen: {flex: 1},
 });

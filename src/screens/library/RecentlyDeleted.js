@@ -4,12 +4,12 @@ import {observer} from 'mobx-react';
 import {useFocusEffect} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
 import {useTranslation} from 'react-i18next';
-import {SafeAreaView} from 'react-native-safe-area-context';
 import {DeletedItemCell} from '../../components/cells/deleted_item_cell';
 import {RowCell} from '../../components/cells/row_cell';
 import {ActionButton} from '../../components/controls/action_button';
 import {AppText} from '../../components/controls/app_text';
 import {Icon} from '../../components/controls/icon';
+import {SafeArea} from '../../components/controls/safe_area';
 import {EmptyState} from '../../components/feedback/empty_state';
 import {useStore} from '../../components/hooks/store_context';
 import {SmallCover} from '../../components/library/cover_art';
@@ -112,7 +112,7 @@ export const RecentlyDeleted = observer(function RecentlyDeleted({navigation}) {
     );
   }
   return (
-    <SafeAreaView edges={['left', 'right']} style={styles.screen}>
+    <SafeArea edges={['left', 'right']}>
       <View style={styles.column}>
         <FlashList
           data={recentlyDeleted.visible_items}
@@ -132,12 +132,11 @@ export const RecentlyDeleted = observer(function RecentlyDeleted({navigation}) {
           )}
         />
       </View>
-    </SafeAreaView>
+    </SafeArea>
   );
 });
 
 const styles = StyleSheet.create({
-  screen: {flex: 1},
   column: {
     flex: 1,
     width: '100%',
