@@ -1,4 +1,3 @@
-import {notifyManager} from '@tanstack/react-query';
 import {act, screen} from '@testing-library/react-native';
 import {
   openTab,
@@ -9,10 +8,7 @@ import {
 } from './screens';
 import {terminateStore} from './store';
 
-// A poll can finish at any point of a test, so its render gets its own act scope.
-notifyManager.setNotifyFunction(act);
-
-// On Android, each icon of such a render would update again, outside that scope, once its font loads.
+// On Android, each icon that a poll renders would update again, outside act, once its font loads.
 jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),
   loadAsync: () => new Promise(() => {}),

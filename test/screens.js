@@ -12,6 +12,16 @@ import {createTestServices, launchTestStore, terminateStore} from './store';
 
 export const PHONE_SIZE = {width: 390, height: 844};
 export const TABLET_SIZE = {width: 1180, height: 820};
+// Jest ends a native animation after 16 ms, and BottomTabView sets state 32 ms after that.
+const TAB_TRANSITION_DELAYS_MS = [16, 32];
+
+function waitForTabTransition() {
+  return act(async () => {
+    for (const delayMs of TAB_TRANSITION_DELAYS_MS) {
+      await new Promise(resolve => setTimeout(resolve, delayMs));
+    }
+  });
+}
 
 export function setWindowSize(size) {
   const dimensions = {...size, scale: 2, fontScale: 1};
@@ -55,6 +65,7 @@ export function pressButton(name) {
 export async function openTab(name) {
   const tab = (await screen.findAllByLabelText(name)).at(-1);
   await act(async () => fireEvent.press(tab));
+  await waitForTabTransition();
 }
 
 export async function typeText(label, text) {

@@ -108,7 +108,7 @@ describe('a shared link', () => {
     expect(await screen.findByText('3 lectures')).toBeOnTheScreen();
   });
 
-  it('is forgotten when the sheet is closed', async () => {
+  it('is discarded when the sheet is closed', async () => {
     const app = await renderCourses();
     await shareIntoApp(app.services, PLAYLIST_URL);
 
@@ -150,7 +150,7 @@ describe('a shared link', () => {
     expect(await screen.findByText('Lesson 2')).toBeOnTheScreen();
   });
 
-  it('says in the summary that a 730-video playlist was cut at 500', async () => {
+  it('says in the summary that a 730-video playlist was truncated at 500', async () => {
     const {services} = await startLectureServer(createVideos(730));
     await renderApp(services);
     await shareIntoApp(services, PLAYLIST_URL);

@@ -1,7 +1,8 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {createElement} from '../../test/item_factories';
 import {matchTitle} from '../../test/library';
-import {seedCourse, seedNotebooks} from '../../test/library_data';
+import {seedNotebooks} from '../../test/library_data';
+import {seedCourse} from '../../test/playback';
 import {
   openTestRepositories,
   seedNote,
@@ -166,7 +167,7 @@ describe('folders', () => {
 describe('notes', () => {
   beforeEach(async () => {
     seedNote(repositories);
-    seedCourse(services, repositories);
+    seedCourse(repositories);
     await renderApp(services);
     await pressButton(matchTitle('Algebra'));
   });
@@ -195,12 +196,14 @@ describe("a note that has its lecture's title", () => {
   });
 
   it('shows the course and duration instead of repeating the title', async () => {
-    seedCourse(services, repositories);
+    seedCourse(repositories);
     await renderApp(services);
 
     await pressButton(matchTitle('Algebra'));
 
-    expect(await findButton(/^Vectors, Geometry, 50:00, /)).toBeOnTheScreen();
+    expect(
+      await findButton(/^Vectors, Linear Algebra, 50:00, /),
+    ).toBeOnTheScreen();
     expect(screen.getAllByText('Vectors')).toHaveLength(1);
   });
 
@@ -227,6 +230,14 @@ describe('Recently Deleted', () => {
     await pressButton('Restore Week 1');
 
     expect(await screen.findByText('Restored to Algebra')).toBeOnTheScreen();
+  });
+
+  it('dismisses the message on a tap', async () => {
+    await pressButton('Restore Week 1');
+
+    fireEvent(await screen.findByText('Restored to Algebra'), 'touchEnd');
+
+    expect(screen.queryByText('Restored to Algebra')).toBeNull();
   });
 
   it('purges a note after confirmation', async () => {

@@ -2,8 +2,8 @@ import {act, screen} from '@testing-library/react-native';
 import {showSheet} from '../../src/components/sheets/sheet';
 import {createElement} from '../../test/item_factories';
 import {matchTitle, openNoteFromLibrary} from '../../test/library';
-import {seedCourse} from '../../test/library_data';
 import {simulateBackground} from '../../test/lifecycle';
+import {seedCourse} from '../../test/playback';
 import {
   openTestRepositories,
   seedNote,
@@ -34,7 +34,7 @@ beforeEach(async () => {
   const {noteId} = seedNote(repositories, {notebookId, title: 'Secret draft'});
   repositories.deletedItems.markDeleted({kind: 'note', id: noteId});
   repositories.notebooks.setLocked(notebookId, true);
-  seedCourse(services, repositories);
+  seedCourse(repositories);
   app = await renderApp(services);
 });
 
@@ -101,7 +101,7 @@ describe('locked content', () => {
     app.services.biometrics.result = 'cancelled';
 
     await openTab('Courses');
-    await pressButton(matchTitle('Geometry'));
+    await pressButton(matchTitle('Linear Algebra'));
     await pressButton(matchTitle('Vectors'));
 
     expect(app.services.biometrics.promptCount).toBe(1);
