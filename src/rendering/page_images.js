@@ -3,6 +3,7 @@ import {getPageRenderer} from './page_renderer';
 import {
   createAreaImage,
   createAreaSurface,
+  evictStrokePath,
   expandToPixels,
 } from './skia_objects';
 import {forEachInTimeSlices} from './time_slicing';
@@ -25,13 +26,15 @@ export async function renderPagePng(
   try {
     const canvas = surface.getCanvas();
     renderer.drawBackground(canvas, content.background);
-    await forEachInTimeSlices(content.items, item =>
+    await forEachInTimeSlices(content.items, item => {
       renderer.drawItems(
         canvas,
         renderer.findItemsInBounds([item], bounds),
         content,
-      ),
-    );
+      );
+      // These records are drawn once, and their paths would push the editor's out of the cache.
+      evictStrokePath(item);
+    });
     const image = surface.makeImageSnapshot();
     const bytes = image.encodeToBytes();
     image.dispose();

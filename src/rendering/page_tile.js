@@ -117,9 +117,7 @@ export class PageTile extends Tile {
     const {draft} = this;
     draft.continueDrawing(deadline);
     if (draft.isComplete()) {
-      const patch = draft.createPatch();
-      this.applyPatches([patch]);
-      patch.image.dispose();
+      this.adoptPatch(draft.createPatch());
       draft.dispose();
       this.draft = null;
     }

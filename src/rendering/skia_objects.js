@@ -107,6 +107,10 @@ export function getStrokePath(stroke) {
   return strokePaths.memo(stroke);
 }
 
+export function evictStrokePath(stroke) {
+  strokePaths.delete(stroke);
+}
+
 // Returns a transparent CPU surface that shows the area bounds at scale pixels per point. Its
 // canvas takes points. The caller disposes it.
 export function createAreaSurface(bounds, scale) {

@@ -118,8 +118,13 @@ export class Tile {
     } finally {
       canvas.restoreToCount(saveCount);
     }
+    this.replaceImage(surface.makeImageSnapshot());
+  }
+
+  // A picture that recorded the previous image keeps its pixels alive for as long as it needs them.
+  replaceImage(image) {
     this.image?.dispose();
-    this.image = surface.makeImageSnapshot();
+    this.image = image;
   }
 
   // Calls drawContent(canvas) to draw, in page points, over the pixels that bounds touches.
@@ -148,6 +153,16 @@ export class Tile {
     );
   }
 
+  // Like applyPatches, but takes ownership of the image, which saves copying a whole tile.
+  adoptPatch(patch) {
+    if (patch.w === TILE_SIZE_PX && patch.h === TILE_SIZE_PX) {
+      this.replaceImage(patch.image);
+    } else {
+      this.applyPatches([patch]);
+      patch.image.dispose();
+    }
+  }
+
   drawImage(canvas, {isOpaque}) {
     const {copyPaint, blendPaint} = getWorkspace();
     canvas.drawImageRectOptions(
@@ -160,9 +175,7 @@ export class Tile {
     );
   }
 
-  // A picture that recorded the image keeps the pixels alive for as long as it needs them.
   dispose() {
-    this.image?.dispose();
-    this.image = null;
+    this.replaceImage(null);
   }
 }
