@@ -6,11 +6,11 @@ import {
 } from 'react-native';
 import {observer} from 'mobx-react';
 import {useHeaderHeight} from '@react-navigation/elements';
-import {SafeAreaView} from 'react-native-safe-area-context';
 import {ClassroomTabBar} from '../../components/classrooms/classroom_tab_bar';
 import {FeedTab} from '../../components/classrooms/feed_tab';
 import {MembersTab} from '../../components/classrooms/members_tab';
 import {useClassroomsQuery} from '../../components/classrooms/use_screen_query';
+import {SafeArea} from '../../components/controls/safe_area';
 import {useStore} from '../../components/hooks/store_context';
 import {createThemedStyles} from '../../components/theme/theme';
 
@@ -58,7 +58,7 @@ export const Classroom = observer(function Classroom({navigation, route}) {
       {!hasHeaderTabs && (
         <ClassroomTabBar selectedTab={tab} onSelect={setTab} />
       )}
-      <SafeAreaView edges={['left', 'right']} style={styles.content}>
+      <SafeArea edges={['left', 'right']} style={styles.content}>
         {tab === 'feed' ? (
           <FeedTab
             classroom={classroom}
@@ -68,7 +68,7 @@ export const Classroom = observer(function Classroom({navigation, route}) {
         ) : (
           <MembersTab classroom={classroom} />
         )}
-      </SafeAreaView>
+      </SafeArea>
     </KeyboardAvoidingView>
   );
 });
