@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {
   openTab,
   PHONE_SIZE,
