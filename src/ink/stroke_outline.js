@@ -12,5 +12,5 @@ export function computeStrokeOutline(points, strokeWidth) {
     const radius = getPointRadius(points[index + 2], strokeWidth);
     builder.addPoint(points[index], points[index + 1], radius);
   }
-  return builder.getOutline().slice();
+  return builder.getOutline();
 }

@@ -1,9 +1,5 @@
 import {StrokePolygon} from './stroke_polygon';
 
-// Largest distance between a point and the curve that rounds it: in page points, and as a
-// fraction of the radius, so that the point stays inside the ink.
-const MAX_ROUNDING_OFFSET = 2;
-const MAX_ROUNDING_RATIO = 0.8;
 // Largest change of radius per unit of length.
 const MAX_RADIUS_SLOPE = 0.5;
 // A shorter segment has no reliable direction. In page points.
@@ -83,18 +79,24 @@ export class StrokeOutlineBuilder {
     this.tip = tip;
     this.spareSegment = previous;
 
-    this.polygon.reserveCapacity();
+    const {polygon} = this;
+    polygon.reserveCapacity();
     const turnCosine = (previous.unitX * dx + previous.unitY * dy) / length;
     if (isFirstSegment) {
       this.addCap(previous, tip, -1);
     } else if (turnCosine > MAX_CORNER_COSINE) {
-      this.addCurve(previous, tip, turnCosine);
+      this.coveredLength = polygon.addCurve(
+        previous,
+        tip,
+        turnCosine,
+        this.coveredLength,
+      );
     } else {
       this.addCorner(previous, tip);
     }
   }
 
-  // Returns the closed polygon as a view that is valid until the next call of any method.
+  // Returns the closed polygon.
   getOutline() {
     const {polygon, tip} = this;
     const {end} = polygon;
@@ -104,7 +106,7 @@ export class StrokeOutlineBuilder {
     if (tip) {
       this.addCap(tip, tip, 1);
     }
-    const outline = polygon.getVertices();
+    const outline = polygon.copyVertices();
     polygon.end = end;
     return outline;
   }
@@ -134,7 +136,7 @@ export class StrokeOutlineBuilder {
       radius: tip.radius - tip.slope * distance,
     };
     this.addCap(splitCircle, tip, 1);
-    const outline = polygon.getVertices().slice();
+    const outline = polygon.copyVertices();
     polygon.clearVertices();
     this.addCap(splitCircle, tip, -1);
     return outline;
@@ -156,27 +158,5 @@ export class StrokeOutlineBuilder {
     this.polygon.addArc('left', point, fromLeft, toLeft, isClockwise);
     this.polygon.addArc('right', point, fromRight, toRight, isClockwise);
     this.coveredLength = 0;
-  }
-
-  // Rounds point with a quadratic Bézier curve that reaches at most the middle of each segment.
-  // From a turn of 60° on, the curve tightens into a corner.
-  addCurve(point, next, turnCosine) {
-    // The chord between the two directions approximates the angle in radians.
-    const turn = turnCosine < 1 ? sqrt(2 - 2 * turnCosine) : 0;
-    let maxOffset = MAX_ROUNDING_RATIO * point.radius;
-    if (maxOffset > MAX_ROUNDING_OFFSET) {
-      maxOffset = MAX_ROUNDING_OFFSET;
-    }
-    if (turnCosine < 0.5) {
-      maxOffset *= 2 * turnCosine;
-    }
-    const maxLength = (8 * maxOffset) / turn;
-    const inLength = point.length;
-    const outLength = next.length;
-    const inReach = (inLength < maxLength ? inLength : maxLength) / 2;
-    const outReach = (outLength < maxLength ? outLength : maxLength) / 2;
-    const hasStart = this.coveredLength + inReach === inLength;
-    this.polygon.addCurve(point, next, inReach, outReach, turn, hasStart);
-    this.coveredLength = outReach;
   }
 }

@@ -1,11 +1,16 @@
 // Largest distance between the polygon and the curve that it approximates, in page points.
 const FLATTENING_TOLERANCE = 0.05;
+// Largest distance between a point and the curve that rounds it: in page points, and as a
+// fraction of the radius, so that the point stays inside the ink.
+const MAX_ROUNDING_OFFSET = 2;
+const MAX_ROUNDING_RATIO = 0.8;
 // Most edges in one half circle or one curve.
 const MAX_STEP_COUNT = 48;
 const MIN_HALF_CIRCLE_STEP_COUNT = 6;
 // Array elements that one join and two caps can add at either end of the buffer.
 const BUFFER_MARGIN = 10 * MAX_STEP_COUNT;
 
+// Hermes interprets this code, so addCurve, which runs per point, calls no function but this one.
 const {sqrt} = Math;
 
 // The vertices of a stroke's outline, in buffer[start..end). The stroke's left side grows at the
@@ -39,9 +44,9 @@ export class StrokePolygon {
     return (this.end - this.start) / 2;
   }
 
-  // Returns a flat x, y view of the buffer.
-  getVertices() {
-    return this.buffer.subarray(this.start, this.end);
+  // Returns a flat x, y Float32Array.
+  copyVertices() {
+    return this.buffer.slice(this.start, this.end);
   }
 
   reserveCapacity() {
@@ -56,12 +61,29 @@ export class StrokePolygon {
     }
   }
 
-  // Adds both sides of the quadratic Bézier curve that starts inReach before point, has point as
-  // its control point and ends outReach along the next segment. turn is in radians. hasStart
-  // tells that the curve's first two vertices are already in the polygon.
-  addCurve(point, next, inReach, outReach, turn, hasStart) {
+  // Rounds point with a quadratic Bézier curve that reaches at most the middle of each segment, and
+  // adds both its sides. The polygon covers coveredLength of the segment that leads to point.
+  // Returns the length that it now covers of the next one.
+  addCurve(point, next, turnCosine, coveredLength) {
     const {x, y, radius, unitX: inX, unitY: inY, slope: inSlope} = point;
     const {unitX: outX, unitY: outY, slope: outSlope} = next;
+    const inLength = point.length;
+    const outLength = next.length;
+
+    // The chord between the two directions approximates the angle in radians.
+    const turn = turnCosine < 1 ? sqrt(2 - 2 * turnCosine) : 0;
+    let maxOffset = MAX_ROUNDING_RATIO * radius;
+    if (maxOffset > MAX_ROUNDING_OFFSET) {
+      maxOffset = MAX_ROUNDING_OFFSET;
+    }
+    // From a turn of 60° on, the curve tightens into a corner.
+    if (turnCosine < 0.5) {
+      maxOffset *= 2 * turnCosine;
+    }
+    const maxLength = (8 * maxOffset) / turn;
+    const inReach = (inLength < maxLength ? inLength : maxLength) / 2;
+    const outReach = (outLength < maxLength ? outLength : maxLength) / 2;
+
     const shorterReach = inReach < outReach ? inReach : outReach;
     const sagitta = ((2 * shorterReach + radius * turn) * turn) / 8;
     let stepCount = 1;
@@ -74,7 +96,9 @@ export class StrokePolygon {
 
     const {buffer} = this;
     let {start, end} = this;
-    for (let step = hasStart ? 1 : 0; step < stepCount; step++) {
+    // The previous curve may have ended where this one starts.
+    const firstStep = coveredLength + inReach === inLength ? 1 : 0;
+    for (let step = firstStep; step < stepCount; step++) {
       // Steps are even in direction, and t is the curve parameter with that tangent.
       const outWeight = step / stepCount;
       const inWeight = 1 - outWeight;
@@ -114,6 +138,7 @@ export class StrokePolygon {
     buffer[--start] = baseX - across * outY;
     this.start = start;
     this.end = end;
+    return outReach;
   }
 
   // Adds to side ('left' or 'right') the arc of a circle between two unit vectors {x, y}.

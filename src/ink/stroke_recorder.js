@@ -40,7 +40,7 @@ export class StrokeRecorder {
     }
   }
 
-  // Returns the polygon of the stroke's newest part, valid until the next call of any method.
+  // Returns the polygon of the stroke's newest part.
   getActiveOutline() {
     const point = this.simplifier.pendingPoint;
     if (!point) {
