@@ -14,6 +14,27 @@ function getPathBounds(path) {
   return {x, y, w: width, h: height};
 }
 
+// A transparent tile. Only the area that has ink is blended onto the screen.
+class LiveTile extends Tile {
+  constructor(position) {
+    super(position);
+    this.inkBounds = null;
+  }
+
+  addPath(path, paint) {
+    const bounds = expandToPixels(getPathBounds(path), this.scale);
+    this.inkBounds = getUnionBounds([bounds, this.inkBounds ?? bounds]);
+    this.updateImage(bounds, canvas => canvas.drawPath(path, paint));
+  }
+
+  drawInk(canvas) {
+    canvas.save();
+    clipToBounds(canvas, this.inkBounds);
+    this.drawImage(canvas, {isOpaque: false});
+    canvas.restore();
+  }
+}
+
 // Draws a StrokeRecorder's stroke. Its finished parts are drawn once onto transparent tiles, so
 // a frame builds one short path however long the stroke is.
 export class LiveStrokeRenderer {
@@ -47,7 +68,7 @@ export class LiveStrokeRenderer {
     if (needsLayer) {
       canvas.saveLayer(getPaint(this.style));
     }
-    this.tiles.forEach(tile => tile.drawImage(canvas, {isOpaque: false}));
+    this.tiles.forEach(tile => tile.drawInk(canvas));
     const paint = needsLayer ? this.getOpaquePaint() : getPaint(this.style);
     canvas.drawPath(path, paint);
     canvas.restoreToCount(saveCount);
@@ -69,12 +90,9 @@ export class LiveStrokeRenderer {
     const bounds = getPathBounds(path);
     listTilePositions(bounds, this.scale).forEach(position => {
       if (!this.tiles.has(position.key)) {
-        this.tiles.set(position.key, new Tile(position));
+        this.tiles.set(position.key, new LiveTile(position));
       }
-      const tile = this.tiles.get(position.key);
-      tile.updateImage(bounds, canvas =>
-        canvas.drawPath(path, this.getOpaquePaint()),
-      );
+      this.tiles.get(position.key).addPath(path, this.getOpaquePaint());
     });
     this.finishedBounds = this.getBoundsWith(path);
     path.dispose();
