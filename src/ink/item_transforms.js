@@ -1,3 +1,4 @@
+import {clampValue} from '../utils/numbers';
 import {getItemBounds, getUnionBounds} from './item_bounds';
 import {PAGE_HEIGHT, PAGE_WIDTH} from './page_size';
 import {quantizePosition} from './stroke_codec';
@@ -11,10 +12,6 @@ export const IDENTITY_TRANSFORM = {
   dx: 0,
   dy: 0,
 };
-
-export function clampValue(value, min, max) {
-  return Math.max(min, Math.min(value, max));
-}
 
 export function getCenter({x, y, w, h}) {
   return {x: x + w / 2, y: y + h / 2};

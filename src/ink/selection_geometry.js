@@ -1,7 +1,7 @@
+import {clampValue} from '../utils/numbers';
 import {getItemBounds, inflateBounds, toElementPoint} from './item_bounds';
 import {
   clampOffsetToPage,
-  clampValue,
   createPointMapper,
   getCenter,
   getItemsBounds,

@@ -1,5 +1,5 @@
+import {clampValue} from '../utils/numbers';
 import {getIntersectionBounds, inflateBounds} from './item_bounds';
-import {clampValue} from './item_transforms';
 import {PAGE_BOUNDS, PAGE_HEIGHT, PAGE_WIDTH} from './page_size';
 
 // Note coordinates are page points from the first page's top left corner, with pages stacked

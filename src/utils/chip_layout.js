@@ -3,9 +3,9 @@ import {
   inflateBounds,
   intersectsBounds,
 } from '../ink/item_bounds';
-import {clampValue} from '../ink/item_transforms';
 import {PAGE_HEIGHT, PAGE_WIDTH} from '../ink/page_size';
 import {getDistance} from '../ink/pointer_track';
+import {clampValue} from './numbers';
 
 // All lengths are page points.
 const PAGE_MARGIN = 8;

@@ -1,3 +1,5 @@
+import {clampValue} from './numbers';
+
 function padTwoDigits(value) {
   return String(value).padStart(2, '0');
 }
@@ -16,5 +18,5 @@ export function formatTimestamp(seconds) {
 // durationSec is null or 0 for live streams and until the player reports it.
 export function getSeekSeconds(seconds, durationSec) {
   const maxSeconds = durationSec ? durationSec - 1 : Infinity;
-  return Math.max(0, Math.min(seconds, maxSeconds));
+  return clampValue(seconds, 0, maxSeconds);
 }

@@ -1,7 +1,6 @@
 import {PixelRatio} from 'react-native';
 import {FilterMode, MipmapMode} from '@shopify/react-native-skia';
 import {
-  clampValue,
   getCenter,
   moveItemsWithinPage,
   transformBox,
@@ -20,6 +19,7 @@ import {measureElementHeight} from '../../rendering/element_layout';
 import {renderSelectionImage} from '../../rendering/page_images';
 import {getPageRenderer} from '../../rendering/page_renderer';
 import {getPaint, toSkiaRect} from '../../rendering/skia_objects';
+import {clampValue} from '../../utils/numbers';
 import {LIGHT_COLORS} from '../theme/palette';
 import {drawSelectionOutline} from './outlines';
 

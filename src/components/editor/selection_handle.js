@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
-import {clampValue} from '../../ink/item_transforms';
 import {toPagePoint} from '../../ink/viewport_geometry';
+import {clampValue} from '../../utils/numbers';
 import {Icon} from '../controls/icon';
 import {TOUCH_TARGET} from '../theme/theme';
 import {FloatingBar} from './floating_bar';

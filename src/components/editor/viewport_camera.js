@@ -3,7 +3,6 @@ import {action, computed, makeObservable, observable} from 'mobx';
 import {ReduceMotion, withDecay} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import {getItemBounds, inflateBounds} from '../../ink/item_bounds';
-import {clampValue} from '../../ink/item_transforms';
 import {
   clampView,
   findPageIndex,
@@ -15,6 +14,7 @@ import {
   PAGE_PITCH,
   revealBounds,
 } from '../../ink/viewport_geometry';
+import {clampValue} from '../../utils/numbers';
 
 // Pages are drawn this many screen points beyond the view.
 export const OVERSCAN = 160;

@@ -1,6 +1,6 @@
 import {getEnv, types} from 'mobx-state-tree';
-import {clampValue} from '../../../ink/item_transforms';
 import {AppError} from '../../../utils/app_error';
+import {clampValue} from '../../../utils/numbers';
 import {Page} from '../Page';
 
 export const MAX_PAGE_COUNT = 500;

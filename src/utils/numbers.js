@@ -1,0 +1,3 @@
+export function clampValue(value, min, max) {
+  return Math.max(min, Math.min(value, max));
+}
