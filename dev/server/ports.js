@@ -1,7 +1,10 @@
 import {once} from 'node:events';
-import {createServer} from 'node:net';
+import {connect, createServer} from 'node:net';
+import {setTimeout} from 'node:timers/promises';
 import {z} from 'zod';
 import {createIntegerSchema, readSettings} from '../../server/settings.js';
+
+const POLL_INTERVAL_MS = 100;
 
 const portSchema = createIntegerSchema(1, 65535);
 
@@ -30,4 +33,22 @@ export async function assertPortFree(settingName, address) {
     );
   }
   await once(server.close(), 'close');
+}
+
+async function isPortListening(address) {
+  const socket = connect(address);
+  try {
+    await once(socket, 'connect');
+    return true;
+  } catch {
+    return false;
+  } finally {
+    socket.destroy();
+  }
+}
+
+export async function waitUntilListening(address) {
+  while (!(await isPortListening(address))) {
+    await setTimeout(POLL_INTERVAL_MS);
+  }
 }

@@ -38,6 +38,10 @@
       #root [dir='rtl'] [style*='text-align: left']:not(input, textarea) {
         text-align: right !important;
       }
+      #loading-notice {
+        margin: auto;
+        font: 16px system-ui;
+      }
       #preview-tools {
         display: flex;
         gap: 12px;
@@ -80,7 +84,9 @@
         </select></label
       >
     </form>
-    <div id="root"></div>
+    <div id="root">
+      <p id="loading-notice">Loading… The first load takes about a minute.</p>
+    </div>
     <script src="/sql.js/sql-wasm.js"></script>
     <script src="/dev/index.bundle?platform=web&dev=true&lazy=false"></script>
   </body>

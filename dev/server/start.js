@@ -4,7 +4,7 @@ import {createRequire} from 'node:module';
 import {networkInterfaces} from 'node:os';
 import fastifyHttpProxy from '@fastify/http-proxy';
 import {createDevApi} from './api/index.js';
-import {assertPortFree, readPorts} from './ports.js';
+import {assertPortFree, readPorts, waitUntilListening} from './ports.js';
 import {buildPreviewServer} from './preview_server.js';
 
 // The first bundle can take minutes on a slow machine.
@@ -36,6 +36,9 @@ async function startPreviewServer({API_PORT, METRO_PORT, PREVIEW_PORT}) {
       rewritePrefix: prefix,
       upstream: `http://localhost:${METRO_PORT}`,
       undici: {headersTimeout: METRO_TIMEOUT_MS},
+      // The page can be opened seconds before Metro listens.
+      preHandler: () =>
+        waitUntilListening({host: 'localhost', port: METRO_PORT}),
     });
   }
   await previewServer.listen(address);
