@@ -43,6 +43,16 @@ describe("an import's notebook", () => {
     expect(getNotebookTitle(store)).toBe('Maths');
   });
 
+  it('is the chosen one when the import finishes while the picker is open', async () => {
+    const {store} = await launchWithPlaylist();
+    const draft = await submitLink(store, PLAYLIST_URL);
+    await draft.queueImport();
+
+    draft.selectNotebook(store.library.createNotebook({title: 'Maths'}));
+
+    expect(getNotebookTitle(store)).toBe('Maths');
+  });
+
   it('stays chosen when the link is shared again offline', async () => {
     const {store, services} = await launchOffline();
     const draft = await submitLink(store, PLAYLIST_URL);

@@ -133,6 +133,9 @@ export const ImportDraft = types
         self.chosen_notebook_id = notebookId;
         if (self.step === 'queued') {
           self.queueImport();
+        } else if (self.step === 'summary') {
+          // The import finished while the notebook picker was open.
+          getRoot(self).courses.setNotebook(self.course_id, notebookId);
         }
       },
 
