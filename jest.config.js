@@ -12,8 +12,6 @@ const APP_TRANSFORMED_PACKAGES = [
   '@dr.pogodin',
 ];
 const NODE_TRANSFORMED_PACKAGES = [
-  'cookie',
-  'content-disposition',
   'file-type',
   'strtok3',
   'token-types',
