@@ -1,5 +1,5 @@
-import {randomBytes} from 'node:crypto';
-import {gzipSync, strToU8} from 'fflate';
+import {createHash} from 'node:crypto';
+import {strToU8} from 'fflate';
 import {
   compressLines,
   decompressLines,
@@ -8,10 +8,17 @@ import {
 const context = {yieldControl() {}};
 
 // Poorly compressible text of 3-byte and 4-byte characters.
-function createLongLine() {
-  return Array.from(randomBytes(40000), byte =>
+function createLongLine(characterCount = 40000) {
+  const bytes = createHash('shake128', {outputLength: characterCount}).digest();
+  return Array.from(bytes, byte =>
     String.fromCodePoint((byte % 2 ? 0x4e00 : 0x1f400) + byte),
   ).join('');
+}
+
+function expectDamaged(bytes) {
+  return expect(
+    decompressLines(context, bytes, () => {}),
+  ).rejects.toMatchObject({code: 'backup_damaged'});
 }
 
 it('keeps lines and characters whole across decompression steps', async () => {
@@ -38,11 +45,14 @@ it('yields between the lines of a large file', async () => {
   expect(events.join(' ')).toMatch(/line( yield)+ line/);
 });
 
-it.each([
-  ['not gzip', strToU8('Lecture notes')],
-  ['truncated', gzipSync(strToU8(createLongLine())).slice(0, -100)],
-])('rejects bytes that are %s as backup_damaged', async (_title, bytes) => {
-  await expect(decompressLines(context, bytes, () => {})).rejects.toMatchObject(
-    {code: 'backup_damaged'},
-  );
+it('rejects bytes that are not gzip', async () => {
+  await expectDamaged(strToU8('Lecture notes'));
+});
+
+it('rejects a file that is truncated at any length', async () => {
+  const bytes = await compressLines(context, [createLongLine(300)]);
+
+  for (let length = 0; length < bytes.length; length++) {
+    await expectDamaged(bytes.subarray(0, length));
+  }
 });
