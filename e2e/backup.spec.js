@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {expect, test} from '@playwright/test';
 import {createImage} from '../test/server/files.js';
+import {queryColumn} from './support/database.js';
 import {
   createAndOpenNote,
   getByTitle,
@@ -50,9 +51,9 @@ async function insertPhoto(page) {
     [...buffer],
   );
   await pressButton(page, 'Image');
-  await expect(
-    page.getByRole('button', {name: 'Edit', exact: true}),
-  ).toBeVisible();
+  await expect
+    .poll(() => queryColumn(page, 'SELECT kind FROM elements'))
+    .toContain('image');
 }
 
 // The element kinds that the sample library lacks.
