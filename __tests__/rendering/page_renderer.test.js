@@ -1,5 +1,5 @@
 import {PAGE_BOUNDS} from '../../src/ink/page_size';
-import {getImagePath} from '../../src/rendering/image_cache';
+import {getImagePath} from '../../src/utils/image_paths';
 import {
   renderPagePng,
   renderSelectionImage,

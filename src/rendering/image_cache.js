@@ -1,18 +1,15 @@
 import {LRUCache} from 'lru-cache';
+import {getImagePath} from '../utils/image_paths';
 import {
   createAreaImage,
   createEncodedImage,
   getImageByteCount,
 } from './skia_objects';
 
-export const IMAGE_DIRECTORY = 'documents/images';
+export {getImagePath, IMAGE_DIRECTORY} from '../utils/image_paths';
+
 const MAX_ENCODED_BYTES = 96 * 1024 * 1024;
 const MAX_DECODED_BYTES = 64 * 1024 * 1024;
-
-// The path, for the files service, of an image element's payload.fileName.
-export function getImagePath(fileName) {
-  return `${IMAGE_DIRECTORY}/${fileName}`;
-}
 
 // Resolves to {bytes, image}, or to null if the file is missing or is not an image. The caller
 // disposes image.
