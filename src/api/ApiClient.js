@@ -1,3 +1,4 @@
+import {runWithAbortTimeout} from '../utils/abort_timeout';
 import {AppError} from '../utils/app_error';
 
 const REQUEST_TIMEOUT_MS = 10000;
@@ -49,41 +50,36 @@ export class ApiClient {
   }
 
   async sendRequest(method, path, {query, body, headers} = {}) {
-    const {status, bodyText} = await this.fetchText(
-      this.buildUrl(path, query),
-      {
-        method,
-        headers: {
-          ...(body && {'Content-Type': 'application/json'}),
-          ...headers,
-        },
-        body: body && JSON.stringify(body),
-      },
+    const {status, bodyText} = await runWithAbortTimeout(
+      REQUEST_TIMEOUT_MS,
+      signal =>
+        this.fetchText(this.buildUrl(path, query), {
+          method,
+          headers: {
+            ...(body && {'Content-Type': 'application/json'}),
+            ...headers,
+          },
+          body: body && JSON.stringify(body),
+          signal,
+        }),
     );
     return parseResponse(status, bodyText);
   }
 
   async fetchText(url, options) {
     const {fetch} = this;
-    const controller = new AbortController();
-    const timeoutId = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
     try {
-      const response = await fetch(url, {
-        ...options,
-        signal: controller.signal,
-      });
+      const response = await fetch(url, options);
       return {status: response.status, bodyText: await response.text()};
     } catch (error) {
       // Expo's fetch does not name an abort AbortError, so the signal decides.
-      const code = controller.signal.aborted
+      const code = options.signal.aborted
         ? 'request_timeout'
         : 'network_unreachable';
       throw new ApiError(
         code,
         `${options.method} request failed: ${error.message}`,
       );
-    } finally {
-      clearTimeout(timeoutId);
     }
   }
 }
