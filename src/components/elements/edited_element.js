@@ -5,7 +5,7 @@ import Svg from 'react-native-svg';
 import {inflateBounds} from '../../ink/item_bounds';
 import {createTextBlock} from '../../rendering/element_layout';
 import {createElementPrimitives} from '../../rendering/element_primitives';
-import {getImagePath} from '../../rendering/image_cache';
+import {getImagePath} from '../../utils/image_paths';
 import {useServices, useStore} from '../hooks/store_context';
 import {LIGHT_COLORS} from '../theme/palette';
 import {ElementTextInput} from './element_text_input';

@@ -1,5 +1,5 @@
 import {MAX_IMAGE_EDGE_PX} from '@scrawlback/common/limits.js';
-import {getImagePath} from '../../rendering/image_cache';
+import {getImagePath} from '../../utils/image_paths';
 
 const FILE_EXTENSIONS = {'image/jpeg': 'jpg', 'image/png': 'png'};
 
