@@ -6,7 +6,8 @@ import {FONT_FILES} from '../server/font_files';
 import {createPreviewCloudStorage} from './cloud_storage';
 import {chooseFile, chooseImages, downloadFile} from './file_dialogs';
 import {BrowserPdfViewer} from './pdf_viewer';
-import {openPersistentDatabase, openPersistentFiles} from './persistence';
+import {openPersistentDatabase} from './persistent_database';
+import {openPersistentFiles} from './persistent_files';
 import {BrowserPointerInput} from './pointer_input';
 
 async function loadFonts() {

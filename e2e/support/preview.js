@@ -20,7 +20,6 @@ export async function openPreview(page, {cloudAccount = randomUUID()} = {}) {
 }
 
 export async function restartPreview(page) {
-  await page.evaluate(() => window.previewServices.database.saveDatabase());
   await page.reload();
   await waitForLaunch(page);
 }
