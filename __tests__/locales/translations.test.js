@@ -27,8 +27,13 @@ it('has the 24 languages that the native projects declare', () => {
 });
 
 describe.each(LANGUAGE_CODES)('%s', languageCode => {
-  const messages = listMessages(LANGUAGES[languageCode].loadMessages());
   const pluralRules = new PluralRules(languageCode);
+  const {pluralCategories} = pluralRules.resolvedOptions();
+  // i18next accepts an optional "zero" form in every language.
+  const messages = listMessages(LANGUAGES[languageCode].loadMessages()).filter(
+    ({pluralCategory}) =>
+      pluralCategory !== 'zero' || pluralCategories.includes('zero'),
+  );
 
   // The form for a single number, such as Arabic's dual, may spell that number out.
   function listPlaceholders(text, pluralCategory) {
@@ -45,7 +50,6 @@ describe.each(LANGUAGE_CODES)('%s', languageCode => {
   }
 
   it('has every key, in exactly the plural forms of its language', () => {
-    const {pluralCategories} = pluralRules.resolvedOptions();
     const expectedKeys = englishMessages.flatMap(({key, pluralCategory}) =>
       pluralCategory
         ? pluralCategories.map(category => `${key}_${category}`)
@@ -87,3 +91,19 @@ it.each([
     expect(i18n.t('settings.seconds', {count})).toBe(expectedText);
   },
 );
+
+it('does not use the Portuguese singular for an empty notebook', () => {
+  const i18n = createI18n();
+
+  activateLanguage(i18n, 'pt');
+
+  expect(i18n.t('library.noteCount', {count: 0})).toBe('Nenhuma nota');
+});
+
+it.each(['ar', 'bn'])('formats %s numbers with Latin digits', languageCode => {
+  const i18n = createI18n();
+
+  activateLanguage(i18n, languageCode);
+
+  expect(i18n.t('settings.seconds', {count: 15})).toContain('15');
+});

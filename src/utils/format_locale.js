@@ -1,5 +1,8 @@
-// Platforms disagree on Arabic's default digits. Video times always use Latin ones, so numbers and
-// dates beside them do too.
+const NATIVE_DIGIT_LANGUAGES = ['ar', 'bn'];
+
+// Video times always use Latin digits, so the numbers and dates beside them do too.
 export function getFormatLocale(languageCode) {
-  return languageCode === 'ar' ? 'ar-u-nu-latn' : languageCode;
+  return NATIVE_DIGIT_LANGUAGES.includes(languageCode)
+    ? `${languageCode}-u-nu-latn`
+    : languageCode;
 }
