@@ -9,6 +9,8 @@ import {buildPreviewServer} from './preview_server.js';
 
 // The first bundle can take minutes on a slow machine.
 const METRO_TIMEOUT_MS = 600000;
+// The bundle, its assets, and the WebSockets of Fast Refresh and of reload commands.
+const METRO_PATH_PREFIXES = ['/dev', '/assets', '/hot', '/message'];
 
 function getLanAddress() {
   const lanInterface = Object.values(networkInterfaces())
@@ -30,11 +32,12 @@ async function startPreviewServer({API_PORT, METRO_PORT, PREVIEW_PORT}) {
   const address = {host: 'localhost', port: PREVIEW_PORT};
   await assertPortFree('PREVIEW_PORT', address);
   const previewServer = buildPreviewServer(`http://127.0.0.1:${API_PORT}`);
-  for (const prefix of ['/dev', '/assets']) {
+  for (const prefix of METRO_PATH_PREFIXES) {
     previewServer.register(fastifyHttpProxy, {
       prefix,
       rewritePrefix: prefix,
       upstream: `http://localhost:${METRO_PORT}`,
+      websocket: true,
       undici: {headersTimeout: METRO_TIMEOUT_MS},
       // The page can be opened seconds before Metro listens.
       preHandler: () =>
