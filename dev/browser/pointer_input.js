@@ -1,5 +1,6 @@
 import {useEffect, useEffectEvent, useRef} from 'react';
 import {View} from 'react-native';
+import {LONG_PRESS_DURATION_MS} from '../../src/ink/input_state_machine';
 import {NEUTRAL_PRESSURE} from '../../src/ink/stroke_points';
 
 const ERASER_BUTTON_MASK = 32;
@@ -53,12 +54,27 @@ function listenToPointers(element, emitInput, signal) {
     if (phase === 'up' || phase === 'cancel') {
       pointerTypes.delete(pointerId);
     }
-    emitInput({pointerId, pointerType, phase, samples});
+    const contactRadius = Math.max(event.width, event.height) / 2;
+    emitInput({pointerId, pointerType, phase, contactRadius, samples});
+  }
+
+  function handleHover(event) {
+    if (event.pointerType === 'pen' && event.buttons === 0) {
+      const {x, y} = getLocalPoint(element, event);
+      emitInput({
+        pointerId: -1,
+        pointerType: 'pen',
+        phase: 'hover',
+        contactRadius: 0,
+        samples: [x, y, 0, event.timeStamp],
+      });
+    }
   }
 
   Object.keys(PHASES).forEach(type =>
     element.addEventListener(type, handlePointerEvent, {signal}),
   );
+  element.addEventListener('pointermove', handleHover, {signal});
 }
 
 // The wheel scrolls. With Ctrl, which is also how a trackpad reports a pinch, it zooms.
@@ -66,24 +82,25 @@ function listenToWheel(element, emitInput, signal) {
   let fingers = null;
   let idleTimer;
 
-  function emitFingers(phase) {
+  function emitFingers(phase, timeMs = performance.now()) {
     [-1, 1].forEach(side =>
       emitInput({
         pointerId: `wheel${side}`,
         pointerType: 'touch',
         phase,
+        contactRadius: 0,
         samples: [
           fingers.x + side * fingers.offset,
           fingers.y,
           NEUTRAL_PRESSURE,
-          performance.now(),
+          timeMs,
         ],
       }),
     );
   }
 
   function liftFingers() {
-    emitFingers('cancel');
+    emitFingers('up');
     fingers = null;
   }
 
@@ -94,7 +111,8 @@ function listenToWheel(element, emitInput, signal) {
         ...getLocalPoint(element, event),
         offset: event.ctrlKey ? ZOOM_FINGER_OFFSET : SCROLL_FINGER_OFFSET,
       };
-      emitFingers('down');
+      // Backdated, so that a short scroll is not a two-finger tap.
+      emitFingers('down', performance.now() - LONG_PRESS_DURATION_MS);
     }
     if (event.ctrlKey) {
       fingers.offset *= Math.exp(-event.deltaY * ZOOM_PER_WHEEL_PIXEL);
