@@ -1,6 +1,7 @@
 import {createReadStream} from 'node:fs';
 import {stat} from 'node:fs/promises';
 import {Readable} from 'node:stream';
+import {MAX_ATTACHMENT_BYTES} from '@scrawlback/common/limits.js';
 import {fileTypeFromFile} from 'file-type';
 import sharp from 'sharp';
 import {ApiError} from '../api_error.js';
@@ -8,6 +9,8 @@ import {ApiError} from '../api_error.js';
 export const THUMBNAIL_CONTENT_TYPE = 'image/jpeg';
 const THUMBNAIL_EDGE_PIXELS = 640;
 const MAX_IMAGE_PIXELS = 64_000_000;
+// Below the limit, because an encoded size is only roughly proportional to the pixel count.
+const SCALED_IMAGE_TARGET_BYTES = MAX_ATTACHMENT_BYTES * 0.8;
 const MAX_FILE_NAME_LENGTH = 120;
 
 const ENCODING_BY_CONTENT_TYPE = {
@@ -19,6 +22,21 @@ const ENCODING_BY_CONTENT_TYPE = {
 // Each file is read for one request only, and the cache would keep deleted files open.
 sharp.cache(false);
 
+// Re-encoding can enlarge a file, so the image is scaled down until it fits MAX_ATTACHMENT_BYTES.
+async function encodeWithinLimit(image) {
+  let output = await image.toBuffer({resolveWithObject: true});
+  while (output.info.size > MAX_ATTACHMENT_BYTES) {
+    const {width, height, size} = output.info;
+    const scale = Math.sqrt(SCALED_IMAGE_TARGET_BYTES / size);
+    const edgePixels = Math.floor(Math.max(width, height) * scale);
+    output = await image
+      .clone()
+      .resize(edgePixels, edgePixels, {fit: 'inside'})
+      .toBuffer({resolveWithObject: true});
+  }
+  return output;
+}
+
 // sharp writes no metadata unless asked to, so re-encoding removes EXIF, GPS and XMP data.
 async function encodeImage(path, {format, options}) {
   const image = sharp(path, {
@@ -27,10 +45,7 @@ async function encodeImage(path, {format, options}) {
   });
   try {
     return await Promise.all([
-      image
-        .clone()
-        .toFormat(format, options)
-        .toBuffer({resolveWithObject: true}),
+      encodeWithinLimit(image.clone().toFormat(format, options)),
       image
         .clone()
         .resize(THUMBNAIL_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS, {

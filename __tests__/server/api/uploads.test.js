@@ -2,7 +2,12 @@ import {STORAGE_QUOTA_BYTES} from '@scrawlback/common/limits.js';
 import sharp from 'sharp';
 import {createFileForm} from '../../../test/server/api_client.js';
 import {describeApi, expectError} from '../../../test/server/api_suite.js';
-import {createImage, createPdf, createPng} from '../../../test/server/files.js';
+import {
+  createImage,
+  createNoiseImage,
+  createPdf,
+  createPng,
+} from '../../../test/server/files.js';
 
 const TEN_MEGABYTES = 10 * 1024 * 1024;
 
@@ -64,6 +69,18 @@ describeApi('uploads', api => {
       );
     },
   );
+
+  it('scales down an image that re-encoding would enlarge beyond 10 MB', async () => {
+    const content = await createNoiseImage(6000, 3000)
+      .jpeg({quality: 55})
+      .toBuffer();
+
+    const upload = await user.uploadFile(content);
+
+    expect(upload.bytes).toBeLessThanOrEqual(TEN_MEGABYTES);
+    expect(upload.width).toBeLessThan(6000);
+    expect(upload.width / upload.height).toBeCloseTo(2);
+  });
 
   it.each(['jpeg', 'png', 'webp'])(
     'types %s content as an image, whatever its name',
