@@ -1,7 +1,7 @@
 import {getEnv, getRoot, types} from 'mobx-state-tree';
 import {listRecoveryCopyIds} from '../database/recovery_copies';
-import {getImagePath, IMAGE_DIRECTORY} from '../rendering/image_cache';
 import {AppError} from '../utils/app_error';
+import {getImagePath, IMAGE_DIRECTORY} from '../utils/image_paths';
 import {parseName} from '../utils/names';
 import {FolderTree} from './models/FolderTree';
 import {LibrarySearch} from './models/LibrarySearch';
