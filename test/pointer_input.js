@@ -19,12 +19,13 @@ export function getViewport() {
 }
 
 // Puts a pointer down and returns {movePointer(...points), liftPointer(phase?, delayMs?)}.
-// delayMs is the time until the next pointer event.
-export function pressPointer(point, {pointerType = 'pen', pageIndex = 0} = {}) {
-  const {camera} = getViewport();
+// delayMs is the time until the next pointer event. The path is fixed to the screen as view shows
+// it, even if the page scrolls.
+export function pressPointer(
+  point,
+  {pointerType = 'pen', pageIndex = 0, view = getViewport().camera.view} = {},
+) {
   const pointerId = ++pointerCount;
-  // A pointer's path is fixed to the screen, even if it scrolls the page.
-  const {view} = camera;
   let lastPoint = point;
 
   function sendPoints(phase, points) {
@@ -55,7 +56,7 @@ export function pressPointer(point, {pointerType = 'pen', pageIndex = 0} = {}) {
   };
 }
 
-// Drags through points with the active tool. options is {pointerType, pageIndex}.
+// Drags through points with the active tool. options are pressPointer's.
 export async function drawStroke([firstPoint, ...otherPoints], options) {
   await screen.findByTestId('pointer-input', {includeHiddenElements: true});
   const pointer = pressPointer(firstPoint, options);

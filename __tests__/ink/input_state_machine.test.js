@@ -1,132 +1,4 @@
-import {InputStateMachine} from '../../src/ink/input_state_machine';
-
-// Records the finished strokes as lists of [x, y, pressure].
-function createInput({canFingerDraw = false, ...overrides} = {}) {
-  const strokes = [];
-  let samples = [];
-  let timeMs = 0;
-  let pointerCount = 0;
-  const handler = {
-    canDraw: pointerType => pointerType !== 'touch' || canFingerDraw,
-    beginDrawing: (_, sample) => (samples = [sample]),
-    continueDrawing: newSamples => samples.push(...newSamples),
-    finishDrawing: () =>
-      strokes.push(samples.map(({x, y, pressure}) => [x, y, pressure])),
-    cancelDrawing: jest.fn(),
-    handleTap: jest.fn(() => false),
-    handleLongPress: jest.fn(() => false),
-    handleTwoFingerDoubleTap: jest.fn(),
-    moveViewport: jest.fn(),
-    releaseViewport: jest.fn(),
-    stopViewport: () => false,
-    ...overrides,
-  };
-  const machine = new InputStateMachine(handler);
-
-  function pressPointer(pointerType, startX, startY) {
-    const pointerId = ++pointerCount;
-    let position = [startX, startY];
-
-    function sendEvent(phase, pressure = 0.5) {
-      timeMs += 10;
-      machine.handlePointerInput({
-        pointerId,
-        pointerType,
-        phase,
-        samples: [...position, pressure, timeMs],
-      });
-    }
-
-    sendEvent('down');
-    return {
-      moveTo(x, y) {
-        position = [x, y];
-        sendEvent('move');
-      },
-      liftPointer: (phase = 'up') => sendEvent(phase, 0),
-    };
-  }
-
-  function advanceTime(durationMs) {
-    timeMs += durationMs;
-  }
-
-  return {machine, handler, strokes, pressPointer, advanceTime};
-}
-
-const PEN_STROKE = [
-  [10, 10, 0.5],
-  [40, 10, 0.5],
-  [70, 10, 0.5],
-  [70, 10, 0.5],
-];
-
-describe.each([false, true])('a palm, with canFingerDraw %s', canFingerDraw => {
-  it('that lands before the stylus leaves one unbroken stroke and no scrolling', () => {
-    const {pressPointer, strokes, handler} = createInput({canFingerDraw});
-
-    const palm = pressPointer('touch', 300, 300);
-    const pen = pressPointer('pen', 10, 10);
-    pen.moveTo(40, 10);
-    palm.moveTo(380, 340);
-    pen.moveTo(70, 10);
-    pen.liftPointer();
-    palm.moveTo(200, 400);
-    palm.liftPointer();
-
-    expect(strokes).toEqual([PEN_STROKE]);
-    expect(handler.moveViewport).not.toHaveBeenCalled();
-  });
-
-  it('that lands and lifts during a stroke leaves it unbroken, with no scrolling', () => {
-    const {pressPointer, strokes, handler} = createInput({canFingerDraw});
-
-    const pen = pressPointer('pen', 10, 10);
-    pen.moveTo(40, 10);
-    const palm = pressPointer('touch', 300, 300);
-    palm.moveTo(380, 340);
-    palm.liftPointer();
-    pen.moveTo(70, 10);
-    pen.liftPointer();
-
-    expect(strokes).toEqual([PEN_STROKE]);
-    expect(handler.moveViewport).not.toHaveBeenCalled();
-  });
-
-  it('that lands just after the stylus lifts is ignored', () => {
-    const {pressPointer, strokes, handler} = createInput({canFingerDraw});
-    pressPointer('pen', 10, 10).liftPointer();
-
-    const palm = pressPointer('touch', 300, 300);
-    palm.moveTo(380, 340);
-    palm.liftPointer();
-
-    expect(strokes).toHaveLength(1);
-    expect(handler.moveViewport).not.toHaveBeenCalled();
-  });
-
-  it('that rests leaves no dot when the gesture is interrupted', () => {
-    const {pressPointer, strokes, machine} = createInput({canFingerDraw});
-    pressPointer('touch', 300, 300);
-
-    machine.interruptGesture();
-
-    expect(strokes).toEqual([]);
-  });
-
-  it('that rests and lifts is neither ink nor a tap', () => {
-    const {pressPointer, strokes, handler, advanceTime} = createInput({
-      canFingerDraw,
-    });
-
-    const palm = pressPointer('touch', 300, 300);
-    advanceTime(2000);
-    palm.liftPointer();
-
-    expect(strokes).toEqual([]);
-    expect(handler.handleTap).not.toHaveBeenCalled();
-  });
-});
+import {createInput} from '../../test/input_state_machine';
 
 describe('a stylus', () => {
   it('leaves a dot with its pressure at a tap', () => {
@@ -173,8 +45,9 @@ describe('a stylus', () => {
   });
 
   it('ends a finger’s scrolling without momentum', () => {
-    const {pressPointer, handler} = createInput();
+    const {pressPointer, handler, advanceTime} = createInput();
     pressPointer('touch', 300, 300).moveTo(300, 200);
+    advanceTime(1000);
 
     pressPointer('pen', 10, 10);
 

@@ -1,8 +1,9 @@
+import {PalmDetector} from './palm_detector';
 import {getDistance, parseSamples, PointerTrack} from './pointer_track';
 
 export const LONG_PRESS_DURATION_MS = 500;
-// A touch that lands this soon after the stylus lifts is treated as the palm.
-const PALM_GUARD_MS = 250;
+// Scrolling by a palm is reverted within this time. Later, the user aims at the scrolled page.
+const REVERT_TIMEOUT_MS = 500;
 const RESTING_DURATION_MS = 1000;
 const DOUBLE_TAP_INTERVAL_MS = 400;
 const NO_VELOCITY = {x: 0, y: 0};
@@ -32,21 +33,25 @@ function measureTracks(tracks) {
 //   handleTap(point, pointerType), handleLongPress(point, pointerType): return whether they used it
 //   handleTwoFingerDoubleTap()
 //   moveViewport({from, to, zoomFactor}), releaseViewport(velocity)
+//   revertViewport(): returns to the view from before the gesture
 //   stopViewport(): ends momentum, and returns whether there was any
 export class InputStateMachine {
   constructor(handler) {
     this.handler = handler;
+    this.palmDetector = new PalmDetector();
     this.state = 'idle';
     // The active pointers by id.
     this.tracks = new Map();
     this.canTap = false;
     this.lastMeasurement = null;
-    this.stylusUpTimeMs = -Infinity;
+    this.navigationStartTimeMs = -Infinity;
     this.twoFingerTapTimeMs = -Infinity;
   }
 
-  handlePointerInput({pointerId, pointerType, phase, samples: values}) {
-    const samples = parseSamples(values);
+  handlePointerInput(event) {
+    const {pointerId, pointerType, phase} = event;
+    const samples = parseSamples(event.samples);
+    this.rejectPalms(event, samples.at(-1));
     if (phase === 'down') {
       this.handleDown(pointerId, new PointerTrack(pointerType, samples.at(-1)));
       return;
@@ -57,17 +62,18 @@ export class InputStateMachine {
     }
     if (phase === 'move') {
       this.handleMove(track, samples);
-      return;
-    }
-    if (phase === 'up') {
+    } else if (phase === 'cancel') {
+      // A cancelled stylus was still writing.
+      this.endGesture({keepsDrawing: true});
+    } else if (phase === 'up') {
       // A lifting stylus reports no pressure, which would shrink a dot to almost nothing.
       const {pressure} = track.lastSample;
       this.handleMove(
         track,
         samples.map(sample => ({...sample, pressure})),
       );
+      this.handleUp(pointerId, track);
     }
-    this.handleEnd(pointerId, phase === 'cancel');
   }
 
   // Call it LONG_PRESS_DURATION_MS after the latest pointer went down.
@@ -90,6 +96,7 @@ export class InputStateMachine {
         track => !track.isTouch || track.hasMoved,
       ),
     });
+    this.palmDetector.clearTouches();
   }
 
   listTracks() {
@@ -100,21 +107,45 @@ export class InputStateMachine {
     return this.canTap && !track.hasMoved;
   }
 
+  // The system cancels a touch that it takes for a palm.
+  rejectPalms(event, sample) {
+    this.palmDetector.recordPointer(event, sample);
+    for (const [pointerId, track] of this.tracks) {
+      const isCancelledTouch =
+        track.isTouch &&
+        pointerId === event.pointerId &&
+        event.phase === 'cancel';
+      if (isCancelledTouch || this.palmDetector.isPalm(pointerId)) {
+        this.rejectTouch(pointerId, (sample ?? track.lastSample).timeMs);
+      }
+    }
+  }
+
+  // Discards the ink and the scrolling of an active touch.
+  rejectTouch(pointerId, timeMs) {
+    if (
+      this.state === 'navigating' &&
+      timeMs - this.navigationStartTimeMs < REVERT_TIMEOUT_MS
+    ) {
+      this.state = 'pressing';
+      this.handler.revertViewport();
+    }
+    if (this.tracks.size > 1) {
+      this.removeSecondFinger(pointerId);
+    } else {
+      this.endGesture({keepsDrawing: false});
+    }
+  }
+
   handleDown(pointerId, track) {
     if (this.tracks.has(pointerId)) {
       this.interruptGesture();
     }
     const hasActiveStylus = this.listTracks().some(other => !other.isTouch);
     if (!track.isTouch) {
-      // Any touch that is already down is the palm.
       this.endGesture({keepsDrawing: hasActiveStylus});
       this.beginGesture(pointerId, track);
-      return;
-    }
-    const isPalm =
-      hasActiveStylus ||
-      track.firstSample.timeMs - this.stylusUpTimeMs < PALM_GUARD_MS;
-    if (!isPalm) {
+    } else if (!hasActiveStylus && !this.palmDetector.isPalm(pointerId)) {
       this.addFinger(pointerId, track);
     }
   }
@@ -158,6 +189,11 @@ export class InputStateMachine {
     this.lastMeasurement = measureTracks(this.listTracks());
   }
 
+  removeSecondFinger(pointerId) {
+    this.tracks.delete(pointerId);
+    this.lastMeasurement = measureTracks(this.listTracks());
+  }
+
   handleMove(track, samples) {
     samples.forEach(sample => track.addSample(sample));
     if (this.state === 'drawing') {
@@ -167,8 +203,9 @@ export class InputStateMachine {
     const previous = this.lastMeasurement;
     const current = measureTracks(this.listTracks());
     this.lastMeasurement = current;
-    if (track.isDragging) {
+    if (track.isDragging && this.state === 'pressing') {
       this.state = 'navigating';
+      this.navigationStartTimeMs = track.lastSample.timeMs;
     }
     if (this.state === 'navigating') {
       this.handler.moveViewport({
@@ -196,22 +233,10 @@ export class InputStateMachine {
     }
   }
 
-  handleEnd(pointerId, isCancelled) {
-    const track = this.tracks.get(pointerId);
+  handleUp(pointerId, track) {
     if (this.tracks.size > 1) {
-      if (!isCancelled) {
-        this.detectTwoFingerTap(track.lastSample.timeMs);
-      }
-      this.tracks.delete(pointerId);
-      this.lastMeasurement = measureTracks(this.listTracks());
-      return;
-    }
-    if (!track.isTouch && this.state === 'drawing') {
-      this.stylusUpTimeMs = track.lastSample.timeMs;
-    }
-    if (isCancelled) {
-      // The system cancels a touch that it takes for a palm. A cancelled stylus was still writing.
-      this.endGesture({keepsDrawing: !track.isTouch});
+      this.detectTwoFingerTap(track.lastSample.timeMs);
+      this.removeSecondFinger(pointerId);
       return;
     }
     const isTap =

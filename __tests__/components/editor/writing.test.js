@@ -62,6 +62,19 @@ describe('writing', () => {
     expect(editor.current_page.strokes).toHaveLength(2);
   });
 
+  it('lands where the pen aimed after the palm slid the page', async () => {
+    const {editor, store} = await renderViewport();
+    store.tools.recordStylusUse();
+    const {camera} = getViewport();
+    const expectedView = camera.view;
+    pressPointer([300, 400], {pointerType: 'touch'}).movePointer([300, 350]);
+
+    await drawStroke(LINE, {view: expectedView});
+
+    expect(camera.view).toEqual(expectedView);
+    expect(editor.last_pen_position).toMatchObject({x: 300, y: 100});
+  });
+
   it('erases with the eraser end while the pen is selected, visibly before it lifts', async () => {
     const {editor} = await renderViewport({items: [createStroke(LINE)]});
 

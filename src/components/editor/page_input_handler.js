@@ -216,6 +216,10 @@ export class PageInputHandler {
     }
   }
 
+  revertViewport() {
+    this.camera.revertGesture();
+  }
+
   stopViewport() {
     return this.camera.stopMomentum();
   }

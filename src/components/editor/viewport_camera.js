@@ -188,6 +188,10 @@ export class ViewportCamera {
     }
   }
 
+  revertGesture() {
+    this.jumpToView(this.restingView);
+  }
+
   startMomentum(axis, pointerVelocity) {
     const finishAxis = value => this.finishMomentum(axis, value);
     const sharedValue = this.sharedView[axis];

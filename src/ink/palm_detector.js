@@ -1,0 +1,99 @@
+import {getDistance} from './pointer_track';
+
+// Lengths are in screen points. An iPad reports a radius of up to about 65 for a flat finger, and
+// over 100 for the side of a hand.
+const MAX_FINGER_RADIUS = 70;
+// The contacts of one hand, such as its heel and its little finger, are within this distance.
+const HAND_RADIUS = 200;
+const MAX_PALM_OFFSET = 500;
+const DEFAULT_PALM_OFFSET = {x: 0, y: 250};
+// A touch that lands this soon after a stylus sample is the palm.
+const STYLUS_GUARD_MS = 250;
+// A hovering stylus reports continuously, and no event ends the hover.
+const HOVER_TIMEOUT_MS = 150;
+
+// Classifies touches as palms by their size, their timing and their position relative to the stylus
+// and to other palms. A palm stays one until it lifts.
+export class PalmDetector {
+  constructor() {
+    // {firstSample, lastSample, isPalm} by pointer id, for every touch that is down.
+    this.touches = new Map();
+    this.stylusTimeMs = -Infinity;
+    this.hoverSample = null;
+    // From the stylus's tip to the palm during the latest stroke, so it suits either hand.
+    this.palmOffset = DEFAULT_PALM_OFFSET;
+  }
+
+  isPalm(pointerId) {
+    return this.touches.get(pointerId)?.isPalm ?? false;
+  }
+
+  // sample is the event's last. Only a cancellation can lack one.
+  recordPointer(event, sample) {
+    if (event.phase === 'hover') {
+      this.hoverSample = sample;
+      this.classifyByPosition(sample.timeMs);
+    } else if (event.pointerType === 'touch') {
+      this.recordTouch(event, sample);
+    } else if (sample) {
+      this.recordStylus(sample);
+    }
+  }
+
+  clearTouches() {
+    this.touches.clear();
+  }
+
+  recordTouch({pointerId, phase, contactRadius}, sample) {
+    if (phase === 'down') {
+      this.touches.set(pointerId, {
+        firstSample: sample,
+        isPalm: sample.timeMs - this.stylusTimeMs < STYLUS_GUARD_MS,
+      });
+    } else if (phase !== 'move') {
+      this.touches.delete(pointerId);
+    }
+    const touch = this.touches.get(pointerId);
+    if (touch) {
+      touch.lastSample = sample;
+      touch.isPalm ||= contactRadius > MAX_FINGER_RADIUS;
+      this.classifyByPosition(sample.timeMs);
+    }
+  }
+
+  recordStylus(sample) {
+    this.stylusTimeMs = sample.timeMs;
+    for (const touch of this.touches.values()) {
+      const {x, y} = touch.lastSample;
+      if (getDistance(sample, {x, y}) < MAX_PALM_OFFSET) {
+        touch.isPalm = true;
+        this.palmOffset = {x: x - sample.x, y: y - sample.y};
+      }
+    }
+  }
+
+  // The palms that are down, and the point at which a hovering stylus's palm is expected.
+  listPalmPoints(timeMs) {
+    const {hoverSample, palmOffset} = this;
+    const points = [...this.touches.values()]
+      .filter(touch => touch.isPalm)
+      .map(touch => touch.lastSample);
+    if (hoverSample && timeMs - hoverSample.timeMs < HOVER_TIMEOUT_MS) {
+      points.push({
+        x: hoverSample.x + palmOffset.x,
+        y: hoverSample.y + palmOffset.y,
+      });
+    }
+    return points;
+  }
+
+  // Uses where a touch landed, so that a finger can scroll past the palm.
+  classifyByPosition(timeMs) {
+    const palmPoints = this.listPalmPoints(timeMs);
+    for (const touch of this.touches.values()) {
+      touch.isPalm ||= palmPoints.some(
+        point => getDistance(point, touch.firstSample) < HAND_RADIUS,
+      );
+    }
+  }
+}
