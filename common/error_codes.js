@@ -38,6 +38,7 @@ export const STATUS_BY_ERROR_CODE = {
   owner_cannot_leave: 403,
   classroom_not_found: 404,
   invite_code_not_found: 404,
+  post_deleted: 410,
 
   file_too_large: 413,
   unsupported_file_type: 415,

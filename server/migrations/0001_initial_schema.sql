@@ -60,12 +60,21 @@ CREATE TABLE posts (
   -- No cascade: each post of a deleted account needs a row in post_deletions.
   author_id uuid NOT NULL REFERENCES accounts,
   text text NOT NULL,
-  idempotency_key text,
   -- Read after the classroom's lock is acquired, so that times follow feed_version.
   created_at timestamptz NOT NULL DEFAULT clock_timestamp(),
-  UNIQUE (classroom_id, feed_version),
-  UNIQUE (author_id, classroom_id, idempotency_key)
+  UNIQUE (classroom_id, feed_version)
 );
+CREATE INDEX ON posts (author_id);
+
+CREATE TABLE idempotency_keys (
+  author_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
+  classroom_id uuid NOT NULL REFERENCES classrooms ON DELETE CASCADE,
+  key text NOT NULL,
+  -- No foreign key: the row outlives its post, so that a retry cannot create a deleted post again.
+  post_id uuid NOT NULL,
+  PRIMARY KEY (author_id, classroom_id, key)
+);
+CREATE INDEX ON idempotency_keys (classroom_id);
 
 CREATE TABLE post_deletions (
   classroom_id uuid NOT NULL REFERENCES classrooms ON DELETE CASCADE,

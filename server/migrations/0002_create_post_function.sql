@@ -12,6 +12,7 @@ CREATE FUNCTION create_post(
   OUT post post_details
 ) LANGUAGE plpgsql AS $$
 DECLARE
+  earlier_post_id uuid;
   upload_count integer;
   new_version integer;
   new_post_id uuid;
@@ -25,11 +26,15 @@ BEGIN
     RETURN;
   END IF;
 
-  SELECT * INTO post FROM post_details
+  SELECT post_id INTO earlier_post_id FROM idempotency_keys
   WHERE classroom_id = draft_classroom_id
     AND author_id = draft_author_id
-    AND idempotency_key = draft_idempotency_key;
+    AND key = draft_idempotency_key;
   IF FOUND THEN
+    SELECT * INTO post FROM post_details WHERE id = earlier_post_id;
+    IF NOT FOUND THEN
+      error_code := 'post_deleted';
+    END IF;
     RETURN;
   END IF;
 
@@ -47,9 +52,14 @@ BEGIN
   UPDATE classrooms SET feed_version = feed_version + 1 WHERE id = draft_classroom_id
   RETURNING feed_version INTO new_version;
 
-  INSERT INTO posts (classroom_id, feed_version, author_id, text, idempotency_key)
-  VALUES (draft_classroom_id, new_version, draft_author_id, draft_text, draft_idempotency_key)
+  INSERT INTO posts (classroom_id, feed_version, author_id, text)
+  VALUES (draft_classroom_id, new_version, draft_author_id, draft_text)
   RETURNING id INTO new_post_id;
+
+  IF draft_idempotency_key IS NOT NULL THEN
+    INSERT INTO idempotency_keys (author_id, classroom_id, key, post_id)
+    VALUES (draft_author_id, draft_classroom_id, draft_idempotency_key, new_post_id);
+  END IF;
 
   UPDATE media SET post_id = new_post_id, position = array_position(draft_media_ids, id)
   WHERE id = ANY(draft_media_ids);

@@ -17,6 +17,7 @@ import {noContentResponse} from '../schemas/shared.js';
 
 const MESSAGE_BY_ERROR_CODE = {
   not_a_member: 'The membership ended before the post was stored',
+  post_deleted: 'The post created with this Idempotency-Key has been deleted',
   attachment_invalid:
     'Each attachment must be a distinct upload of this account that is neither attached nor expired',
 };

@@ -17,12 +17,13 @@ describeApi('creating a post', api => {
     );
   }
 
-  async function expectRefusal(body, {status, ...error}) {
+  async function expectRefusal(body, {status, ...error}, headers) {
     const feedBefore = await owner.readFeed(classroom);
 
     const response = await member.sendRequest(
       `POST /classrooms/${classroom.id}/posts`,
       body,
+      headers,
     );
 
     expect(response).toMatchObject({status, body: error});
@@ -193,6 +194,38 @@ describeApi('creating a post', api => {
       await owner.createPost(classroom, {text: 'Second'}, IDEMPOTENCY_HEADERS);
 
       expect((await owner.readFeed(classroom)).posts).toHaveLength(2);
+    });
+
+    it('refuses to repeat a post that the owner deleted', async () => {
+      const body = {text: 'Hello'};
+      const post = await member.createPost(
+        classroom,
+        body,
+        IDEMPOTENCY_HEADERS,
+      );
+      await owner.fetchBody(`DELETE /posts/${post.id}`);
+
+      await expectRefusal(
+        body,
+        {status: 410, code: 'post_deleted'},
+        IDEMPOTENCY_HEADERS,
+      );
+    });
+
+    it('leaves the key of a refused post usable', async () => {
+      await expectRefusal(
+        {attachments: [{url: `/media/${randomUUID()}`}]},
+        {status: 422, code: 'attachment_invalid'},
+        IDEMPOTENCY_HEADERS,
+      );
+
+      const post = await member.createPost(
+        classroom,
+        {text: 'Hello'},
+        IDEMPOTENCY_HEADERS,
+      );
+
+      expect((await owner.readFeed(classroom)).posts).toEqual([post]);
     });
 
     it('refuses a key of 129 characters', async () => {

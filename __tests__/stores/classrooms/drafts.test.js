@@ -134,6 +134,48 @@ describe('sending', () => {
   });
 });
 
+describe('a post that was deleted after its response was lost', () => {
+  let draft;
+
+  beforeEach(async () => {
+    draft = await sendWithFailure('lost_response', {
+      text: 'First',
+      imageCount: 1,
+    });
+    const [post] = await pollFeed(owner, classroom);
+    await owner.store.classrooms.deletePost(post);
+  });
+
+  it('is not created again by a retry', async () => {
+    await draft.sendPost();
+
+    expect(await pollFeed(owner, classroom)).toEqual([]);
+  });
+
+  it('ends the retry with the reason, and keeps the draft', async () => {
+    await draft.sendPost();
+
+    expect(draft.failure.error.code).toBe('post_deleted');
+    expect(draft.text).toBe('First');
+  });
+
+  it('can be sent as a new post once the deletion has been reported', async () => {
+    await draft.sendPost();
+
+    await draft.sendPost();
+
+    expect(await pollPostTexts(owner, classroom)).toEqual(['First']);
+  });
+
+  it('does not affect sending a changed draft', async () => {
+    draft.setText('Second');
+
+    await draft.sendPost();
+
+    expect(await pollPostTexts(owner, classroom)).toEqual(['Second']);
+  });
+});
+
 describe('cancelling', () => {
   it('keeps the draft, and reports no failure, when an upload is cancelled', async () => {
     const draft = await fillDraft(member, classroom, {

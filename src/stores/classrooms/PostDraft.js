@@ -21,7 +21,8 @@ export const PostDraft = types
     // Each is {path, file_name, mime_type, notebook_id}. notebook_id is null for a photo.
     attachments: types.array(types.frozen()),
     upload_urls_by_path: types.map(types.string),
-    idempotency_key: types.string,
+    // Gives two posts with equal content different idempotency keys.
+    nonce: types.string,
   })
   .volatile(() => ({
     // The running task, 'attach' or 'send', with its progress from 0 to 1.
@@ -209,9 +210,12 @@ export const PostDraft = types
       recordUpload(path, url) {
         self.upload_urls_by_path.set(path, url);
       },
-      resetAttempt() {
+      clearUploads() {
         self.upload_urls_by_path.clear();
-        self.idempotency_key = crypto.createUuid();
+      },
+      startNewPost() {
+        self.clearUploads();
+        self.nonce = crypto.createUuid();
       },
       // Keeps what the user typed while the post was being sent.
       clearSentContent(sentText) {
@@ -219,7 +223,7 @@ export const PostDraft = types
           self.text = self.text.slice(sentText.length).trimStart();
         }
         self.attachments.clear();
-        self.resetAttempt();
+        self.startNewPost();
         return deletePath(getDraftDirectory(classroomId));
       },
     };

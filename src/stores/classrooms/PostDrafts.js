@@ -37,7 +37,7 @@ export const PostDrafts = types
           if (!self.getDraft(classroomId)) {
             self.drafts_by_classroom_id.put({
               classroom_id: classroomId,
-              idempotency_key: crypto.createUuid(),
+              nonce: crypto.createUuid(),
             });
           }
         }

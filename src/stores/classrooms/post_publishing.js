@@ -1,3 +1,5 @@
+import {getEnv} from 'mobx-state-tree';
+
 async function uploadAttachments(draft, api, signal) {
   const attachments = [...draft.attachments];
   const uploads = [];
@@ -18,42 +20,40 @@ async function uploadAttachments(draft, api, signal) {
   return uploads;
 }
 
-async function uploadAndCreatePost(draft, api, text, signal) {
-  const attachments = await uploadAttachments(draft, api, signal);
-  return api.createPost(
-    draft.classroom_id,
-    {text, attachments},
-    draft.idempotency_key,
-  );
-}
-
-function matchesDraft(post, draft, text) {
-  return (
-    post.text === text &&
-    post.attachments.length === draft.attachments.length &&
-    draft.attachments.every(
-      ({path}, index) =>
-        draft.upload_urls_by_path.get(path) === post.attachments[index].url,
-    )
-  );
+// Sending the same content again is a retry. Changed content is a new post, because classmates may
+// have read the one whose response was lost.
+function computeIdempotencyKey(draft, text) {
+  const paths = draft.attachments.map(attachment => attachment.path);
+  const content = JSON.stringify([draft.nonce, text, paths]);
+  return getEnv(draft).crypto.computeSha256(new TextEncoder().encode(content));
 }
 
 // Resolves to the one post that holds the draft's content, whatever earlier attempts stored.
 // signal cancels the uploads.
 export async function createPostFromDraft(draft, api, text, signal) {
-  try {
-    const post = await uploadAndCreatePost(draft, api, text, signal);
-    // Any other post came from an attempt whose response was lost. The user has changed the draft
-    // since, and classmates may have read that post, so it stays and the draft becomes a new one.
-    if (matchesDraft(post, draft, text)) {
-      return post;
-    }
-  } catch (error) {
-    // The server deletes an upload that stays unattached for a day.
-    if (error.code !== 'attachment_invalid') {
-      throw error;
-    }
+  const idempotencyKey = await computeIdempotencyKey(draft, text);
+
+  async function uploadAndCreatePost() {
+    const attachments = await uploadAttachments(draft, api, signal);
+    return api.createPost(
+      draft.classroom_id,
+      {text, attachments},
+      idempotencyKey,
+    );
   }
-  draft.resetAttempt();
-  return uploadAndCreatePost(draft, api, text, signal);
+
+  try {
+    return await uploadAndCreatePost();
+  } catch (error) {
+    // An upload has expired, or belongs to a post with the draft's earlier content.
+    if (error.code === 'attachment_invalid') {
+      draft.clearUploads();
+      return uploadAndCreatePost();
+    }
+    // The composer reports the deletion. Sending the kept draft after that is not a retry.
+    if (error.code === 'post_deleted') {
+      draft.startNewPost();
+    }
+    throw error;
+  }
 }

@@ -37,21 +37,24 @@ export function deletePosts(tables, condition) {
 }
 
 export function createPostRepository(tables) {
-  const {blocks, media, postDeletions, posts} = tables;
+  const {blocks, idempotencyKeys, media, postDeletions, posts} = tables;
 
   return {
     async createPost({classroomId, authorId, text, mediaIds, idempotencyKey}) {
       if (!findRole(tables, classroomId, authorId)) {
         return {errorCode: 'not_a_member'};
       }
-      const key = {
+      const keyColumns = {
         classroom_id: classroomId,
         author_id: authorId,
-        idempotency_key: idempotencyKey,
+        key: idempotencyKey,
       };
-      const existingPost = idempotencyKey && posts.findRow(key);
-      if (existingPost) {
-        return {post: addPostDetails(tables, existingPost)};
+      const usedKey = idempotencyKeys.findRow(keyColumns);
+      if (usedKey) {
+        const earlierPost = posts.findRow({id: usedKey.post_id});
+        return earlierPost
+          ? {post: addPostDetails(tables, earlierPost)}
+          : {errorCode: 'post_deleted'};
       }
       const uploads = media
         .listRows({uploader_id: authorId, post_id: null})
@@ -60,10 +63,14 @@ export function createPostRepository(tables) {
         return {errorCode: 'attachment_invalid'};
       }
       const post = posts.insertRow({
-        ...key,
+        classroom_id: classroomId,
+        author_id: authorId,
         text,
         feed_version: incrementFeedVersion(tables, classroomId),
       });
+      if (idempotencyKey) {
+        idempotencyKeys.insertRow({...keyColumns, post_id: post.id});
+      }
       mediaIds.forEach((id, position) =>
         media.updateRow({id}, {post_id: post.id, position}),
       );

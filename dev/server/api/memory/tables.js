@@ -54,6 +54,7 @@ export function createTables() {
       tables.classrooms.deleteRows({owner_id: id});
       tables.memberships.deleteRows({account_id: id});
       tables.removals.deleteRows({account_id: id});
+      tables.idempotencyKeys.deleteRows({author_id: id});
       tables.media.deleteRows({uploader_id: id});
       tables.reports.deleteRows({reporter_id: id});
       tables.blocks.deleteRows({blocker_id: id});
@@ -67,6 +68,7 @@ export function createTables() {
       tables.memberships.deleteRows({classroom_id: id});
       tables.removals.deleteRows({classroom_id: id});
       tables.posts.deleteRows({classroom_id: id});
+      tables.idempotencyKeys.deleteRows({classroom_id: id});
       tables.postDeletions.deleteRows({classroom_id: id});
     }),
     memberships: new Table(),
@@ -75,6 +77,7 @@ export function createTables() {
       tables.media.deleteRows({post_id: id});
       tables.reports.deleteRows({post_id: id});
     }),
+    idempotencyKeys: new Table(),
     postDeletions: new Table(),
     media: new Table(({id}) =>
       tables.mediaPurgeQueue.insertRow({media_id: id}),
