@@ -42,6 +42,13 @@ function reportState(youtubePlayer, state) {
   return act(async () => {});
 }
 
+// Runs the player's clock from 0 to endSeconds.
+function restartClock(youtubePlayer, endSeconds) {
+  for (let seconds = 0; seconds <= endSeconds; seconds += 4) {
+    reportTime(youtubePlayer, seconds);
+  }
+}
+
 function getTimestampButton() {
   return screen.getByLabelText('Insert timestamp');
 }
@@ -123,6 +130,7 @@ it('enables the scrubber once playback reveals the duration', async () => {
 
   youtubePlayer.duration = 3000;
   await reportState(youtubePlayer, PlayerState.PLAYING);
+  reportTime(youtubePlayer, 0.25);
 
   expect(screen.getByLabelText('Lecture position')).toBeEnabled();
 });
@@ -133,6 +141,7 @@ it('does not shorten the lecture to the duration of an advert', async () => {
 
   youtubePlayer.duration = 15;
   await reportState(youtubePlayer, PlayerState.PLAYING);
+  reportTime(youtubePlayer, 0.25);
 
   expect(store.playback.player.duration_sec).toBe(3000);
 });
@@ -170,5 +179,102 @@ it('plays from a chip that was tapped while the WebView restarted', async () => 
   expect(loadIframeApi({duration: 3000})).toMatchObject({
     state: PlayerState.PLAYING,
     currentTime: 125,
+  });
+});
+
+describe.each([
+  ['its own duration', {duration: 15}],
+  ['the lecture’s duration', {}],
+  ['the buffering state', {state: PlayerState.BUFFERING}],
+])('an advert that reports %s', (_title, playerFields) => {
+  async function playAdvert() {
+    const app = await playLecture();
+    Object.assign(app.youtubePlayer, playerFields);
+    restartClock(app.youtubePlayer, 12);
+    return app;
+  }
+
+  it('leaves a new chip at the lecture’s time', async () => {
+    await playAdvert();
+
+    await pressButton('Insert timestamp');
+
+    expect(screen.getByLabelText('Play from 10:00')).toBeOnTheScreen();
+  });
+
+  it('leaves new ink at the lecture’s time', async () => {
+    const {store} = await playAdvert();
+
+    expect(store.playback.getVideoTime().video_time_ms).toBe(600000);
+  });
+
+  it('is not saved as progress when it is paused', async () => {
+    const {repositories, youtubePlayer} = await playAdvert();
+
+    await reportState(youtubePlayer, PlayerState.PAUSED);
+    reportTime(youtubePlayer, 14.5);
+
+    expect(repositories.videos.getVideo(VIDEO_ID)).toMatchObject({
+      position_sec: 600,
+      duration_sec: 3000,
+      completed: 0,
+    });
+  });
+
+  it('ends when the lecture’s time returns', async () => {
+    const {youtubePlayer} = await playAdvert();
+
+    Object.assign(youtubePlayer, {state: PlayerState.PLAYING, duration: 3000});
+    reportTime(youtubePlayer, 601);
+
+    expect(getTimestampButton()).toHaveTextContent(/10:01/);
+  });
+});
+
+describe('a clock that restarts at 0:00', () => {
+  it('is an advert’s for as long as the duration is not the lecture’s', async () => {
+    const {youtubePlayer} = await playLecture();
+
+    youtubePlayer.duration = 180;
+    restartClock(youtubePlayer, 60);
+
+    expect(getTimestampButton()).toHaveTextContent(/10:00/);
+  });
+
+  it('is the lecture’s after 35 seconds with the lecture’s duration', async () => {
+    const {youtubePlayer} = await playLecture();
+
+    restartClock(youtubePlayer, 36);
+
+    expect(getTimestampButton()).toHaveTextContent(/0:36/);
+  });
+
+  it('is the lecture’s if the player is paused', async () => {
+    const {store, youtubePlayer} = await playLecture();
+    await reportState(youtubePlayer, PlayerState.PAUSED);
+
+    reportTime(youtubePlayer, 0);
+
+    expect(store.playback.player.position_seconds).toBe(0);
+  });
+
+  it('is the lecture’s after the app seeks there', async () => {
+    const {store, youtubePlayer} = await playLecture();
+    act(() => store.playback.seekTo(0));
+
+    restartClock(youtubePlayer, 4);
+
+    expect(getTimestampButton()).toHaveTextContent(/0:04/);
+  });
+
+  it('is the lecture’s when the player’s own button replays it', async () => {
+    const {youtubePlayer} = await playLecture();
+    await reportState(youtubePlayer, PlayerState.ENDED);
+    reportTime(youtubePlayer, 3000);
+
+    youtubePlayer.seekTo(0);
+    restartClock(youtubePlayer, 8);
+
+    expect(getTimestampButton()).toHaveTextContent(/0:08/);
   });
 });

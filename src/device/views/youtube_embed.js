@@ -12,22 +12,15 @@ import YoutubeIframe, {
   PLAYER_STATES,
 } from 'react-native-youtube-iframe';
 
+import {createPositionFilter, SETTLED_STATES} from './position_filter';
+
 // YouTube requires a Referer that identifies the app. Nothing is requested from this host.
 const PAGE_BASE_URL = `https://${applicationId}/`;
 const READY_TIMEOUT_MS = 20000;
-// For this long after a seek, the player can still report the positions that it left.
-const SEEK_SETTLING_MS = 2000;
-const SEEK_TOLERANCE_SECONDS = 5;
 const UNAVAILABLE_VIDEO_ERRORS = [
   PLAYER_ERRORS.INVALID_PARAMETER,
   PLAYER_ERRORS.VIDEO_NOT_FOUND,
   PLAYER_ERRORS.EMBED_NOT_ALLOWED,
-];
-// Buffering, cued and unstarted also occur on the way to playing, so they are not reported.
-const REPORTED_STATES = [
-  PLAYER_STATES.PLAYING,
-  PLAYER_STATES.PAUSED,
-  PLAYER_STATES.ENDED,
 ];
 
 export function YoutubeEmbed({
@@ -49,9 +42,11 @@ export function YoutubeEmbed({
 }) {
   const [status, setStatus] = useState('loading');
   const iframeRef = useRef(null);
-  // {seconds, requestedAtMs} of the latest seek.
-  const seekRef = useRef(null);
-  const hasDurationRef = useRef(false);
+  const [positionFilter] = useState(() => createPositionFilter(startSeconds));
+  // The target of a seek that was requested while the player was loading.
+  const pendingSeekSecondsRef = useRef(null);
+  // Read before an advert can start. It can be 0 until playback has loaded the video's metadata.
+  const cuedDurationSecRef = useRef(0);
   const isPausePendingRef = useRef(false);
   // What the player last reported or was last sent. A prop that only repeats a report is not sent
   // back, because two crossing messages would otherwise toggle the player forever.
@@ -66,11 +61,11 @@ export function YoutubeEmbed({
   }, [status]);
 
   useEffect(() => {
-    if (status === 'ready' && seekRef.current) {
-      seekRef.current.requestedAtMs = performance.now();
-      iframeRef.current.seekTo(seekRef.current.seconds, true);
+    if (status === 'ready' && pendingSeekSecondsRef.current !== null) {
+      positionFilter.recordSeek(pendingSeekSecondsRef.current);
+      iframeRef.current.seekTo(pendingSeekSecondsRef.current, true);
     }
-  }, [status]);
+  }, [status, positionFilter]);
 
   useEffect(() => {
     if (status !== 'ready' || isPlaying === playerStateRef.current.isPlaying) {
@@ -98,26 +93,27 @@ export function YoutubeEmbed({
   useImperativeHandle(ref, () => ({seekTo}));
 
   function seekTo(seconds) {
-    seekRef.current = {seconds, requestedAtMs: performance.now()};
+    positionFilter.recordSeek(seconds);
     if (status === 'ready') {
       iframeRef.current.seekTo(seconds, true);
       // Seeking does not resume, and the report of a pause may still be in transit.
       if (isPlaying) {
         iframeRef.current.playVideo();
       }
+    } else {
+      pendingSeekSecondsRef.current = seconds;
     }
     onProgress(seconds);
   }
 
-  function handleProgress(seconds) {
-    const seek = seekRef.current;
-    const isStale =
-      seek !== null &&
-      performance.now() - seek.requestedAtMs < SEEK_SETTLING_MS &&
-      Math.abs(seconds - seek.seconds) > SEEK_TOLERANCE_SECONDS;
-    if (!isStale) {
-      onProgress(seconds);
+  function handleProgress(report) {
+    if (!positionFilter.acceptReport(report, cuedDurationSecRef.current)) {
+      return;
     }
+    if (!cuedDurationSecRef.current) {
+      onDuration(report.durationSec);
+    }
+    onProgress(report.seconds);
   }
 
   function handleReady({duration}) {
@@ -125,12 +121,12 @@ export function YoutubeEmbed({
       return;
     }
     setStatus('ready');
-    hasDurationRef.current = duration > 0;
+    cuedDurationSecRef.current = duration;
     onReady({durationSec: duration || null});
   }
 
   function handleStateChange(state) {
-    if (!REPORTED_STATES.includes(state)) {
+    if (!SETTLED_STATES.includes(state)) {
       return;
     }
     const hasStarted = state === PLAYER_STATES.PLAYING;
@@ -142,10 +138,6 @@ export function YoutubeEmbed({
     isPausePendingRef.current = false;
     playerStateRef.current.isPlaying = hasStarted;
     onPlayingChange(hasStarted);
-    // The duration can be 0 until playback has loaded the video's metadata.
-    if (hasStarted && !hasDurationRef.current) {
-      iframeRef.current.getDuration().then(onDuration);
-    }
     if (state === PLAYER_STATES.ENDED) {
       onEnded();
     }
