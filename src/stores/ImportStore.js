@@ -45,9 +45,11 @@ export const ImportStore = types
     function completeImport({id, url}, content) {
       const {videoId, startSeconds} = parseLectureLink(url);
       const previousCount = courses.listLectures(id).length;
+      const needsNotebook =
+        !courses.getCourse(id).notebook_id && content.videos.length > 0;
       writeData(self, () => {
         saveCourseContent(repositories, id, content);
-        if (!courses.getCourse(id).notebook_id && content.videos.length > 0) {
+        if (needsNotebook) {
           courses.setNotebook(id, createCourseNotebook(content.title));
         }
         if (startSeconds) {
@@ -60,7 +62,7 @@ export const ImportStore = types
       const addedCount = courses.listLectures(id).length - previousCount;
       const summaryLines = describeImportResult(i18n, {...content, addedCount});
       if (self.draft?.isShowingImport(id)) {
-        self.draft.setSummary(summaryLines);
+        self.draft.setSummary(summaryLines, {hasNewNotebook: needsNotebook});
       } else {
         root.feedback.showToast([content.title, ...summaryLines].join('\n'));
       }

@@ -2,6 +2,7 @@ import {getEnv, getRoot, isAlive, types} from 'mobx-state-tree';
 import {parseLectureLink} from '@scrawlback/common/lecture_link.js';
 import {isPermanentLectureError, LecturesApi} from '../../api/LecturesApi';
 import {formatLectureLink, getCourseSource} from '../../utils/lecture_sources';
+import {writeData} from '../repository_access';
 
 // The state of the import sheet.
 export const ImportDraft = types
@@ -75,6 +76,21 @@ export const ImportDraft = types
     let lookupCount = 0;
     // The course whose import this draft added to the queue, rather than found there.
     let addedCourseId = null;
+    // The notebook that the finished import created because none was chosen.
+    let defaultNotebookId = null;
+
+    function replaceNotebook(notebookId) {
+      writeData(self, ({courses, deletedItems, notes}) => {
+        courses.setNotebook(self.course_id, notebookId);
+        if (
+          defaultNotebookId !== null &&
+          defaultNotebookId !== notebookId &&
+          notes.countNotes(defaultNotebookId) === 0
+        ) {
+          deletedItems.purgeItems([{kind: 'notebook', id: defaultNotebookId}]);
+        }
+      });
+    }
 
     function applyLookup({firstPage, error}) {
       if (firstPage) {
@@ -135,7 +151,7 @@ export const ImportDraft = types
           self.queueImport();
         } else if (self.step === 'summary') {
           // The import finished while the notebook picker was open.
-          getRoot(self).courses.setNotebook(self.course_id, notebookId);
+          replaceNotebook(notebookId);
         }
       },
 
@@ -153,8 +169,9 @@ export const ImportDraft = types
         return completion;
       },
 
-      setSummary(summaryLines) {
+      setSummary(summaryLines, {hasNewNotebook}) {
         self.summary_lines = summaryLines;
+        defaultNotebookId = hasNewNotebook ? self.course.notebook_id : null;
       },
 
       closeDraft() {
