@@ -1,27 +1,39 @@
 // Stores each query under its own key, and only when its data changes, so an idle poll writes nothing.
 const KEY_PREFIX = 'classroom_cache:';
 const PERSISTED_KINDS = ['classrooms', 'feed', 'members'];
-// With posts of the maximum size, these limits stay within AsyncStorage's 6 MB on Android.
 export const MAX_PERSISTED_POSTS = 50;
 export const MAX_PERSISTED_CLASSROOMS = 10;
+// On Android, AsyncStorage holds 6 MB in all and cannot read a row above 2 MB. The classroom list,
+// feeds and member lists together stay below 4 MB, which leaves room for drafts and settings.
+const MAX_QUERY_BYTES = 192 * 1024;
 
 async function listStorageKeys(storage) {
   return (await storage.getAllKeys()).filter(key => key.startsWith(KEY_PREFIX));
 }
 
-function serializeQuery({queryKey, state: {data, dataUpdatedAt}}) {
-  return JSON.stringify({
-    queryKey,
-    updatedAt: dataUpdatedAt,
-    data:
-      queryKey[0] === 'feed'
-        ? {
-            posts: data.posts.slice(-MAX_PERSISTED_POSTS),
-            cursor: null,
-            olderCursor: null,
-          }
-        : data,
-  });
+function countJsonBytes(value) {
+  return new TextEncoder().encode(JSON.stringify(value)).length;
+}
+
+function selectLatestPosts(posts) {
+  const latestPosts = posts.slice(-MAX_PERSISTED_POSTS);
+  let byteCount = countJsonBytes(latestPosts);
+  while (byteCount > MAX_QUERY_BYTES) {
+    byteCount -= countJsonBytes(latestPosts.shift());
+  }
+  return latestPosts;
+}
+
+// Returns null for a list above MAX_QUERY_BYTES, because a part of it would be taken for the whole.
+function selectPersistedData({queryKey, state: {data}}) {
+  if (queryKey[0] === 'feed') {
+    return {
+      posts: selectLatestPosts(data.posts),
+      cursor: null,
+      olderCursor: null,
+    };
+  }
+  return countJsonBytes(data) <= MAX_QUERY_BYTES ? data : null;
 }
 
 export async function deletePersistedQueries(storage) {
@@ -59,12 +71,21 @@ export function persistQueries({queryClient, storage, uid}) {
   }
 
   function saveQuery(query) {
-    savedDataByQuery.set(query, query.state.data);
-    storage
-      .setItem(getStorageKey(query), serializeQuery(query))
-      .catch(console.error);
+    const data = selectPersistedData(query);
+    if (data === null) {
+      deleteQuery(query);
+      return;
+    }
+    const {queryKey, state} = query;
+    savedDataByQuery.set(query, state.data);
+    const json = JSON.stringify({
+      queryKey,
+      data,
+      updatedAt: state.dataUpdatedAt,
+    });
+    storage.setItem(getStorageKey(query), json).catch(console.error);
     queryCache
-      .findAll({queryKey: [query.queryKey[0]]})
+      .findAll({queryKey: [queryKey[0]]})
       .filter(other => other !== query)
       .sort(
         (first, second) =>

@@ -1,5 +1,6 @@
 import {when} from 'mobx';
 import {MAX_ATTACHMENT_BYTES} from '@scrawlback/common/limits.js';
+import {MAX_DRAFT_TEXT_LENGTH} from '../../../src/stores/classrooms/PostDraft';
 import {
   countRequests,
   createPickedImage,
@@ -13,6 +14,8 @@ import {
   startClassroom,
 } from '../../../test/classrooms';
 import {seedNote} from '../../../test/repositories';
+
+const OVERSIZED_TEXT = 'a'.repeat(3 * 1024 * 1024);
 
 let server, owner, member, classroom;
 
@@ -173,6 +176,32 @@ describe('a post that was deleted after its response was lost', () => {
     await draft.sendPost();
 
     expect(await pollPostTexts(owner, classroom)).toEqual(['Second']);
+  });
+});
+
+describe('editing', () => {
+  it('refuses a paste of 3 MB at once', () => {
+    const draft = getDraft(member, classroom);
+
+    draft.setText(OVERSIZED_TEXT);
+
+    expect(draft.failure.error.code).toBe('post_too_long');
+  });
+
+  it('keeps the earlier text across a restart after a refused paste', async () => {
+    const draft = await fillDraft(member, classroom, {text: 'Kept'});
+
+    draft.setText(`Kept${OVERSIZED_TEXT}`);
+
+    expect(getDraft(await restartDevice(member), classroom).text).toBe('Kept');
+  });
+
+  it("accepts text above a post's limit, so that the user can shorten it", () => {
+    const draft = getDraft(member, classroom);
+
+    draft.setText('a'.repeat(MAX_DRAFT_TEXT_LENGTH));
+
+    expect(draft.text).toHaveLength(MAX_DRAFT_TEXT_LENGTH);
   });
 });
 

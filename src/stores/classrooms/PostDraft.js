@@ -6,11 +6,16 @@ import {
 import {
   MAX_ATTACHMENTS_PER_POST,
   MAX_IMAGE_EDGE_PX,
+  MAX_POST_TEXT_LENGTH,
 } from '@scrawlback/common/limits.js';
 import {AppError} from '../../utils/app_error';
 import {parseInput} from '../../utils/input_parsing';
 import {copyDraftFile, getDraftDirectory} from './draft_files';
 import {createPostFromDraft} from './post_publishing';
+
+// In UTF-16 code units. It exceeds a post's limit, so that a long paste can be shortened in the
+// composer. All drafts share one AsyncStorage row, and Android cannot read a row above 2 MB.
+export const MAX_DRAFT_TEXT_LENGTH = 5 * MAX_POST_TEXT_LENGTH;
 
 const CANCELLATION_CODES = ['export_cancelled', 'transfer_cancelled'];
 
@@ -28,7 +33,7 @@ export const PostDraft = types
     // The running task, 'attach' or 'send', with its progress from 0 to 1.
     task_name: null,
     progress: 0,
-    // {taskName, error} of the last task, if it failed.
+    // {taskName, error} of the last task, if it failed. taskName is null for a refused edit.
     failure: null,
   }))
   .views(self => ({
@@ -127,16 +132,26 @@ export const PostDraft = types
 
     return {
       setText(text) {
+        if (text.length > MAX_DRAFT_TEXT_LENGTH) {
+          const error = new AppError(
+            'post_too_long',
+            `text.length ${text.length} exceeds ${MAX_DRAFT_TEXT_LENGTH}`,
+          );
+          self.failure = {taskName: null, error};
+          return;
+        }
         self.text = text;
         self.failure = null;
       },
       appendLines(lines) {
         const existingLines = self.text.split('\n');
         const newLines = lines.filter(line => !existingLines.includes(line));
-        self.text = [self.text.trimEnd(), ...newLines]
-          .filter(Boolean)
-          .map(line => `${line}\n`)
-          .join('');
+        self.setText(
+          [self.text.trimEnd(), ...newLines]
+            .filter(Boolean)
+            .map(line => `${line}\n`)
+            .join(''),
+        );
       },
       setTaskState(taskName, failure) {
         self.task_name = taskName;
