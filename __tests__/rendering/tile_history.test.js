@@ -7,7 +7,7 @@ import {
 } from '../../test/item_factories';
 import {BLACK, countDifferentPixels, getPixel, WHITE} from '../../test/pixels';
 import {createLine, RED} from '../../test/rendering';
-import {createDrawnCache, drawFromTiles} from '../../test/tiles';
+import {createDrawnCache, drawFromTiles, TILED_AREAS} from '../../test/tiles';
 
 const FADED_BLACK = [204, 204, 204];
 const YELLOW_PAPER = [253, 246, 211];
@@ -34,6 +34,43 @@ describe('undo in a TileCache', () => {
     expect(countDifferentPixels(drawFromTiles(cache), expectedBitmap, 0)).toBe(
       0,
     );
+  });
+
+  it('removes strokes that were written before a zoom without drawing any item', () => {
+    const items = [100, 101, 102].map(y => createLine(y));
+    const expectedCache = createDrawnCache([items[0]]).cache;
+    expectedCache.updateTiles(TILED_AREAS, 2);
+    const {cache, setContent, drawContents, clearDrawnItems, listDrawnItems} =
+      createDrawnCache([items[0]]);
+    drawContents(...listWritingSteps(items));
+    cache.updateTiles(TILED_AREAS, 2);
+    clearDrawnItems();
+
+    setContent({items: [items[0]]});
+    cache.updateTiles(TILED_AREAS, 2);
+
+    expect(listDrawnItems()).toEqual([]);
+    expect(
+      countDifferentPixels(
+        drawFromTiles(cache, 2),
+        drawFromTiles(expectedCache, 2),
+        0,
+      ),
+    ).toBe(0);
+  });
+
+  it('keeps a background that was chosen while the tiles of a zoom were drawn', () => {
+    const items = [105, 110, 115].map(y => createLine(y));
+    const {cache, setContent, drawContents} = createDrawnCache([]);
+    drawContents(...listWritingSteps(items));
+    cache.updateTiles(TILED_AREAS, 2, 0);
+    setContent({items, background: 'yellowGrid'});
+    cache.updateTiles(TILED_AREAS, 2);
+
+    setContent({items: items.slice(0, 2), background: 'yellowGrid'});
+    cache.updateTiles(TILED_AREAS, 2);
+
+    expect(getPixel(drawFromTiles(cache), 110, 115)).toEqual(YELLOW_PAPER);
   });
 
   it('restores strokes that were erased in separate frames without drawing any item', () => {

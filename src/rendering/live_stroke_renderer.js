@@ -24,7 +24,8 @@ class LiveTile extends Tile {
   addPath(path, paint) {
     const bounds = expandToPixels(getPathBounds(path), this.scale);
     this.inkBounds = getUnionBounds([bounds, this.inkBounds ?? bounds]);
-    this.updateImage(bounds, canvas => canvas.drawPath(path, paint));
+    this.drawInBounds(bounds, canvas => canvas.drawPath(path, paint));
+    this.updateImage();
   }
 
   drawInk(canvas) {

@@ -80,31 +80,39 @@ export class PageTile extends Tile {
     this.page.history.discardEntries(this);
   }
 
+  // Call before drawing inside bounds while the surface shows items.
+  savePixels(items, bounds) {
+    if (this.drawnItems) {
+      this.page.history.savePixels(this, items, bounds);
+    }
+  }
+
   // Does one step of work on an outdated tile, until about the time deadline. Returns whether the
   // image changed.
   updateContent(deadline) {
     if (!this.draft) {
       this.beginUpdate();
     }
-    if (this.draft) {
-      this.continueDraft(deadline);
+    this.draft?.continueDrawing(deadline);
+    if (this.draft && !this.draft.isComplete()) {
+      return false;
     }
-    return !this.draft;
+    this.draft = null;
+    this.updateImage();
+    return true;
   }
 
   beginUpdate() {
-    const {history} = this.page;
-    this.items ??= this.page.findTileItems(this);
-    if (!history.restorePixels(this, this.items)) {
+    const {page} = this;
+    this.items ??= page.findTileItems(this);
+    if (!page.history.restorePixels(this, this.items)) {
       const bounds = this.getOutdatedBounds();
-      if (this.drawnItems) {
-        history.savePixels(this, this.drawnItems, bounds);
-      }
+      this.savePixels(this.drawnItems, bounds);
       if (this.dirtyBounds) {
         this.draft = new TileDraft(this, bounds);
       } else {
-        this.updateImage(bounds, canvas =>
-          this.page.drawItems(canvas, this.appendedItems),
+        this.drawInBounds(bounds, canvas =>
+          page.drawItems(canvas, this.appendedItems),
         );
       }
     }
@@ -113,19 +121,8 @@ export class PageTile extends Tile {
     this.appendedItems = [];
   }
 
-  continueDraft(deadline) {
-    const {draft} = this;
-    draft.continueDrawing(deadline);
-    if (draft.isComplete()) {
-      this.adoptPatch(draft.createPatch());
-      draft.dispose();
-      this.draft = null;
-    }
-  }
-
   dispose() {
     this.discardHistory();
-    this.draft?.dispose();
     super.dispose();
   }
 }

@@ -8,7 +8,7 @@ import {getIntersectionBounds, inflateBounds} from '../ink/item_bounds';
 import {PAGE_HEIGHT, PAGE_WIDTH} from '../ink/page_size';
 import {
   clipToBounds,
-  createAreaImage,
+  createAreaSurface,
   expandToPixels,
   toSkiaRect,
 } from './skia_objects';
@@ -16,7 +16,7 @@ import {
 const TILE_SIZE_PX = 256;
 const PIXEL_BOUNDS = {x: 0, y: 0, w: TILE_SIZE_PX, h: TILE_SIZE_PX};
 
-let workspace;
+let tilePaints;
 
 // Anti-aliased edges would show as seams between tiles.
 function createTilePaint(blendMode) {
@@ -26,18 +26,12 @@ function createTilePaint(blendMode) {
   return paint;
 }
 
-// All tiles are drawn on one CPU surface and keep only a snapshot of it.
-function getWorkspace() {
-  if (!workspace) {
-    const surface = Skia.Surface.Make(TILE_SIZE_PX, TILE_SIZE_PX);
-    workspace = {
-      surface,
-      canvas: surface.getCanvas(),
-      copyPaint: createTilePaint(BlendMode.Src),
-      blendPaint: createTilePaint(BlendMode.SrcOver),
-    };
-  }
-  return workspace;
+function getTilePaints() {
+  tilePaints ??= {
+    copyPaint: createTilePaint(BlendMode.Src),
+    blendPaint: createTilePaint(BlendMode.SrcOver),
+  };
+  return tilePaints;
 }
 
 function listTileIndices(start, end, pageLength, scale) {
@@ -60,7 +54,8 @@ export function listTilePositions({x, y, w, h}, scale) {
   );
 }
 
-// A square of pixels on a page's pixel grid at scale pixels per point.
+// A square of pixels on a page's pixel grid at scale pixels per point. Drawing changes its CPU
+// surface, and the screen shows its image, a snapshot. Skia shares their pixels until they differ.
 export class Tile {
   constructor({key, column, row, scale}) {
     const size = TILE_SIZE_PX / scale;
@@ -69,6 +64,7 @@ export class Tile {
     this.leftPx = column * TILE_SIZE_PX;
     this.topPx = row * TILE_SIZE_PX;
     this.bounds = {x: column * size, y: row * size, w: size, h: size};
+    this.surface = null;
     this.image = null;
   }
 
@@ -98,73 +94,45 @@ export class Tile {
     };
   }
 
-  // Makes a canvas in the tile's pixels take page points.
-  applyPageTransform(canvas) {
-    canvas.translate(-this.leftPx, -this.topPx);
-    canvas.scale(this.scale, this.scale);
+  // Takes the tile's pixels.
+  getCanvas() {
+    this.surface ??= createAreaSurface(PIXEL_BOUNDS, 1);
+    return this.surface.getCanvas();
   }
 
-  // Replaces the image with a copy on which drawContent(canvas) has drawn, in the tile's pixels.
-  updatePixels(drawContent) {
-    const {surface, canvas, copyPaint} = getWorkspace();
-    if (this.image) {
-      canvas.drawImage(this.image, 0, 0, copyPaint);
-    } else {
-      canvas.clear(Skia.Color('transparent'));
-    }
+  // Calls drawContent(canvas) to draw, in page points, over the pixels that bounds touches.
+  drawInBounds(bounds, drawContent) {
+    const canvas = this.getCanvas();
     const saveCount = canvas.save();
     try {
+      clipToBounds(canvas, this.getPixelBounds(bounds));
+      canvas.translate(-this.leftPx, -this.topPx);
+      canvas.scale(this.scale, this.scale);
       drawContent(canvas);
     } finally {
       canvas.restoreToCount(saveCount);
     }
-    this.replaceImage(surface.makeImageSnapshot());
   }
 
-  // A picture that recorded the previous image keeps its pixels alive for as long as it needs them.
-  replaceImage(image) {
-    this.image?.dispose();
-    this.image = image;
-  }
-
-  // Calls drawContent(canvas) to draw, in page points, over the pixels that bounds touches.
-  updateImage(bounds, drawContent) {
-    this.updatePixels(canvas => {
-      clipToBounds(canvas, this.getPixelBounds(bounds));
-      this.applyPageTransform(canvas);
-      drawContent(canvas);
-    });
-  }
-
-  // Returns {image, x, y, w, h}, a copy of the pixels that bounds touches. The caller disposes image.
+  // Returns {image, x, y}, a copy of the pixels that bounds touches. The caller disposes image.
   createPatch(bounds) {
-    const pixelBounds = this.getPixelBounds(bounds);
-    const image = createAreaImage(pixelBounds, 1, canvas =>
-      canvas.drawImage(this.image, 0, 0, getWorkspace().copyPaint),
-    );
-    return {image, ...pixelBounds};
+    const rect = toSkiaRect(this.getPixelBounds(bounds));
+    return {image: this.surface.makeImageSnapshot(rect), x: rect.x, y: rect.y};
   }
 
-  applyPatches(patches) {
-    this.updatePixels(canvas =>
-      patches.forEach(({image, x, y}) =>
-        canvas.drawImage(image, x, y, getWorkspace().copyPaint),
-      ),
-    );
+  drawPatch({image, x, y}) {
+    this.getCanvas().drawImage(image, x, y, getTilePaints().copyPaint);
   }
 
-  // Like applyPatches, but takes ownership of the image, which saves copying a whole tile.
-  adoptPatch(patch) {
-    if (patch.w === TILE_SIZE_PX && patch.h === TILE_SIZE_PX) {
-      this.replaceImage(patch.image);
-    } else {
-      this.applyPatches([patch]);
-      patch.image.dispose();
-    }
+  // Makes the drawing so far visible. A picture that recorded the previous image keeps its pixels
+  // alive for as long as it needs them.
+  updateImage() {
+    this.image?.dispose();
+    this.image = this.surface.makeImageSnapshot();
   }
 
   drawImage(canvas, {isOpaque}) {
-    const {copyPaint, blendPaint} = getWorkspace();
+    const {copyPaint, blendPaint} = getTilePaints();
     canvas.drawImageRectOptions(
       this.image,
       toSkiaRect(PIXEL_BOUNDS),
@@ -176,6 +144,9 @@ export class Tile {
   }
 
   dispose() {
-    this.replaceImage(null);
+    this.image?.dispose();
+    this.surface?.dispose();
+    this.image = null;
+    this.surface = null;
   }
 }

@@ -3,6 +3,7 @@ import {getImageByteCount} from './skia_objects';
 
 const MAX_BYTE_COUNT = 16 * 1024 * 1024;
 const MAX_ENTRY_COUNT = 2048;
+const MAX_RECENT_ITEM_COUNT = 100;
 
 function hasSameItems(firstItems, secondItems) {
   return (
@@ -30,13 +31,27 @@ export class TileHistory {
         );
       },
     });
+    // The items that the latest edits added, which undo would remove.
+    this.recentItems = new LRUCache({max: MAX_RECENT_ITEM_COUNT});
+  }
+
+  recordAddedItem(item) {
+    this.recentItems.set(item, true);
+  }
+
+  // Returns the index from which all of items were added recently.
+  findUndoableIndex(items) {
+    let index = items.length;
+    while (index > 0 && this.recentItems.has(items[index - 1])) {
+      index--;
+    }
+    return index;
   }
 
   getEntries(tile) {
     return this.entriesByTile.get(tile) ?? [];
   }
 
-  // Call before drawing inside bounds on a tile that shows items.
   savePixels(tile, items, bounds) {
     const entry = {items, patch: tile.createPatch(bounds)};
     this.entriesByTile.set(tile, [entry, ...this.getEntries(tile)]);
@@ -50,9 +65,10 @@ export class TileHistory {
     if (index < 0) {
       return false;
     }
-    const restoredEntries = entries.slice(0, index + 1);
-    tile.applyPatches(restoredEntries.map(entry => entry.patch));
-    restoredEntries.forEach(entry => this.tilesByEntry.delete(entry));
+    entries.slice(0, index + 1).forEach(entry => {
+      tile.drawPatch(entry.patch);
+      this.tilesByEntry.delete(entry);
+    });
     return true;
   }
 

@@ -35,6 +35,9 @@ export class TiledPage {
       previousContent,
       content,
     );
+    if (removedItems.length === 0 && addedItems.length === 1) {
+      this.history.recordAddedItem(addedItems[0]);
+    }
     if (removedItems.length > 0 || addedItems.length > 0) {
       this.itemsByRow.clear();
       this.replaceItems(removedItems, addedItems);
