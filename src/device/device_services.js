@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {parseApiBaseUrl} from '@scrawlback/common/api_base_url.js';
 import {openDatabaseSync} from 'expo-sqlite';
 
+import {fetchAbortably} from './abortable_fetch';
 import {biometrics} from './biometrics';
 import {createCloudStorage} from './cloud/cloud_storage';
 import {crypto} from './crypto';
@@ -30,7 +31,7 @@ export function createDeviceServices() {
     apiBaseUrl: parseApiBaseUrl(process.env.EXPO_PUBLIC_API_URL, {
       isRelease: !__DEV__,
     }),
-    fetch,
+    fetch: fetchAbortably,
     appInfo,
     installation,
     clock,
