@@ -8,16 +8,20 @@ const PERSONAL_PLAYLIST_PATTERN = /^(RD|LL|WL$|LM$)/;
 const URL_TOKEN_PATTERN = /[\w.~:/?#@&=%+-]+/g;
 const YOUTUBE_URL_PATTERN =
   /^(?:https?:\/\/)?(?:(?:www|m|music)\.)?(youtube\.com|youtube-nocookie\.com|youtu\.be)(\/[^?#&]*)(.*)$/i;
-// Search results, school mail, Facebook and YouTube's consent page put the link in a parameter.
+// Search results, school mail, chat apps and YouTube's consent page put the link in a parameter.
 const REDIRECT_URL_PATTERN =
-  /^https?:\/\/(?:www\.google\.[a-z.]{2,6}|\w+\.safelinks\.protection\.outlook\.com|l\.facebook\.com|consent\.youtube\.com)\//i;
+  /^https?:\/\/(?:(?:www\.)?google\.[a-z.]{2,6}|\w+\.safelinks\.protection\.outlook\.com|lm?\.(?:facebook|instagram|messenger)\.com|consent\.youtube\.com)\//i;
 const REDIRECT_TARGET_PATTERN = /[?&](?:url|q|u|continue)=(http[^&]+)/;
+// Proofpoint, a mail filter, puts the link in its path.
+const PROOFPOINT_URL_PATTERN = /^https:\/\/urldefense\.com\/v3\/__(.+)__$/;
+const SHOW_PATH_PATTERN = /^\/show\/VL([^/]+)\/?$/;
 const VIDEO_PATH_PATTERN = /^\/(?:embed|live|shorts|v|watch)\/([^/]+)\/?$/i;
 // `videoseries` and `live_stream` have the form of a video id but are none.
 const QUERY_PATH_PATTERN =
   /^\/(?:watch|playlist|embed(?:\/videoseries|\/live_stream)?)\/?$/i;
 const START_TIME_PATTERN =
   /^(?:(\d{1,3})h)?(?:(\d{1,5})m)?(?:(\d{1,7})(?:\.\d+)?s?)?$/i;
+const CLOCK_TIME_PATTERN = /^(?:(\d{1,3}):)?(\d{1,5}):([0-5]\d)$/;
 
 export function isVideoId(text) {
   return typeof text === 'string' && VIDEO_ID_PATTERN.test(text);
@@ -35,7 +39,8 @@ function parseParameters(queryAndFragment) {
 }
 
 function parseStartSeconds(text) {
-  const match = text ? START_TIME_PATTERN.exec(text) : null;
+  const match =
+    text && (START_TIME_PATTERN.exec(text) ?? CLOCK_TIME_PATTERN.exec(text));
   if (!match) {
     return null;
   }
@@ -43,12 +48,12 @@ function parseStartSeconds(text) {
   return Number(hours) * 3600 + Number(minutes) * 60 + Number(seconds);
 }
 
-// Removes a label joined to the link ("Link:youtu.be/…") and closing punctuation.
+// Removes a label joined to the link ("Link:youtu.be/…"), closing punctuation and encoded white space.
 function trimUrlToken(token) {
   const schemeIndex = token.search(/https?:\/\//i);
   const url =
     schemeIndex === -1 ? token.replace(/^\w*:/, '') : token.slice(schemeIndex);
-  return url.replace(/[.?:]{1,10}$/, '');
+  return url.replace(/(?:[.?:/]|%20|%0[AD]){1,10}$/i, '');
 }
 
 // Returns `url` itself unless it is a well-formed redirect.
@@ -56,7 +61,9 @@ function unwrapRedirect(url) {
   const match =
     REDIRECT_URL_PATTERN.test(url) && REDIRECT_TARGET_PATTERN.exec(url);
   try {
-    return match ? decodeURIComponent(match[1]) : url;
+    return match
+      ? decodeURIComponent(match[1])
+      : url.replace(PROOFPOINT_URL_PATTERN, '$1');
   } catch {
     return url;
   }
@@ -71,31 +78,39 @@ function parseYouTubeUrl(url) {
   const parameters = parseParameters(queryAndFragment);
 
   let candidateId;
+  let listId = parameters.get('list');
   if (host.toLowerCase() === 'youtu.be') {
     candidateId = path.split('/')[1];
   } else if (QUERY_PATH_PATTERN.test(path)) {
     candidateId = parameters.get('v');
   } else if (VIDEO_PATH_PATTERN.test(path)) {
     candidateId = VIDEO_PATH_PATTERN.exec(path)[1];
+  } else if (SHOW_PATH_PATTERN.test(path)) {
+    listId = SHOW_PATH_PATTERN.exec(path)[1];
   } else {
     return null;
   }
 
   const videoId = isVideoId(candidateId) ? candidateId : null;
-  const listId = parameters.get('list');
   const playlistId = isPublicPlaylistId(listId) ? listId : null;
   if (!videoId && !playlistId) {
     return null;
   }
   const startSeconds = videoId
-    ? parseStartSeconds(parameters.get('t') ?? parameters.get('start'))
+    ? parseStartSeconds(
+        parameters.get('t') ??
+          parameters.get('start') ??
+          parameters.get('time_continue'),
+      )
     : null;
   return {videoId, playlistId, startSeconds};
 }
 
 function findFirstLink(text) {
   for (const token of text.match(URL_TOKEN_PATTERN) ?? []) {
-    const link = parseYouTubeUrl(unwrapRedirect(trimUrlToken(token)));
+    // A link that is pasted twice has nothing between its copies.
+    const [url] = unwrapRedirect(trimUrlToken(token)).split(/(?=https?:\/\/)/i);
+    const link = parseYouTubeUrl(url);
     if (link) {
       return link;
     }

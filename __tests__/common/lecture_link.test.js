@@ -37,6 +37,10 @@ describe('parseLectureLink', () => {
     `https://youtu.be/${ID}①`,
     `講義はyoutu.be/${ID}です。`,
     `\u200E${WATCH_URL}\u200F`,
+    `${WATCH_URL}/`,
+    `${WATCH_URL}%20%0A`,
+    `https://youtu.be/${ID}https://youtu.be/${ID}`,
+    `https://urldefense.com/v3/__${WATCH_URL}__;!!Ab12!Cd34$`,
     `https://example.org/slides and ${WATCH_URL}`,
   ])('finds the link in the text %j', text => {
     expect(parseLectureLink(text)).toEqual(VIDEO_LINK);
@@ -65,6 +69,7 @@ describe('parseLectureLink', () => {
     'https://www.google.co.in/url?q=',
     'https://eur01.safelinks.protection.outlook.com/?url=',
     'https://l.facebook.com/l.php?u=',
+    'https://l.instagram.com/?u=',
     'https://consent.youtube.com/m?continue=',
   ])('reads the target of the redirect %s', prefix => {
     const target = encodeURIComponent(`${WATCH_URL}&t=90`);
@@ -84,6 +89,9 @@ describe('parseLectureLink', () => {
     ['&t=12.7', 12],
     ['#t=30s', 30],
     ['&start=45', 45],
+    ['&time_continue=45', 45],
+    ['&t=1:30', 90],
+    ['&t=1:01:09', 3669],
     ['&t=', null],
     ['&t=-5', null],
     ['&t=later', null],
@@ -97,7 +105,9 @@ describe('parseLectureLink', () => {
   it.each([
     `https://youtube.com/playlist?list=${LIST}&si=Ab12Cd34`,
     `https://www.youtube.com/embed/videoseries?list=${LIST}`,
+    `https://www.youtube.com/show/VL${LIST}?sbp=Ab12Cd34`,
     buildPlaylistUrl(LIST),
+    buildPlaylistUrl(LIST).repeat(2),
   ])('reads the playlist of %s', text => {
     expect(parseLectureLink(text)).toEqual({
       videoId: null,
