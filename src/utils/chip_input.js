@@ -1,3 +1,4 @@
+import {removeInvisibleCharacters} from '@scrawlback/common/invisible_characters.js';
 import {AppError} from './app_error';
 import {normalizeDigits} from './digits';
 import {parseName} from './names';
@@ -10,19 +11,39 @@ const MAX_SECONDS = 100 * 3600 - 1;
 
 // h:m:s, m:s or s, where every part after the first is below 60.
 const CLOCK_PATTERN = /^(?:(?:(\d+):(?=[0-5]?\d:))?(\d+):(?=[0-5]?\d$))?(\d+)$/;
-const UNIT_PATTERN =
-  /^(?=\d)(?:(\d+)h(?:ours?|rs?)?)?(?:(\d+)m(?:in(?:ute)?s?)?)?(?:(\d+)s(?:ec(?:ond)?s?)?)?$/;
+const UNIT_PATTERN = /^(?=\d)(?:(\d+)h)?(?:(\d+)m)?(?:(\d+)s)?$/;
+// Brackets and sentence punctuation around a time that was copied from a text.
+const OUTER_PUNCTUATION_PATTERN = /^[([@]|[)\]]?[.,]?$/g;
+// After a colon, a point or comma starts a fraction of a second rather than another part.
+const FRACTION_PATTERN = /(:\d+)[.,]\d+$/;
+const SEPARATOR_PATTERN = / ?[:.,;。،٫] ?| /g;
+
+function toClockText(text) {
+  return text.replace(FRACTION_PATTERN, '$1').replace(SEPARATOR_PATTERN, ':');
+}
+
+// The last unit may be left out, as in 1h30 and 2m5.
+function toUnitText(text) {
+  return text
+    .replace(/['’′]{2}$/, 's')
+    .replace(/ ?(?:h(?:ours?|rs?)?|時間|小时|小時|시간)[., ]*/, 'h')
+    .replace(/ ?(?:m(?:in(?:ute)?s?)?|['’′分분])[., ]*/, 'm')
+    .replace(/ ?(?:s(?:ec(?:ond)?s?)?|["”秒초])$/, 's')
+    .replace(/h\d+$/, '$&m')
+    .replace(/m\d+$/, '$&s');
+}
 
 // Returns the match of hours, minutes and seconds, or null.
 function matchTime(text) {
-  const asciiText = normalizeDigits(text).trim().toLowerCase();
-  const clockText = asciiText.replace(/\s*[:.,;]\s*|\s+/g, ':');
-  // The last unit may be left out, as in 1h30 and 2m5.
-  const unitText = asciiText
-    .replace(/\s*([a-z]+)\s*/g, '$1')
-    .replace(/h[a-z]*\d+$/, '$&m')
-    .replace(/m[a-z]*\d+$/, '$&s');
-  return CLOCK_PATTERN.exec(clockText) ?? UNIT_PATTERN.exec(unitText);
+  const timeText = normalizeDigits(removeInvisibleCharacters(text))
+    .toLowerCase()
+    .replace(/\s+/g, ' ')
+    .trim()
+    .replace(OUTER_PUNCTUATION_PATTERN, '');
+  return (
+    CLOCK_PATTERN.exec(toClockText(timeText)) ??
+    UNIT_PATTERN.exec(toUnitText(timeText))
+  );
 }
 
 // Returns the seconds in a time such as 2:05, 1:01:09, 2.05, 2 05, 2m5s, 2 min or 125.
