@@ -16,6 +16,7 @@ describe('createSnippet', () => {
     ['📐 ﬁeld', 'field', '📐 [ﬁeld]'],
     ['كَتَبَ', 'كتب', '[كَتَبَ]'],
     ['f(x) = x.*', '.*', 'f(x) = x[.*]'],
+    ['Non-linear maps', 'nonlinear', '[Non-linear] maps'],
     ['Week 1', 'vectors', 'Week 1'],
   ])(
     'emphasises the original spelling in %j for %j',

@@ -1,11 +1,15 @@
+import {removeInvisibleCharacters} from '@scrawlback/common/invisible_characters.js';
 import {normalizeDigits} from './digits';
 
+const DASH_PATTERN = /[‐–—−-]/g;
 // Thai and Indic marks are vowels and tones that distinguish words, so they are not ignored.
 const IGNORED_PATTERN = new RegExp(
   [
     '[\\u0300-\\u036f]', // Latin, Greek and Cyrillic accents
     '[\\u0610-\\u061a\\u0640\\u064b-\\u065f\\u0670\\u06d6-\\u06ed]', // Arabic diacritics and tatweel
-    '[\\u0000\\u00ad\\u200b-\\u200f\\ufe0f]', // Invisible characters
+    '[\\u0000\\ufe0f]', // Null and the emoji variation selector
+    "['‘’ʼ]", // Apostrophes
+    DASH_PATTERN.source,
   ].join('|'),
   'g',
 );
@@ -23,16 +27,9 @@ const REPLACEMENTS = {
   ħ: 'h',
   þ: 'th',
   ς: 'σ',
-  '‘': "'",
-  '’': "'",
-  ʼ: "'",
   '“': '"',
   '”': '"',
   '„': '"',
-  '‐': '-',
-  '–': '-',
-  '—': '-',
-  '−': '-',
   '\u0671': '\u0627', // Alef wasla to alef
   '\u0649': '\u064a', // Alef maksura to yeh
   '\u0629': '\u0647', // Teh marbuta to heh
@@ -45,17 +42,19 @@ const REPLACED_PATTERN = new RegExp(
 // Arabic, Persian, Devanagari, Bengali and Thai.
 const NON_ASCII_DIGITS_PATTERN =
   /[\u0660-\u0669\u06f0-\u06f9\u0966-\u096f\u09e6-\u09ef\u0e50-\u0e59]+/g;
-// Quotes and sentence punctuation at either end of a folded word.
-const WORD_PUNCTUATION_PATTERN = /^["'«「¿¡]+|["'»」.,;:!?。、،؟]+$/g;
+// Quotes, brackets and sentence punctuation at either end of a folded word.
+const WORD_PUNCTUATION_PATTERN =
+  /^["«「《([¿¡#]+|["»」》)\].,;:!?。、،؟&|·]+$/g;
 
 // A character with its combining marks, which must stay in one text span.
 const CLUSTER_PATTERN = /.\p{M}*/gu;
 const SNIPPET_LEAD_LENGTH = 24;
 const SNIPPET_LENGTH = 200;
 
+// elements.search_text stores the result, so changing it needs a migration.
 // Recomposing keeps a Hangul syllable or a kana from matching a part of another one.
-function foldText(text) {
-  return text
+export function normalizeSearchText(text) {
+  return removeInvisibleCharacters(text)
     .normalize('NFKD')
     .toLowerCase()
     .replace(IGNORED_PATTERN, '')
@@ -68,21 +67,17 @@ function collapseSpaces(text) {
   return text.replace(/\s+/g, ' ').trim();
 }
 
-// elements.search_text stores the result, so changing it needs a migration.
-export function normalizeSearchText(text) {
-  return collapseSpaces(foldText(text));
-}
-
-// A word that would keep fewer than two characters, such as n! or ?, is searched for as typed.
-function trimPunctuation(word) {
-  const trimmedWord = word.replace(WORD_PUNCTUATION_PATTERN, '');
-  return trimmedWord.length < 2 ? word : trimmedWord;
-}
-
 // Returns the distinct normalized words of query.
 export function parseSearchWords(query) {
-  const words = normalizeSearchText(query).split(' ').map(trimPunctuation);
-  return [...new Set(words)].filter(Boolean);
+  const words = normalizeSearchText(query.replace(DASH_PATTERN, ' ')).split(
+    /\s+/,
+  );
+  const trimmedWords = words.map(word =>
+    word.replace(WORD_PUNCTUATION_PATTERN, ''),
+  );
+  // A query that would keep fewer than two characters, such as n! or ?, is searched for as typed.
+  const isLiteral = trimmedWords.join('').length < 2;
+  return [...new Set(isLiteral ? words : trimmedWords)].filter(Boolean);
 }
 
 // A record is {title, video_title?}.
@@ -104,7 +99,10 @@ export function findInTitleIndex(titleIndex, words) {
 // Returns, for each cluster, whether it is part of an occurrence of one of words.
 function findMatchingClusters(clusters, words) {
   const foldedByCluster = new Map(
-    [...new Set(clusters)].map(cluster => [cluster, foldText(cluster)]),
+    [...new Set(clusters)].map(cluster => [
+      cluster,
+      normalizeSearchText(cluster),
+    ]),
   );
   const clusterIndexes = [];
   let foldedText = '';
