@@ -2,15 +2,14 @@ import {decodePoints} from '../../ink/stroke_codec';
 import {parseElementRow} from '../rows';
 
 const INK_SAMPLE_INTERVAL_MS = 5000;
-const CHIP_COLUMNS = `elements.id, elements.page_id, pages.revision,
-  elements.x, elements.y, elements.w, elements.h, elements.payload`;
 
 export function createTimestampRepository({database}) {
   return {
     listPageChips(pageId) {
       return database
         .getAllSync(
-          `SELECT ${CHIP_COLUMNS}, videos.title AS lecture_title
+          `SELECT elements.id, page_id, pages.revision, x, y, w, h, payload,
+             videos.title AS lecture_title
            FROM elements
            JOIN pages ON pages.id = elements.page_id
            LEFT JOIN videos ON videos.provider_video_id = elements.payload ->> 'videoId'
@@ -24,23 +23,28 @@ export function createTimestampRepository({database}) {
     // Returns the chips that lead to the course's lectures, from any note that is not deleted, by
     // lecture and time. The caller checks access to each notebook_id.
     listCourseChips(courseId) {
-      // CROSS JOIN fixes the join order, so that elements is scanned once.
-      return database
-        .getAllSync(
-          `SELECT ${CHIP_COLUMNS}, videos.title AS lecture_title, pages.note_id, notes.notebook_id
-           FROM elements
-           CROSS JOIN course_videos ON course_videos.course_id = ?
-             AND course_videos.provider_video_id = elements.payload ->> 'videoId'
-           CROSS JOIN videos ON videos.provider_video_id = course_videos.provider_video_id
-           CROSS JOIN pages ON pages.id = elements.page_id
-           CROSS JOIN notes ON notes.id = pages.note_id
-           CROSS JOIN notebooks ON notebooks.id = notes.notebook_id
-           WHERE elements.kind = 'timestamp'
-             AND notes.deleted_at IS NULL AND notebooks.deleted_at IS NULL
-           ORDER BY course_videos.position, elements.payload ->> 'seconds'`,
-          [courseId],
-        )
-        .map(parseElementRow);
+      // CROSS JOIN fixes the join order, so that elements is scanned once. One JSON value is read
+      // faster than a row for each chip.
+      const {chips} = database.getFirstSync(
+        `SELECT json_group_array(
+           json_object(
+             'id', elements.id, 'page_id', page_id, 'revision', pages.revision, 'y', y,
+             'payload', json(payload), 'lecture_title', videos.title,
+             'note_id', note_id, 'notebook_id', notebook_id
+           ) ORDER BY course_videos.position, payload ->> 'seconds'
+         ) AS chips
+         FROM elements
+         CROSS JOIN course_videos ON course_videos.course_id = ?
+           AND course_videos.provider_video_id = payload ->> 'videoId'
+         CROSS JOIN videos ON videos.provider_video_id = course_videos.provider_video_id
+         CROSS JOIN pages ON pages.id = elements.page_id
+         CROSS JOIN notes ON notes.id = pages.note_id
+         CROSS JOIN notebooks ON notebooks.id = notes.notebook_id
+         WHERE elements.kind = 'timestamp'
+           AND notes.deleted_at IS NULL AND notebooks.deleted_at IS NULL`,
+        [courseId],
+      );
+      return JSON.parse(chips);
     },
 
     // Returns {time_ms, page_id, y} for the page's first item in each five seconds of the video.
