@@ -1,4 +1,4 @@
-// node pdf_reader.js SCALE < file.pdf prints each page as JSON. pdf.js is an ES module that Jest cannot load.
+// node pdf_reader.js SCALE < file.pdf prints the document as JSON. pdf.js is an ES module that Jest cannot load.
 const {buffer} = require('node:stream/consumers');
 
 const PAGE_WIDTH = 768;
@@ -20,7 +20,9 @@ async function readPage(pdfDocument, page, scale) {
   const {OPS} = await pdfJsImport;
   const annotations = await page.getAnnotations();
   const {fnArray: operators} = await page.getOperatorList();
+  const textContent = await page.getTextContent({disableNormalization: true});
   return {
+    textItems: textContent.items.filter(item => item.str.trim() !== ''),
     size: page.view.slice(2),
     links: annotations.map(({url, rect}) => ({url, rect})),
     imageCount: operators.filter(code => code === OPS.paintImageXObject).length,
@@ -28,7 +30,7 @@ async function readPage(pdfDocument, page, scale) {
   };
 }
 
-async function printPages(scale) {
+async function printDocument(scale) {
   const {getDocument, VerbosityLevel} = await pdfJsImport;
   const pdfDocument = await getDocument({
     data: new Uint8Array(await buffer(process.stdin)),
@@ -40,7 +42,10 @@ async function printPages(scale) {
     const page = await pdfDocument.getPage(pageNumber);
     pages.push(await readPage(pdfDocument, page, scale));
   }
-  console.log(JSON.stringify(pages));
+  const {info} = await pdfDocument.getMetadata();
+  console.log(
+    JSON.stringify({title: info.Title, language: info.Language, pages}),
+  );
 }
 
-printPages(Number(process.argv[2]));
+printDocument(Number(process.argv[2]));

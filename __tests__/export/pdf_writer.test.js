@@ -1,5 +1,4 @@
 import {MAX_ATTACHMENT_BYTES} from '@scrawlback/common/limits.js';
-import {writePdf} from '../../src/export/pdf_writer';
 import {getItemBounds, inflateBounds} from '../../src/ink/item_bounds';
 import {BACKGROUND_NAMES} from '../../src/rendering/backgrounds';
 import {getPageRenderer} from '../../src/rendering/page_renderer';
@@ -10,7 +9,7 @@ import {
   createStoredStroke,
   createStroke,
 } from '../../test/item_factories';
-import {readPdfPages} from '../../test/pdf';
+import {exportAndRead, exportPages, readPdfPages} from '../../test/pdf';
 import {
   BLACK,
   countDarkPixels,
@@ -27,23 +26,6 @@ import {
   HIGHLIGHTER,
   PLACEHOLDER_GREY,
 } from '../../test/rendering';
-
-// Each of pages is {items, background}, both optional.
-function exportPages(
-  pages,
-  {services = createRenderingServices(), ...options} = {},
-) {
-  return writePdf(services, {
-    title: 'Week 1',
-    pages: pages.map(page => ({background: 'plain', items: [], ...page})),
-    readItems: page => page.items,
-    ...options,
-  });
-}
-
-async function exportAndRead(pages, scale) {
-  return readPdfPages((await exportPages(pages)).bytes, scale);
-}
 
 // Both are drawn at twice the size and averaged, which hides differences in anti-aliasing.
 async function renderBothWays(page) {

@@ -1,5 +1,3 @@
-import {strToU8, Zlib} from 'fflate';
-import {mergeUint8Arrays} from 'pdf-lib';
 import {getItemBounds} from '../ink/item_bounds';
 import {computeStrokeOutline} from '../ink/stroke_outline';
 import {
@@ -7,8 +5,11 @@ import {
   createPlaceholderPrimitives,
 } from '../rendering/element_primitives';
 import {getStrokeStyle} from '../rendering/stroke_style';
+import {ContentCompressor} from './content_compressor';
 import {
   formatColor,
+  formatElementTransform,
+  formatGroupTransform,
   formatNumbers,
   formatOutlineFill,
   formatPath,
@@ -23,20 +24,18 @@ export class PdfContent {
     this.images = images;
     this.fonts = fonts;
     this.resources = {XObject: {}, ExtGState: {}};
-    this.chunks = [];
-    this.compressor = new Zlib({level: 1}, chunk => this.chunks.push(chunk));
+    this.compressor = new ContentCompressor();
     this.writeLine(ROUND_CAPS_AND_JOINS);
   }
 
   writeLine(operators) {
-    this.compressor.push(strToU8(`${operators}\n`));
+    this.compressor.writeText(`${operators}\n`);
   }
 
   // Ends the stream and returns its reference. entries go in its dictionary.
   registerStream(context, entries = {}) {
-    this.compressor.push(new Uint8Array(0), true);
     return context.register(
-      context.stream(mergeUint8Arrays(this.chunks), {
+      context.stream(this.compressor.finishStream(), {
         Filter: 'FlateDecode',
         ...entries,
       }),
@@ -45,6 +44,10 @@ export class PdfContent {
 
   // Runs operators with an opacity and a blend mode, then restores the graphics state.
   writeBlended(operators, {opacity = 1, isMultiplied = false}) {
+    if (opacity === 1 && !isMultiplied) {
+      this.writeLine(`q ${operators} Q`);
+      return;
+    }
     const blendMode = isMultiplied ? 'Multiply' : 'Normal';
     const name = `${blendMode}${opacity}`;
     this.resources.ExtGState[name] = {BM: blendMode, ca: opacity, CA: opacity};
@@ -72,13 +75,8 @@ export class PdfContent {
   }
 
   drawElement(element) {
-    const {x, y, w, h, rotation} = element;
-    const cosine = Math.cos((rotation * Math.PI) / 180);
-    const sine = Math.sin((rotation * Math.PI) / 180);
-    const centerMatrix = [cosine, sine, -sine, cosine, x + w / 2, y + h / 2];
-    const primitives = createElementPrimitives(element, this.fonts);
-    this.writeLine(`q ${formatNumbers(...centerMatrix)} cm`);
-    this.drawGroup({x: -w / 2, y: -h / 2, scale: 1, primitives});
+    this.writeLine(`q ${formatElementTransform(element)}`);
+    this.drawPrimitives(createElementPrimitives(element, this.fonts));
     this.writeLine('Q');
   }
 
@@ -96,9 +94,9 @@ export class PdfContent {
     });
   }
 
-  drawGroup({x, y, scale, primitives}) {
-    this.writeLine(`q ${formatNumbers(scale, 0, 0, scale, x, y)} cm`);
-    this.drawPrimitives(primitives);
+  drawGroup(group) {
+    this.writeLine(`q ${formatGroupTransform(group)}`);
+    this.drawPrimitives(group.primitives);
     this.writeLine('Q');
   }
 

@@ -5,7 +5,6 @@ import {
   Skia,
 } from '@shopify/react-native-skia';
 import {inflateBounds} from '../ink/item_bounds';
-import {PAGE_HEIGHT, PAGE_WIDTH} from '../ink/page_size';
 import {readImageFile} from '../rendering/image_cache';
 import {
   getParagraphKey,
@@ -13,6 +12,7 @@ import {
   layoutParagraph,
 } from '../rendering/paragraph';
 import {createAreaImage} from '../rendering/skia_objects';
+import {MAX_TEXT_HEIGHT} from './text_lines';
 
 // Skia does all encoding here. pdf-lib's embedPng would decode and compress every pixel in JavaScript.
 
@@ -23,7 +23,6 @@ const PNG_DATA_CHUNK_TYPE = 0x49444154;
 // For 18-point text, about 330 pixels per inch on A4.
 const TEXT_PIXELS_PER_EM = 64;
 const MAX_TEXT_PIXEL_COUNT = 8e6;
-const PAGE_DIAGONAL = Math.hypot(PAGE_WIDTH, PAGE_HEIGHT);
 
 // Joins a PNG file's IDAT chunks, which PDF's FlateDecode filter reads as they are.
 function extractPngData(pngBytes) {
@@ -86,7 +85,7 @@ function encodeColors(image, backgroundColor) {
 // The area that the text covers, relative to its block, with room for glyphs that overhang.
 function getTextBounds(textBlock, paragraph) {
   const w = paragraph.getLongestLine();
-  const h = Math.min(paragraph.getHeight(), PAGE_DIAGONAL);
+  const h = Math.min(paragraph.getHeight(), MAX_TEXT_HEIGHT);
   const x = isRightToLeftBlock(textBlock) ? textBlock.width - w : 0;
   return inflateBounds({x, y: 0, w, h}, textBlock.fontSize / 2);
 }

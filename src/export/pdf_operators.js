@@ -17,19 +17,31 @@ export function formatColor(color) {
   return formatNumbers(red, green, blue);
 }
 
-// Fills a flat x, y polygon. Compression takes most of an export's time, so the vertices are
-// written relative to the top left corner of bounds, which keeps them short and unsigned.
+export function formatGroupTransform({x, y, scale}) {
+  return `${formatNumbers(scale, 0, 0, scale, x, y)} cm`;
+}
+
+// Moves the origin to the element's top left corner, and rotates about its centre.
+export function formatElementTransform({x, y, w, h, rotation}) {
+  const cosine = Math.cos((rotation * Math.PI) / 180);
+  const sine = Math.sin((rotation * Math.PI) / 180);
+  const centerMatrix = [cosine, sine, -sine, cosine, x + w / 2, y + h / 2];
+  const corner = {x: -w / 2, y: -h / 2, scale: 1};
+  return `${formatNumbers(...centerMatrix)} cm ${formatGroupTransform(corner)}`;
+}
+
+// Fills a flat x, y polygon, and leaves the transform changed. Time and size grow with the number
+// of characters, so vertices are relative to the top left corner of bounds: short and unsigned.
 export function formatOutlineFill(outline, {x: left, y: top}) {
   const {round} = Math;
   const {length} = outline;
-  const unit = 1 / OUTLINE_UNITS;
-  let text = `q ${formatNumbers(unit, 0, 0, unit, left, top)} cm `;
+  let text = formatGroupTransform({x: left, y: top, scale: 1 / OUTLINE_UNITS});
   for (let index = 0; index < length; index += 2) {
     const x = round((outline[index] - left) * OUTLINE_UNITS);
     const y = round((outline[index + 1] - top) * OUTLINE_UNITS);
-    text += `${x} ${y} ${index === 0 ? 'm' : 'l'} `;
+    text += ` ${x} ${y} ${index === 0 ? 'm' : 'l'}`;
   }
-  return `${text}f Q`;
+  return `${text} f`;
 }
 
 // PDF has only cubic curves. This is exact for a quadratic curve, whose weight is 1, and within

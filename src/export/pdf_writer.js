@@ -9,6 +9,7 @@ import {AppError} from '../utils/app_error';
 import {PdfContent} from './pdf_content';
 import {PdfImages} from './pdf_images';
 import {formatNumbers} from './pdf_operators';
+import {listElementsInReadingOrder, PdfTextLayer} from './pdf_text_layer';
 
 const [A4_WIDTH, A4_HEIGHT] = PageSizes.A4;
 const PDF_SCALE = A4_WIDTH / PAGE_WIDTH;
@@ -17,10 +18,21 @@ const PAGE_MATRIX = [PDF_SCALE, 0, 0, -PDF_SCALE, 0, A4_HEIGHT];
 // Nobody writes during an export, so slices only have to keep Cancel responsive.
 const SLICE_DURATION_MS = 50;
 
-function throwIfCancelled(signal) {
+export function throwIfCancelled(signal) {
   if (signal?.aborted) {
     throw new AppError('export_cancelled', 'signal was aborted');
   }
+}
+
+function forEachUntilCancelled(items, signal, writeItem) {
+  return forEachInTimeSlices(
+    items,
+    item => {
+      throwIfCancelled(signal);
+      writeItem(item);
+    },
+    SLICE_DURATION_MS,
+  );
 }
 
 function createLinkAnnotation(chip) {
@@ -45,6 +57,7 @@ class PdfPageWriter {
     this.pdfDocument = pdfDocument;
     this.fonts = services.fonts;
     this.images = new PdfImages(pdfDocument, services);
+    this.textLayer = new PdfTextLayer(pdfDocument.context, services.fonts);
     this.backgroundReferences = {};
   }
 
@@ -71,13 +84,11 @@ class PdfPageWriter {
     const content = new PdfContent(this.images, this.fonts);
     content.writeLine(`${formatNumbers(...PAGE_MATRIX)} cm`);
     content.drawObject(this.backgroundReferences[background]);
-    await forEachInTimeSlices(
-      items,
-      item => {
-        throwIfCancelled(signal);
-        content.drawItem(item);
-      },
-      SLICE_DURATION_MS,
+    await forEachUntilCancelled(items, signal, item => content.drawItem(item));
+    await forEachUntilCancelled(
+      listElementsInReadingOrder(items),
+      signal,
+      element => this.textLayer.writeElement(content, element),
     );
 
     const {context} = this.pdfDocument;
@@ -94,15 +105,17 @@ class PdfPageWriter {
   }
 }
 
-// services is {fonts, files}. Each of pages has a background, and readItems(page) returns its
-// items in z order; one page is read at a time. onProgress(fraction) follows each page.
+// services is {fonts, files}, and language is a BCP 47 tag. Each of pages has a background, and
+// readItems(page) returns its items in z order; one page is read at a time. onProgress(fraction)
+// follows each page.
 // Resolves to {bytes, missingImageCount}, or rejects with export_cancelled once signal aborts.
 export async function writePdf(
   services,
-  {title, pages, readItems, onProgress, signal},
+  {title, language, pages, readItems, onProgress, signal},
 ) {
   const pdfDocument = await PDFDocument.create();
-  pdfDocument.setTitle(title);
+  pdfDocument.setTitle(title, {showInWindowTitleBar: true});
+  pdfDocument.setLanguage(language);
   pdfDocument.setCreator('Scrawlback');
   const writer = new PdfPageWriter(pdfDocument, services);
   for (const [index, page] of pages.entries()) {
@@ -111,6 +124,7 @@ export async function writePdf(
     await writer.writePage(page.background, readItems(page), signal);
     onProgress?.((index + 1) / pages.length);
   }
+  writer.textLayer.font.embedFont();
   const bytes = await pdfDocument.save({useObjectStreams: false});
   throwIfCancelled(signal);
   return {bytes, missingImageCount: writer.images.missingFileCount};
