@@ -1,6 +1,7 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {createElement} from '../../test/item_factories';
 import {matchTitle, openNoteFromLibrary} from '../../test/library';
+import {simulateBackground} from '../../test/lifecycle';
 import {readPdfPages} from '../../test/pdf';
 import {BLACK, getPixel, WHITE} from '../../test/pixels';
 import {createLine} from '../../test/rendering';
@@ -107,6 +108,20 @@ describe('Export PDF', () => {
     expect(await screen.findByText('1 image is missing')).toBeOnTheScreen();
     await pressButton('OK');
     expect(readPdfPages((await waitForSharedFile(app)).bytes)).toHaveLength(3);
+  });
+
+  it('shares nothing if the notebook relocks while the missing image message is open', async () => {
+    const app = await renderWithNote([createElement('image')]);
+    await chooseLongPressAction(matchTitle('Algebra'), 'Lock');
+    await pressButton('Algebra, 1 note, Locked');
+    await chooseLongPressAction(matchTitle('Week 1'), 'Export PDF');
+    await pressButton('Share PDF');
+    await screen.findByText('1 image is missing');
+
+    await act(async () => simulateBackground(app.services, 60000));
+
+    await waitForSheetsToClose(app);
+    expect(app.services.shareOut.sharedFiles).toHaveLength(0);
   });
 
   it('shows progress, and leaves no file after Cancel', async () => {

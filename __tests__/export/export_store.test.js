@@ -1,7 +1,7 @@
-import {getImagePath} from '../../src/rendering/image_cache';
+import {getImagePath} from '../../src/utils/image_paths';
 import {openTestEditor, seedPages} from '../../test/editor';
 import {createElement} from '../../test/item_factories';
-import {readPdfPages} from '../../test/pdf';
+import {readPdfDocument, readPdfPages} from '../../test/pdf';
 import {BLACK, getPixel} from '../../test/pixels';
 import {createLine, encodeTestImage, RED} from '../../test/rendering';
 import {launchTestStore, terminateStore} from '../../test/store';
@@ -18,6 +18,15 @@ function listExportedFiles({files}) {
 function lockNotebook({store, repositories, notebookId}) {
   repositories.notebooks.setLocked(notebookId, true);
   store.notifyDataChanged();
+}
+
+// Calls onWritten after a file's bytes are stored and before the write resolves.
+function interceptFileWrites({files}, onWritten) {
+  const {writeBytes} = files;
+  jest.spyOn(files, 'writeBytes').mockImplementation(async (path, bytes) => {
+    await writeBytes(path, bytes);
+    onWritten();
+  });
 }
 
 afterEach(() => jest.useRealTimers());
@@ -73,6 +82,17 @@ describe('ExportStore', () => {
     expect(path).toMatch(/^cache\/pdf_export\/[\w-]+\/a b c\.pdf$/);
   });
 
+  it("records the note's title and the app's language", async () => {
+    const title = 'Tydzień 1: (własne) \\ 😀';
+    const {store, services, noteId} = await launchWithNote({title});
+    store.settings.updateSettings({language: 'pl'});
+
+    const {path} = await store.pdf_export.createPdfFile({noteId});
+
+    const pdfDocument = readPdfDocument(await services.files.readBytes(path));
+    expect(pdfDocument).toMatchObject({title, language: 'pl'});
+  });
+
   it('refuses a note in a locked notebook', async () => {
     const app = await launchWithNote();
     lockNotebook(app);
@@ -82,7 +102,7 @@ describe('ExportStore', () => {
     await expect(result).rejects.toMatchObject({code: 'export_unavailable'});
   });
 
-  it('writes no file if the notebook locks during the export', async () => {
+  it('leaves no file if the notebook locks while pages are drawn', async () => {
     const app = await launchWithNote();
 
     const result = app.store.pdf_export.createPdfFile({
@@ -91,6 +111,42 @@ describe('ExportStore', () => {
     });
 
     await expect(result).rejects.toMatchObject({code: 'export_unavailable'});
+    expect(await listExportedFiles(app.services)).toEqual([]);
+  });
+
+  it('leaves no file if the notebook locks while the file is written', async () => {
+    const app = await launchWithNote();
+    interceptFileWrites(app.services, () => lockNotebook(app));
+
+    const result = app.store.pdf_export.createPdfFile({noteId: app.noteId});
+
+    await expect(result).rejects.toMatchObject({code: 'export_unavailable'});
+    expect(await listExportedFiles(app.services)).toEqual([]);
+  });
+
+  it('leaves no file if the export is cancelled while the file is written', async () => {
+    const {store, services, noteId} = await launchWithNote();
+    const controller = new AbortController();
+    interceptFileWrites(services, () => controller.abort());
+
+    const result = store.pdf_export.createPdfFile({
+      noteId,
+      signal: controller.signal,
+    });
+
+    await expect(result).rejects.toMatchObject({code: 'export_cancelled'});
+    expect(await listExportedFiles(services)).toEqual([]);
+  });
+
+  it('deletes a finished file instead of sharing it once its notebook has locked', async () => {
+    const app = await launchWithNote();
+    const file = await app.store.pdf_export.createPdfFile({noteId: app.noteId});
+    lockNotebook(app);
+
+    const result = app.store.pdf_export.sharePdfFile(file);
+
+    await expect(result).rejects.toMatchObject({code: 'export_unavailable'});
+    expect(app.services.shareOut.sharedFiles).toEqual([]);
     expect(await listExportedFiles(app.services)).toEqual([]);
   });
 

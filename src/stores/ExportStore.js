@@ -19,12 +19,21 @@ export const ExportStore = types
     },
   }))
   .actions(self => {
-    const {crypto, files, fonts, repositories, shareOut} = getEnv(self);
+    const {crypto, files, fonts, i18n, repositories, shareOut} = getEnv(self);
     const deletionTimers = new Set();
     let launchCleanup;
 
     function deleteDirectory(directory) {
       return files.deletePath(directory).catch(console.error);
+    }
+
+    async function deleteDirectoryOnError(directory, runTask) {
+      try {
+        await runTask();
+      } catch (error) {
+        await deleteDirectory(directory);
+        throw error;
+      }
     }
 
     function scheduleDeletion(directory) {
@@ -61,31 +70,44 @@ export const ExportStore = types
       },
 
       // range is two page numbers, or undefined for all pages. onProgress takes a fraction.
-      // Resolves to {directory, path, fileName, missingImageCount}. The file lasts until
+      // Resolves to {noteId, directory, path, fileName, missingImageCount}. The file lasts until
       // deletePdfFile or the next launch.
       async createPdfFile({noteId, range, onProgress, signal}) {
         const {title} = getAccessibleNote(noteId);
         const pages = selectPages(self.listPages(noteId), range);
         // Evaluating pdf-lib's modules at launch would delay the first screen.
-        const {writePdf} = require('../export/pdf_writer');
+        const {throwIfCancelled, writePdf} = require('../export/pdf_writer');
         const {bytes, missingImageCount} = await writePdf(
           {files, fonts},
-          {title, pages, readItems, onProgress, signal},
+          {
+            title,
+            language: i18n.language,
+            pages,
+            readItems,
+            onProgress,
+            signal,
+          },
         );
-        // The notebook may have relocked in the meantime.
-        getAccessibleNote(noteId);
         const directory = `${EXPORT_DIRECTORY}/${crypto.createUuid()}`;
         const fileName = createPdfFileName(title);
         const path = `${directory}/${fileName}`;
         await launchCleanup;
-        await files.writeBytes(path, bytes).catch(error => {
-          throw new AppError('export_write_failed', error.message);
+        await deleteDirectoryOnError(directory, async () => {
+          await files.writeBytes(path, bytes).catch(error => {
+            throw new AppError('export_write_failed', error.message);
+          });
+          throwIfCancelled(signal);
+          // The notebook may have relocked in the meantime.
+          getAccessibleNote(noteId);
         });
-        return {directory, path, fileName, missingImageCount};
+        return {noteId, directory, path, fileName, missingImageCount};
       },
 
       // Opens the system share sheet, and deletes the file some time after it closes.
-      async sharePdfFile({directory, path}) {
+      async sharePdfFile({noteId, directory, path}) {
+        await deleteDirectoryOnError(directory, () =>
+          getAccessibleNote(noteId),
+        );
         try {
           await shareOut.shareFile({path, mimeType: 'application/pdf'});
         } finally {
