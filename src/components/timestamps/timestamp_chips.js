@@ -77,8 +77,8 @@ export const TimestampChips = observer(function TimestampChips({
   scale,
 }) {
   const liftedIds = editor.lifted_item_ids;
-  return page.items
-    .filter(item => item.kind === 'timestamp' && !liftedIds.has(item.id))
+  return page.chips
+    .filter(chip => !liftedIds.has(chip.id))
     .map(chip => (
       <TimestampChip
         key={chip.id}
