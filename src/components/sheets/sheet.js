@@ -1,5 +1,5 @@
-import {useEffect, useRef, useState} from 'react';
-import {ScrollView, useWindowDimensions, View} from 'react-native';
+import {useEffect, useEffectEvent, useState} from 'react';
+import {BackHandler, ScrollView, useWindowDimensions, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import ActionSheet, {
   SheetManager,
@@ -76,23 +76,26 @@ export function Sheet({
     }
   }
 
-  // The library keeps the first onRequestClose for Android's back button.
-  const dismissSheetRef = useRef(dismissSheet);
-  useEffect(() => {
-    dismissSheetRef.current = dismissSheet;
+  // The library's listener passes a press that it declines on to the navigator, which goes back.
+  const handleBackPress = useEffectEvent(() => {
+    dismissSheet();
+    return true;
   });
-
-  function handleRequestClose() {
-    dismissSheetRef.current();
-    return false;
-  }
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () =>
+      handleBackPress(),
+    );
+    return () => subscription.remove();
+  }, []);
 
   return (
     <ActionSheet
       isModal={false}
       zIndex={zIndex}
       defaultOverlayOpacity={0.45}
-      onRequestClose={handleRequestClose}
+      closeOnPressBack={false}
+      closeOnTouchBackdrop={false}
+      onTouchBackdrop={dismissSheet}
       containerStyle={styles.container}
       backdropProps={{'aria-hidden': true}}>
       <View
