@@ -2,12 +2,15 @@
 import 'intl-pluralrules';
 import {createInstance} from 'i18next';
 import {LIMIT_BY_ERROR_CODE} from '@scrawlback/common/error_codes.js';
-import {getFormatLocale} from '../utils/format_locale';
 import {LANGUAGES} from './languages';
+
+// Numbers use Latin digits, like video times. Hermes on iOS ignores the numberingSystem option, so
+// these languages use a locale with the same separators and grouping.
+const LATIN_DIGIT_LOCALES = {ar: 'en', bn: 'en-IN'};
 
 function createNumberFormatter(languageCode, options) {
   const numberFormat = new Intl.NumberFormat(
-    getFormatLocale(languageCode),
+    LATIN_DIGIT_LOCALES[languageCode] ?? languageCode,
     options,
   );
   return value => numberFormat.format(value);

@@ -1,4 +1,4 @@
-import {getFormatLocale} from './format_locale';
+import {convertToAsciiDigits} from './digits';
 
 const FORMAT_OPTIONS = {
   time: {hour: 'numeric', minute: '2-digit'},
@@ -21,13 +21,11 @@ function formatTime(timeMs, languageCode, formatName) {
   if (!formatters.has(key)) {
     formatters.set(
       key,
-      new Intl.DateTimeFormat(
-        getFormatLocale(languageCode),
-        FORMAT_OPTIONS[formatName],
-      ),
+      new Intl.DateTimeFormat(languageCode, FORMAT_OPTIONS[formatName]),
     );
   }
-  return formatters.get(key).format(timeMs);
+  // Dates use Latin digits, like video times. Hermes on iOS ignores the numberingSystem option.
+  return convertToAsciiDigits(formatters.get(key).format(timeMs));
 }
 
 export function formatDateTime(timeMs, languageCode) {

@@ -9,7 +9,11 @@ function convertToAsciiDigit(character) {
   return zero ? String(codePoint - zero) : character;
 }
 
+export function convertToAsciiDigits(text) {
+  return [...text].map(convertToAsciiDigit).join('');
+}
+
 // Converts full-width characters, and the digits of the app's languages, to ASCII.
 export function normalizeDigits(text) {
-  return [...text.normalize('NFKC')].map(convertToAsciiDigit).join('');
+  return convertToAsciiDigits(text.normalize('NFKC'));
 }
