@@ -104,7 +104,9 @@ test('a note written on two devices survives in both versions', async ({
   const cloudAccount = randomUUID();
   await openPreview(tablet, {cloudAccount});
   await createAndOpenNote(tablet);
+  const manifestUpload = tablet.waitForResponse(/\/manifests\//);
   await pressButton(tablet, 'Back');
+  await manifestUpload;
   const phone = await openOtherDevice(browser, {cloudAccount});
   await pressButton(phone, 'Restore');
 

@@ -5,6 +5,7 @@ import {
   SAMPLE_PLAYLIST_URL,
 } from '../dev/server/api/sample_course.js';
 import {importAndOpenLecture, shareIntoApp} from './support/courses.js';
+import {queryColumn} from './support/database.js';
 import {getByTitle} from './support/library.js';
 import {countStoredStrokes, drawStroke, tapPage} from './support/pen.js';
 import {expectPlayerState, setPlayerTime} from './support/player.js';
@@ -66,6 +67,9 @@ test('a student imports a lecture, writes beside it and returns through a chip',
 
   await test.step('4. Timestamp seek, after a restart', async () => {
     await setPlayerTime(page, 600);
+    await expect
+      .poll(() => queryColumn(page, 'SELECT position_sec FROM videos'))
+      .toContain(600);
     await restartPreview(page);
     await getByTitle(page, 'Continue').click();
     await expectPlayerState(page, {seconds: 600, isPlaying: false});

@@ -4,8 +4,6 @@ import {createAndOpenNote} from './support/library.js';
 import {drawRectangle} from './support/pen.js';
 import {openPreview, pressButton} from './support/preview.js';
 
-const LONG_PRESS_DURATION_MS = 1000;
-
 function listPageIds(page) {
   return queryColumn(page, 'SELECT id FROM pages ORDER BY position');
 }
@@ -16,7 +14,8 @@ async function dragThumbnail(page, fromNumber, toNumber) {
   await getThumbnail(fromNumber).hover();
   const {x, y, width, height} = await getThumbnail(toNumber).boundingBox();
   await page.mouse.down();
-  await page.waitForTimeout(LONG_PRESS_DURATION_MS);
+  // The thumbnail tilts once the long press has started the drag.
+  await expect(getThumbnail(fromNumber)).not.toHaveCSS('transform', 'none');
   await page.mouse.move(x + width / 2, y + height / 4, {steps: 30});
   await page.mouse.up();
 }
