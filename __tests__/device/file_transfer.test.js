@@ -1,5 +1,8 @@
 import '../../test/device/native_modules';
 
+import {readFileSync} from 'node:fs';
+import {dirname, join} from 'node:path';
+
 import {waitFor} from '@testing-library/react-native/pure';
 
 import {fileTransfer} from '../../src/device/file_transfer';
@@ -109,6 +112,30 @@ describe('uploadFile', () => {
     expect(nativeFileSystem.stopUpload).toHaveBeenCalledWith(
       transfer.options.jobId,
     );
+  });
+
+  it('removes its progress listener when the native upload fails', async () => {
+    const onProgress = jest.fn();
+    const {result, transfer} = startUpload({onProgress});
+    transfer.reject(new Error('Upload has been aborted'));
+    await Promise.allSettled([result]);
+
+    emitTransferProgress(transfer, {
+      totalBytesSent: 1,
+      totalBytesExpectedToSend: 4,
+    });
+
+    expect(onProgress).not.toHaveBeenCalled();
+  });
+
+  // Jest cannot run Kotlin. This fails if an upgrade of the library drops the patch.
+  it("has an Android implementation that reads stopUpload's abort flag", () => {
+    const uploaderPath = join(
+      dirname(require.resolve('@dr.pogodin/react-native-fs/package.json')),
+      'android/src/main/java/com/drpogodin/reactnativefs/Uploader.kt',
+    );
+
+    expect(readFileSync(uploaderPath, 'utf8')).toContain('mAbort.get()');
   });
 });
 
