@@ -2,7 +2,7 @@
 // normalizes its value, and each issue message is a code from error_codes.js.
 import {z} from 'zod';
 import {removeInvisibleCharacters} from './invisible_characters.js';
-import {isInviteCode, normalizeCode} from './invite_code.js';
+import {extractInviteCode, isInviteCode, normalizeCode} from './invite_code.js';
 import {
   MAX_CLASSROOM_NAME_LENGTH,
   MAX_DISPLAY_NAME_LENGTH,
@@ -73,7 +73,7 @@ export const classroomNameSchema = createNameSchema(
 
 export const inviteCodeSchema = z
   .string('invite_code_not_found')
-  .overwrite(normalizeCode)
+  .overwrite(extractInviteCode)
   .refine(isInviteCode, 'invite_code_not_found');
 
 const recoveryCodeSchema = z

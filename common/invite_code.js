@@ -7,6 +7,11 @@ export const INVITE_CODE_LENGTH = 6;
 const INVITE_CODE_PATTERN = new RegExp(
   `^[${INVITE_CODE_ALPHABET}]{${INVITE_CODE_LENGTH}}$`,
 );
+const INVITE_CODE_WORD_PATTERN = new RegExp(
+  `\\b[${INVITE_CODE_ALPHABET}]{${INVITE_CODE_LENGTH}}\\b`,
+);
+// An invitation quotes the classroom's name, which can resemble a code.
+const QUOTATION_PATTERN = /[“„”‘«「].*[”“’»」]/;
 // Whitespace, hyphens and dashes. A Japanese keyboard's hyphen key types U+2212 or U+30FC.
 const SEPARATOR_PATTERN = /[\s\u2010-\u2015\u2212\u30FC-]/g;
 
@@ -17,6 +22,14 @@ export function normalizeCode(text) {
     .normalize('NFKC')
     .replace(SEPARATOR_PATTERN, '')
     .toUpperCase();
+}
+
+// text is a typed code, or a whole invitation, because messaging apps copy only whole messages.
+export function extractInviteCode(text) {
+  const match = INVITE_CODE_WORD_PATTERN.exec(
+    text.replace(QUOTATION_PATTERN, ' '),
+  );
+  return match ? match[0] : normalizeCode(text);
 }
 
 export function isInviteCode(text) {
