@@ -32,6 +32,18 @@ it.each([
   expect(listUrls(text)).toEqual([expectedUrl]);
 });
 
+it.each([
+  'Größe',
+  'Матрица_(математика)',
+  'مصفوفة',
+  "Euler's_formula",
+  'Matrix_(mathematics)#History',
+])('keeps the whole path %s in a link', path => {
+  const url = `https://example.com/wiki/${path}`;
+
+  expect(listUrls(`See '${url}'.`)).toEqual([url]);
+});
+
 it('links no scheme other than HTTP(S)', () => {
   expect(listUrls('tel:123 file:///notes scrawlback://x')).toEqual([]);
 });
