@@ -1,25 +1,15 @@
-import {
-  Keyboard,
-  ScrollView,
-  TextInput,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import {Keyboard, ScrollView, View} from 'react-native';
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '../controls/icon_button';
 import {MenuButton} from '../controls/menus';
 import {Spinner} from '../feedback/spinner';
 import {useStore} from '../hooks/store_context';
-import {useInputAlignment} from '../hooks/use_input_alignment';
 import {showSheet} from '../sheets/sheet';
-import {createThemedStyles, TOUCH_TARGET, useColors} from '../theme/theme';
+import {createThemedStyles, TOUCH_TARGET} from '../theme/theme';
+import {ComposerInput} from './composer_input';
 import {DraftAttachments} from './draft_attachments';
 import {DraftStatus} from './draft_status';
-
-const LINE_HEIGHT = 22;
-const INPUT_PADDING = 11;
-const MAX_FONT_SCALE = 2;
 
 const AttachButton = observer(function AttachButton({draft}) {
   const {t} = useTranslation();
@@ -69,16 +59,6 @@ export const Composer = observer(function Composer({
   onPosted,
 }) {
   const {t} = useTranslation();
-  const {height, fontScale} = useWindowDimensions();
-  const lineHeight = LINE_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE);
-  const minHeight = Math.max(
-    TOUCH_TARGET,
-    minLineCount * lineHeight + 2 * INPUT_PADDING,
-  );
-  const maxHeight =
-    draft.text === '' ? minHeight : Math.max(minHeight, height / 5);
-  const alignment = useInputAlignment();
-  const colors = useColors();
   const styles = useStyles();
 
   async function sendPost() {
@@ -100,16 +80,10 @@ export const Composer = observer(function Composer({
       </ScrollView>
       <View style={styles.inputRow}>
         <AttachButton draft={draft} />
-        <TextInput
-          multiline
+        <ComposerInput
+          draft={draft}
+          minLineCount={minLineCount}
           autoFocus={autoFocus}
-          aria-label={t('composer.placeholder')}
-          placeholder={t('composer.placeholder')}
-          placeholderTextColor={colors.secondaryText}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          value={draft.text}
-          onChangeText={draft.setText}
-          style={[styles.input, alignment, {minHeight, maxHeight}]}
         />
         {draft.is_busy ? (
           <Spinner style={styles.spinner} />
@@ -140,17 +114,6 @@ const useStyles = createThemedStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'flex-end',
     gap: 8,
-  },
-  input: {
-    flex: 1,
-    paddingHorizontal: 16,
-    paddingTop: INPUT_PADDING,
-    paddingBottom: INPUT_PADDING,
-    borderRadius: TOUCH_TARGET / 2,
-    fontSize: 16,
-    verticalAlign: 'top',
-    color: colors.text,
-    backgroundColor: colors.surface,
   },
   spinner: {width: TOUCH_TARGET, height: TOUCH_TARGET},
   sendButton: {borderRadius: TOUCH_TARGET / 2, backgroundColor: colors.accent},
