@@ -1,3 +1,4 @@
+import {StyleSheet} from 'react-native';
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {buildVideoUrl} from '@scrawlback/common/lecture_link.js';
 import {getFeedKey} from '../../src/api/FeedCache';
@@ -125,6 +126,19 @@ describe('permissions', () => {
     expect(await screen.findByText('Learn together')).toBeVisible();
   });
 
+  it("marks the owner's Members tab when a post is reported", async () => {
+    await member.store.classrooms.reportPost(post);
+
+    await renderFeed(owner);
+
+    expect(
+      await screen.findByRole('tab', {
+        name: 'Members',
+        value: {text: 'Reported posts'},
+      }),
+    ).toBeVisible();
+  });
+
   it('lets the owner delete a reported post', async () => {
     await member.store.classrooms.reportPost(post);
     await renderFeed(owner);
@@ -166,6 +180,40 @@ it("hides an attached note's title once its notebook locks", async () => {
   await act(() => store.lock.addLock(notebookId));
 
   expect(screen.queryByText('Week 1.pdf')).toBeNull();
+});
+
+describe("the composer's placeholder", () => {
+  function queryPlaceholder() {
+    return screen.queryByText('Write a post', {includeHiddenElements: true});
+  }
+
+  it('is text that can wrap, and the empty input takes its height', async () => {
+    await renderFeed(member);
+
+    expect(queryPlaceholder()).not.toHaveProp('numberOfLines');
+    expect(screen.getByLabelText('Write a post')).toHaveStyle(
+      StyleSheet.absoluteFill,
+    );
+  });
+
+  it('disappears when the user types', async () => {
+    await renderFeed(member);
+
+    fireEvent.changeText(screen.getByLabelText('Write a post'), 'Hello');
+
+    expect(queryPlaceholder()).toBeNull();
+  });
+});
+
+it('shows the limit when a paste is refused', async () => {
+  await renderFeed(member);
+  const input = screen.getByLabelText('Write a post');
+
+  fireEvent.changeText(input, 'a'.repeat(input.props.maxLength));
+
+  expect(
+    screen.getByText('This post is too long. Character limit: 2,000.'),
+  ).toBeVisible();
 });
 
 it('offers Post again after Cancel stops a stalled upload', async () => {

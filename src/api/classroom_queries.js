@@ -5,6 +5,7 @@ import {getFeedKey} from './FeedCache';
 const FEED_POLL_INTERVAL_MS = 3000;
 // An owner who shows the invite code sees people join.
 const MEMBERS_POLL_INTERVAL_MS = 10000;
+const REPORTS_POLL_INTERVAL_MS = 30000;
 const AUTHOR_NAMES_POLL_INTERVAL_MS = 60000;
 
 // Screens enable their queries while they are visible and online, which replaces the library's own
@@ -57,6 +58,7 @@ export function createReportsQuery(api, classroomId) {
   return {
     queryKey: ['reports', classroomId],
     queryFn: () => api.fetchReports(classroomId),
+    refetchInterval: REPORTS_POLL_INTERVAL_MS,
   };
 }
 

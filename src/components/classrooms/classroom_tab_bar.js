@@ -4,17 +4,25 @@ import {AppText} from '../controls/app_text';
 import {Touchable} from '../controls/touchable';
 import {createThemedStyles, TOUCH_TARGET} from '../theme/theme';
 
-export function ClassroomTabBar({selectedTab, onSelect}) {
+export function ClassroomTabBar({selectedTab, hasReports, onSelect}) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const titlesByTab = {feed: t('feed.title'), members: t('members.title')};
+  const tabs = [
+    {tab: 'feed', title: t('feed.title')},
+    {
+      tab: 'members',
+      title: t('members.title'),
+      badgeLabel: hasReports ? t('members.reports') : undefined,
+    },
+  ];
   return (
     <View role="tablist" style={styles.bar}>
-      {Object.entries(titlesByTab).map(([tab, title]) => (
+      {tabs.map(({tab, title, badgeLabel}) => (
         <Touchable
           key={tab}
           role="tab"
           aria-label={title}
+          aria-valuetext={badgeLabel}
           aria-selected={tab === selectedTab}
           onPress={() => onSelect(tab)}
           style={[styles.tab, tab === selectedTab && styles.selectedTab]}>
@@ -24,6 +32,7 @@ export function ClassroomTabBar({selectedTab, onSelect}) {
             maxFontSizeMultiplier={1.5}>
             {title}
           </AppText>
+          {badgeLabel && <View style={styles.badge} />}
         </Touchable>
       ))}
     </View>
@@ -39,8 +48,11 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: 16,
     borderBottomWidth: 2,
     borderBottomColor: 'transparent',
+    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
+    gap: 4,
   },
   selectedTab: {borderBottomColor: colors.accent},
+  badge: {width: 8, height: 8, borderRadius: 4, backgroundColor: colors.danger},
 }));

@@ -18,8 +18,8 @@ function useCanFetch() {
 }
 
 // Fetches only while the screen is visible and online, and again each time that becomes true.
-export function useScreenQuery(queryOptions) {
-  return useQuery({...queryOptions, enabled: useCanFetch()});
+export function useScreenQuery({enabled = true, ...queryOptions}) {
+  return useQuery({...queryOptions, enabled: useCanFetch() && enabled});
 }
 
 export function useClassroomsQuery() {

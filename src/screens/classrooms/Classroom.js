@@ -6,10 +6,14 @@ import {
 } from 'react-native';
 import {observer} from 'mobx-react';
 import {useHeaderHeight} from '@react-navigation/elements';
+import {createReportsQuery} from '../../api/classroom_queries';
 import {ClassroomTabBar} from '../../components/classrooms/classroom_tab_bar';
 import {FeedTab} from '../../components/classrooms/feed_tab';
 import {MembersTab} from '../../components/classrooms/members_tab';
-import {useClassroomsQuery} from '../../components/classrooms/use_screen_query';
+import {
+  useClassroomsQuery,
+  useScreenQuery,
+} from '../../components/classrooms/use_screen_query';
 import {SafeArea} from '../../components/controls/safe_area';
 import {useStore} from '../../components/hooks/store_context';
 import {createThemedStyles} from '../../components/theme/theme';
@@ -23,6 +27,11 @@ export const Classroom = observer(function Classroom({navigation, route}) {
   const classroom = useClassroomsQuery().data?.find(
     ({id}) => id === classroomId,
   );
+  const {data: reports = []} = useScreenQuery({
+    ...createReportsQuery(classrooms.api, classroomId),
+    enabled: classroom?.role === 'owner',
+  });
+  const hasReports = reports.length > 0;
   const [tab, setTab] = useState('feed');
   const hasHeaderTabs =
     useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_HEADER_TABS;
@@ -36,10 +45,16 @@ export const Classroom = observer(function Classroom({navigation, route}) {
     navigation.setOptions({
       title,
       headerRight: hasHeaderTabs
-        ? () => <ClassroomTabBar selectedTab={tab} onSelect={setTab} />
+        ? () => (
+            <ClassroomTabBar
+              selectedTab={tab}
+              hasReports={hasReports}
+              onSelect={setTab}
+            />
+          )
         : undefined,
     });
-  }, [navigation, title, hasHeaderTabs, tab]);
+  }, [navigation, title, hasHeaderTabs, tab, hasReports]);
 
   useEffect(() => {
     if (hasLostAccess) {
@@ -56,7 +71,11 @@ export const Classroom = observer(function Classroom({navigation, route}) {
       keyboardVerticalOffset={headerHeight}
       style={styles.screen}>
       {!hasHeaderTabs && (
-        <ClassroomTabBar selectedTab={tab} onSelect={setTab} />
+        <ClassroomTabBar
+          selectedTab={tab}
+          hasReports={hasReports}
+          onSelect={setTab}
+        />
       )}
       <SafeArea edges={['left', 'right']} style={styles.content}>
         {tab === 'feed' ? (
