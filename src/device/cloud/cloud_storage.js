@@ -1,6 +1,7 @@
 import {Platform} from 'react-native';
 
 import {GoogleAccount, ICloudContainer} from '../../../modules/cloud-storage';
+import {fetchAbortably} from '../abortable_fetch';
 import {fetchIsOnline} from '../system_state';
 import {createDriveStorage} from './drive_storage';
 import {createICloudStorage} from './icloud_storage';
@@ -17,7 +18,7 @@ export function createCloudStorage() {
     : createDriveStorage({
         account: GoogleAccount,
         apiOrigin: DRIVE_API_ORIGIN,
-        fetch,
+        fetch: fetchAbortably,
         waitForDelay,
       });
 }

@@ -1,3 +1,4 @@
+import {runWithAbortTimeout} from '../../utils/abort_timeout';
 import {AppError} from '../../utils/app_error';
 import {rethrowAsCloudError} from './cloud_errors';
 
@@ -28,24 +29,22 @@ export function createDriveClient({account, apiOrigin, fetch, waitForDelay}) {
   }
 
   async function sendWithToken({url, method, headers, body}, accessToken) {
-    const controller = new AbortController();
-    const timeoutId = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
     try {
-      const response = await fetch(url, {
-        method,
-        headers: {...headers, Authorization: `Bearer ${accessToken}`},
-        body,
-        signal: controller.signal,
+      return await runWithAbortTimeout(REQUEST_TIMEOUT_MS, async signal => {
+        const response = await fetch(url, {
+          method,
+          headers: {...headers, Authorization: `Bearer ${accessToken}`},
+          body,
+          signal,
+        });
+        const bytes = new Uint8Array(await response.arrayBuffer());
+        return {status: response.status, headers: response.headers, bytes};
       });
-      const bytes = new Uint8Array(await response.arrayBuffer());
-      return {status: response.status, headers: response.headers, bytes};
     } catch (error) {
       throw new AppError(
         'cloud_unreachable',
         `A Drive ${method} request failed: ${error.message}`,
       );
-    } finally {
-      clearTimeout(timeoutId);
     }
   }
 
