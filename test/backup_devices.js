@@ -2,7 +2,7 @@ import {createFakeCloudStorage} from '../dev/fakes/cloud_storage';
 import {createFakeDatabase} from '../dev/fakes/database';
 import {backUpToCloud} from '../src/backup/cloud_backup';
 import {restoreFromCloud} from '../src/backup/cloud_restore';
-import {serializeSorted} from '../src/backup/versions';
+import {getImagePath} from '../src/utils/image_paths';
 import {registerCleanup} from './cleanup';
 import {createElement, createStroke} from './item_factories';
 import {seedCourse} from './playback';
@@ -41,7 +41,6 @@ export async function createDevice(cloud, deviceName = 'Tablet') {
     maxFolderLevel: 5,
     onProgress() {},
     async yieldControl() {},
-    async waitForIdlePen() {},
     formatCopyTitle: title => `${title} (other version)`,
     isNoteInUse: () => false,
   };
@@ -69,8 +68,10 @@ export async function launchDevice(device) {
 export async function cloneDevice(source, cloud) {
   const clone = await createDevice(cloud);
   clone.repositories.runInTransaction(() => {
-    for (const [tableName, rows] of Object.entries(dumpTables(source))) {
-      for (const row of rows) {
+    for (const tableName of TABLE_NAMES) {
+      for (const row of source.database.getAllSync(
+        `SELECT * FROM ${tableName}`,
+      )) {
         const columns = Object.keys(row);
         clone.database.runSync(
           `INSERT INTO ${tableName} (${columns}) VALUES (${columns.map(() => '?')})`,
@@ -99,18 +100,27 @@ export async function exchangeBackups(...devices) {
   }
 }
 
-// Every row by table name, without the pages' revisions, which are local cache keys.
+// Every row by table name and key. A page's id and revision differ between devices, so a page is
+// named by its note and position.
 export function dumpTables({database}) {
-  const readRows = tableName => {
-    const rows = database.getAllSync(
-      `SELECT * FROM ${tableName} ORDER BY 1, 2`,
+  const pageNames = new Map(
+    database
+      .getAllSync('SELECT * FROM pages')
+      .map(({id, note_id, position}) => [id, `${note_id}/${position}`]),
+  );
+  function normalizeRow({revision, ...row}) {
+    const entries = Object.entries(row).map(([column, value]) => [
+      column,
+      column.includes('_vector')
+        ? JSON.parse(value)
+        : (pageNames.get(value) ?? value),
+    ]);
+    return [entries.slice(0, 2).join(), Object.fromEntries(entries)];
+  }
+  const readRows = tableName =>
+    Object.fromEntries(
+      database.getAllSync(`SELECT * FROM ${tableName}`).map(normalizeRow),
     );
-    for (const row of rows) {
-      delete row.revision;
-      row.version_vector &&= serializeSorted(JSON.parse(row.version_vector));
-    }
-    return rows;
-  };
   return Object.fromEntries(TABLE_NAMES.map(name => [name, readRows(name)]));
 }
 
@@ -160,7 +170,7 @@ export function moveToLockedNotebook(
 // Stores an image file and resolves to an element that shows it.
 export async function createImageElement({crypto, files}, bytes) {
   const fileName = `${await crypto.computeSha256(bytes)}.png`;
-  await files.writeBytes(`documents/images/${fileName}`, bytes);
+  await files.writeBytes(getImagePath(fileName), bytes);
   return createElement('image', {payload: {fileName}});
 }
 

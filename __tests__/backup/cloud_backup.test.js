@@ -124,7 +124,10 @@ describe('an incremental backup', () => {
     const [noteId] = addNotes(deviceA, 5);
     await backUpToCloud(deviceA);
     addStroke(deviceA, noteId, 'new');
-    const listPages = jest.spyOn(deviceA.repositories.pages, 'listPages');
+    const listPages = jest.spyOn(
+      deviceA.repositories.pages,
+      'listPageSummaries',
+    );
 
     await backUpToCloud(deviceA);
 
@@ -210,6 +213,11 @@ describe('a change at any step of a backup', () => {
       const {notes, notebooks} = deviceA.repositories;
       const notebook_id = notebooks.createNotebook({title: 'New'});
       notes.updateNote(noteId, {notebook_id});
+    },
+    'a lock, then a stroke': noteId => {
+      const {notes, notebooks} = deviceA.repositories;
+      notebooks.setLocked(notes.getNote(noteId).notebook_id, true);
+      addStroke(deviceA, noteId, 'secret');
     },
     'a purge': id =>
       deviceA.repositories.deletedItems.purgeItems([{kind: 'note', id}]),

@@ -165,6 +165,48 @@ describe('a notebook that A deleted and that an edit kept on B', () => {
   });
 });
 
+describe('a notebook changed on both devices', () => {
+  let notebookId;
+
+  beforeEach(async () => {
+    ({notebookId} = await addSharedNote());
+  });
+
+  function updateNotebook({repositories}, changes) {
+    repositories.notebooks.updateNotebook(notebookId, changes);
+  }
+
+  function listNotebooks() {
+    return [deviceA, deviceB].map(({repositories}) =>
+      repositories.notebooks.getNotebook(notebookId),
+    );
+  }
+
+  it('keeps a rename and a move', async () => {
+    const [folder_id] = await addSharedFolders('Year 1');
+    updateNotebook(deviceA, {title: 'Renamed'});
+    updateNotebook(deviceB, {folder_id});
+
+    await exchangeBackups(deviceA, deviceB);
+
+    const expected = {title: 'Renamed', folder_id};
+    expect(listNotebooks()).toMatchObject([expected, expected]);
+  });
+
+  it('keeps the later of two renames although its clock is a day behind', async () => {
+    updateNotebook(deviceA, {title: 'Zoology'});
+    await transferBackup(deviceA, deviceB);
+    deviceB.clock.shiftWallTime(-24 * 60 * 60 * 1000);
+    updateNotebook(deviceB, {title: 'Biology'});
+    updateNotebook(deviceA, {cover_color: 'teal'});
+
+    await exchangeBackups(deviceA, deviceB);
+
+    const expected = {title: 'Biology', cover_color: 'teal'};
+    expect(listNotebooks()).toMatchObject([expected, expected]);
+  });
+});
+
 describe('a lock', () => {
   let notebookId;
 
@@ -195,6 +237,18 @@ describe('a lock', () => {
 });
 
 describe('the folder tree', () => {
+  it('keeps a rename and a move of one folder', async () => {
+    const [parent_id] = await addSharedFolders('x');
+    const [folderId] = await addSharedFolders('y');
+    deviceA.repositories.folders.updateFolder(folderId, {name: 'z'});
+    deviceB.repositories.folders.updateFolder(folderId, {parent_id});
+
+    await exchangeBackups(deviceA, deviceB);
+
+    expect(listFolderPaths(deviceA)).toEqual(['x', 'x/z']);
+    expect(dumpTables(deviceB)).toEqual(dumpTables(deviceA));
+  });
+
   it('has no cycle after two folders moved into each other', async () => {
     const [firstId] = await addSharedFolders('x');
     const [secondId] = await addSharedFolders('y');

@@ -44,6 +44,23 @@ function purgeNote({repositories}, id) {
   repositories.deletedItems.purgeItems([{kind: 'note', id}]);
 }
 
+function updateNote({repositories}, changes) {
+  repositories.notes.updateNote(noteId, changes);
+}
+
+// Returns the id of the new notebook.
+function moveToNewNotebook(device) {
+  const notebook_id = device.repositories.notebooks.createNotebook({
+    title: 'New',
+  });
+  updateNote(device, {notebook_id});
+  return notebook_id;
+}
+
+function deleteNotebook({repositories}, id) {
+  repositories.deletedItems.markDeleted({kind: 'notebook', id});
+}
+
 function findCopy(device) {
   return listVisibleNotes(device).find(note => note.id !== noteId);
 }
@@ -93,6 +110,16 @@ describe.each([
     expect(listVisibleNotes(deviceB)).toEqual([]);
   });
 
+  it('survives if B moved it meanwhile', async () => {
+    const notebook_id = moveToNewNotebook(deviceB);
+
+    await exchangeBackups(deviceA, deviceB);
+
+    expect(listVisibleNotes(deviceA)).toMatchObject([
+      {notebook_id, strokeIds: ['first']},
+    ]);
+  });
+
   it('survives if B edited it meanwhile', async () => {
     addStroke(deviceB, noteId, 'b');
 
@@ -100,6 +127,77 @@ describe.each([
 
     expect(listNoteContents(deviceA)).toEqual(['b first']);
     expect(listNoteContents(deviceB)).toEqual(['b first']);
+  });
+});
+
+describe('a note that B wrote in', () => {
+  beforeEach(() => addStroke(deviceB, noteId, 'b'));
+
+  async function expectOneNote(expectedFields) {
+    await exchangeBackups(deviceA, deviceB);
+    for (const device of [deviceA, deviceB]) {
+      expect(listVisibleNotes(device)).toMatchObject([
+        {...expectedFields, strokeIds: ['b', 'first']},
+      ]);
+    }
+  }
+
+  it("takes A's rename", async () => {
+    updateNote(deviceA, {title: 'Renamed'});
+
+    await expectOneNote({title: 'Renamed'});
+  });
+
+  it("takes A's move", async () => {
+    await expectOneNote({notebook_id: moveToNewNotebook(deviceA)});
+  });
+
+  it('keeps a notebook that A moved it into and deleted', async () => {
+    const notebook_id = moveToNewNotebook(deviceA);
+    deleteNotebook(deviceA, notebook_id);
+
+    await expectOneNote({notebook_id});
+  });
+
+  it('does not keep a notebook that A moved it out of and deleted', async () => {
+    const id = moveToNewNotebook(deviceA);
+    deleteNotebook(deviceA, notebookId);
+
+    await exchangeBackups(deviceA, deviceB);
+
+    expect(deviceB.repositories.notebooks.listNotebooks()).toMatchObject([
+      {id},
+    ]);
+  });
+
+  it('gets no conflict copy when A deletes its notebook and undoes that', async () => {
+    deleteNotebook(deviceA, notebookId);
+    deviceA.repositories.deletedItems.markRestored({
+      kind: 'notebook',
+      id: notebookId,
+    });
+
+    await expectOneNote({notebook_id: notebookId});
+  });
+});
+
+describe('a note renamed on one device', () => {
+  beforeEach(() => updateNote(deviceA, {title: 'Renamed'}));
+
+  it('is reported as updated', async () => {
+    const {updatedNoteIds} = await transferBackup(deviceA, deviceB);
+
+    expect(updatedNoteIds).toEqual([noteId]);
+  });
+
+  it('restores without a download of its pages', async () => {
+    const readFile = jest.spyOn(deviceB.cloudStorage, 'readFile');
+
+    await transferBackup(deviceA, deviceB);
+
+    expect(readFile).not.toHaveBeenCalledWith(
+      expect.stringContaining('/notes/'),
+    );
   });
 });
 
@@ -223,13 +321,50 @@ describe('a conflict over a locked note', () => {
 
   it('locks both versions when one moved into a locked notebook', async () => {
     moveToLockedNotebook(deviceA, noteId);
-    addStroke(deviceB, noteId, 'b');
+    editOnBothDevices();
 
     await transferBackup(deviceB, deviceA);
     await transferBackup(deviceA, deviceB);
 
     expect(listLockStates(deviceA)).toEqual([true, true]);
     expect(listLockStates(deviceB)).toEqual([true, true]);
+  });
+
+  it('locks a copy that was made before the move into a locked notebook arrived', async () => {
+    editOnBothDevices();
+    await transferBackup(deviceA, deviceB);
+    moveToLockedNotebook(deviceA, noteId);
+
+    await exchangeBackups(deviceA, deviceB);
+
+    expect(listLockStates(deviceA)).toEqual([true, true]);
+  });
+
+  describe('that A moved out of its notebook', () => {
+    beforeEach(async () => {
+      moveToLockedNotebook(deviceA, noteId);
+      await transferBackup(deviceA, deviceB);
+      updateNote(deviceA, {notebook_id: notebookId});
+    });
+
+    it('keeps what B wrote meanwhile locked', async () => {
+      addStroke(deviceB, noteId, 'secret');
+
+      await exchangeBackups(deviceA, deviceB);
+
+      expect([deviceA, deviceB].map(listLockStates)).toEqual([[true], [true]]);
+    });
+
+    it('applies the move if B only renamed the note', async () => {
+      updateNote(deviceB, {title: 'Renamed'});
+
+      await exchangeBackups(deviceA, deviceB);
+
+      expect([deviceA, deviceB].map(listLockStates)).toEqual([
+        [false],
+        [false],
+      ]);
+    });
   });
 
   it('does not hide the edit in a locked notebook that was then deleted', async () => {

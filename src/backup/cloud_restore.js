@@ -4,12 +4,11 @@ import {
   listCloudDirectories,
   openCloudDirectory,
 } from './cloud_directory';
-import {listUnseenNotes} from './conflict_copies';
+import {hasUnseenChange} from './conflict_copies';
 import {markDamagedFiles} from './damage_markers';
 import {listManifestPaths} from './file_format';
 import {filterMissingImages} from './images';
-import {listLiveNotes} from './manifest';
-import {getLocalRecord} from './merge_note';
+import {createManifestLibrary, isLiveNote} from './library';
 import {mergeSnapshot} from './merge_snapshot';
 import {coversVector} from './versions';
 
@@ -49,13 +48,17 @@ async function describeBackup(context, directory) {
   const {installationId} = directory;
   try {
     const {manifest} = await openSnapshot(context, directory);
-    const localLibrary = context.repositories.snapshots.readLibrary();
+    const library = createManifestLibrary(manifest);
+    const liveNotes = manifest.notes.filter(note => isLiveNote(library, note));
+    const {snapshots} = context.repositories;
     return {
       installationId,
       deviceName: manifest.device_name,
       createdAt: manifest.created_at,
-      noteCount: listLiveNotes(manifest).length,
-      unseenNoteCount: listUnseenNotes(manifest, localLibrary).length,
+      noteCount: liveNotes.length,
+      unseenNoteCount: liveNotes.filter(note =>
+        hasUnseenChange(note, snapshots),
+      ).length,
     };
   } catch (error) {
     if (!isRefusal(error)) {
@@ -103,7 +106,7 @@ async function isStillMissing(context, {note, reason, paths}) {
   if (reason === 'image_unreadable') {
     return (await filterMissingImages(context, paths)).length > 0;
   }
-  const local = getLocalRecord(context, note.id);
+  const local = context.repositories.snapshots.getRecord('notes', note.id);
   return !local || !coversVector(local.version_vector, note.version_vector);
 }
 

@@ -1,8 +1,8 @@
-import {listLiveNotes} from './manifest';
 import {
   areVectorsEqual,
   coversVector,
-  indexRecords,
+  getContentVector,
+  getEditVector,
   isTombstone,
   serializeSorted,
 } from './versions';
@@ -10,6 +10,7 @@ import {
 // Of two concurrent versions of a note, one keeps the id and the other becomes a conflict copy.
 // The copy's id derives from that version alone, so every device makes the same copy.
 
+export const COPY_ID_INFIX = '-copy-';
 const COPY_ID_PATTERN = /^(.+)-copy-[0-9a-f]+$/;
 
 // 32-bit FNV-1a. It only has to tell one note's versions apart, and SHA-256 is asynchronous.
@@ -21,13 +22,8 @@ function hashText(text) {
   return (hash >>> 0).toString(16);
 }
 
-// The vector of the change that produced the record's content.
-export function getContentVector(record) {
-  return record.content_vector ?? record.version_vector;
-}
-
 function getCopySuffix(contentVector) {
-  return `-copy-${hashText(serializeSorted(contentVector))}`;
+  return COPY_ID_INFIX + hashText(serializeSorted(contentVector));
 }
 
 export function getCopyId(note) {
@@ -38,19 +34,15 @@ export function isCopyId(noteId) {
   return COPY_ID_PATTERN.test(noteId);
 }
 
-// Takes and returns {note, pages}.
-export function createConflictCopy({note, pages}, formatCopyTitle) {
-  const suffix = getCopySuffix(note.content_vector);
+export function createConflictCopy({formatCopyTitle}, note) {
   return {
-    note: {
-      ...note,
-      id: note.id + suffix,
-      title: formatCopyTitle(note.title),
-      last_page_id: null,
-      opened_at: null,
-      version_vector: note.content_vector,
-    },
-    pages: pages.map(page => ({...page, id: page.id + suffix})),
+    ...note,
+    id: getCopyId(note),
+    title: formatCopyTitle(note.title),
+    last_page_id: null,
+    opened_at: null,
+    version_vector: note.content_vector,
+    field_vectors: {},
   };
 }
 
@@ -64,43 +56,40 @@ export function isCopyPlaceholder(record) {
   return isTombstone(record) && areVectorsEqual(record.version_vector, {});
 }
 
-// Returns the record of the note that copy was made from, or undefined unless copy is a conflict
-// copy that nobody has changed. getRecord(id) looks a note or a tombstone up in one library.
-function findSourceOfUnchangedCopy(copy, getRecord) {
+// Returns library's record of the note that copy was made from, or undefined unless copy is a
+// conflict copy that nobody has changed.
+export function findSourceOfUnchangedCopy(copy, library) {
   const sourceId = copy.id.match(COPY_ID_PATTERN)?.[1];
   const isUnchangedCopy =
     sourceId && copy.id === sourceId + getCopySuffix(copy.version_vector);
-  return isUnchangedCopy ? getRecord(sourceId) : undefined;
+  return isUnchangedCopy ? library.getRecord('notes', sourceId) : undefined;
 }
 
-// Whether the library of getRecord holds the version in copy under the source's id.
-export function isCopyRedundant(copy, getRecord) {
-  const source = findSourceOfUnchangedCopy(copy, getRecord);
+// Whether library holds the version in copy under the source's id.
+export function isCopyRedundant(copy, library) {
+  const source = findSourceOfUnchangedCopy(copy, library);
   return (
     source !== undefined &&
     areVectorsEqual(getContentVector(source), copy.version_vector)
   );
 }
 
-// Whether the library of getRecord has seen the version in copy and holds it nowhere, which means
-// that the user has since edited or deleted that version.
-export function isCopySuperseded(copy, getRecord) {
-  const source = findSourceOfUnchangedCopy(copy, getRecord);
+// Whether library has seen the version in copy and holds it nowhere, which means that the user has
+// since edited or deleted that version.
+export function isCopySuperseded(copy, library) {
+  const source = findSourceOfUnchangedCopy(copy, library);
   return (
     source !== undefined &&
     coversVector(source.version_vector, copy.version_vector) &&
-    !isCopyRedundant(copy, getRecord) &&
-    getRecord(copy.id) === undefined
+    !isCopyRedundant(copy, library) &&
+    library.getRecord('notes', copy.id) === undefined
   );
 }
 
-// The live notes of library that have a change which otherLibrary has never merged.
-export function listUnseenNotes(library, otherLibrary) {
-  const otherRecords = indexRecords(otherLibrary, 'notes');
-  const getRecord = id => otherRecords.get(id);
-  return listLiveNotes(library).filter(note => {
-    const other =
-      getRecord(note.id) ?? findSourceOfUnchangedCopy(note, getRecord);
-    return !other || !coversVector(other.version_vector, note.content_vector);
-  });
+// Whether note has a change that library has never merged.
+export function hasUnseenChange(note, library) {
+  const record =
+    library.getRecord('notes', note.id) ??
+    findSourceOfUnchangedCopy(note, library);
+  return !record || !coversVector(record.version_vector, getEditVector(note));
 }

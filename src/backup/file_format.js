@@ -7,8 +7,9 @@ export const FORMAT_VERSION = 1;
 export const MAX_FILE_BYTES = 250e6;
 
 const SEQUENCE_DIGITS = 10;
+const HASH_CHUNK_BYTES = 2 ** 20;
 
-// The paths of a snapshot's files, relative to its directory. Each holds the file's SHA-256.
+// The paths of a snapshot's files, relative to its directory. Each holds the file's hash.
 export const MANIFEST_PATH_PATTERN = /^manifests\/\d{10}-[0-9a-f]{64}\.bin$/;
 export const NOTE_PATH_PATTERN = /^notes\/[0-9a-f]{64}\.bin$/;
 export const IMAGE_PATH_PATTERN = /^images\/[0-9a-f]{64}\.(jpg|png)$/;
@@ -36,11 +37,28 @@ export function isUnreadableFileError(error) {
   return ['backup_damaged', 'cloud_file_not_found'].includes(error.code);
 }
 
-export async function readVerifiedFile({crypto}, directory, path) {
+// The SHA-256 of the hexadecimal SHA-256 of each chunk. The platform hashes on the JavaScript thread
+// and cannot resume, so one hash of a long note would delay the pen.
+export async function computeFileHash({crypto, yieldControl}, bytes) {
+  let chunkHashes = '';
+  for (let start = 0; start < bytes.length; start += HASH_CHUNK_BYTES) {
+    await yieldControl();
+    chunkHashes += await crypto.computeSha256(
+      bytes.subarray(start, start + HASH_CHUNK_BYTES),
+    );
+  }
+  return crypto.computeSha256(new TextEncoder().encode(chunkHashes));
+}
+
+// An image keeps its local name, which is its plain SHA-256.
+export async function readVerifiedFile(context, directory, path) {
   const bytes = await directory.readFile(path);
-  const hash = await crypto.computeSha256(bytes);
+  await context.yieldControl();
+  const hash = await (IMAGE_PATH_PATTERN.test(path)
+    ? context.crypto.computeSha256(bytes)
+    : computeFileHash(context, bytes));
   if (!path.includes(hash)) {
-    throw new AppError('backup_damaged', `${path} has SHA-256 ${hash}`);
+    throw new AppError('backup_damaged', `${path} has hash ${hash}`);
   }
   return bytes;
 }

@@ -1,13 +1,16 @@
+import {getImagePath} from '../utils/image_paths';
 import {isUnreadableFileError, readVerifiedFile} from './file_format';
 
-// An image has the same relative path in a snapshot and in the app's documents directory.
+function getFileName(snapshotPath) {
+  return snapshotPath.split('/')[1];
+}
+
 export function getLocalImagePath(snapshotPath) {
-  return `documents/${snapshotPath}`;
+  return getImagePath(getFileName(snapshotPath));
 }
 
 // Returns those of paths that an element of the local library shows.
 function filterReferencedImages({repositories}, paths) {
-  const getFileName = path => path.split('/')[1];
   const unreferencedNames = repositories.deletedItems.filterUnreferencedImages(
     paths.map(getFileName),
   );

@@ -3,6 +3,7 @@ import {AppError} from '../utils/app_error';
 import {compressLines, decompressLines} from './compressed_lines';
 import {
   buildManifestPath,
+  computeFileHash,
   FORMAT_VERSION,
   ID_SCHEMA,
   IMAGE_PATH_PATTERN,
@@ -15,14 +16,15 @@ const FLAG = z.literal([0, 1]);
 const TIME = z.number().min(0).max(8e15);
 const VECTOR = z.record(ID_SCHEMA, z.int().positive());
 const RECORD = z.object({id: ID_SCHEMA, version_vector: VECTOR});
+const ROW = RECORD.extend({field_vectors: z.record(z.string(), VECTOR)});
 
-const FOLDER = RECORD.extend({
+const FOLDER = ROW.extend({
   parent_id: ID_SCHEMA.nullable(),
   name: z.string(),
   created_at: TIME,
 });
 
-const NOTEBOOK = RECORD.extend({
+const NOTEBOOK = ROW.extend({
   folder_id: ID_SCHEMA.nullable(),
   title: z.string(),
   cover_color: z.string(),
@@ -32,7 +34,7 @@ const NOTEBOOK = RECORD.extend({
   deleted_at: TIME.nullable(),
 });
 
-const NOTE = RECORD.extend({
+const NOTE = ROW.extend({
   notebook_id: ID_SCHEMA,
   video_id: z.string().nullable(),
   title: z.string(),
@@ -142,7 +144,7 @@ export async function writeManifest(
   sequenceNumber,
 ) {
   const bytes = await compressLines(context, generateLines(manifest));
-  const hash = await context.crypto.computeSha256(bytes);
+  const hash = await computeFileHash(context, bytes);
   const path = buildManifestPath(sequenceNumber, hash);
   await directory.writeFile(path, bytes);
   return path;
@@ -153,14 +155,4 @@ export function listReferencedPaths(manifest) {
     ...manifest.notes.map(note => note.file.path),
     ...Object.keys(manifest.image_sizes),
   ];
-}
-
-// The notes that are outside Recently Deleted.
-export function listLiveNotes({notebooks, notes}) {
-  const liveNotebookIds = new Set(
-    notebooks.filter(notebook => !notebook.deleted_at).map(({id}) => id),
-  );
-  return notes.filter(
-    note => !note.deleted_at && liveNotebookIds.has(note.notebook_id),
-  );
 }

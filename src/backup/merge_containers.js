@@ -1,14 +1,14 @@
-import {listUnseenNotes} from './conflict_copies';
+import {comparer} from 'mobx';
+import {hasUnseenChange} from './conflict_copies';
+import {editRecord, mergeFields} from './fields';
+import {isLiveNote, listRecords} from './library';
 import {addSurvivalCounts} from './notebook_survival';
 import {
   coversVector,
   getDeletionLevel,
-  incrementVector,
-  indexRecords,
   isTombstone,
   joinVectors,
   rankConcurrentRecords,
-  serializeSorted,
 } from './versions';
 
 // A container is a folder or a notebook.
@@ -23,75 +23,88 @@ function mergeRecords(local, remote) {
     remote.version_vector,
   );
   if (isLocalSeen !== isRemoteSeen) {
-    return isLocalSeen ? remote : local;
+    return isLocalSeen
+      ? mergeFields(remote, local)
+      : mergeFields(local, remote);
   }
-  const [winner, loser] = rankConcurrentRecords(local, remote, serializeSorted);
+  // The times are all that the rank still chooses, so any order of them would do.
+  const [winner, loser] = rankConcurrentRecords(
+    local,
+    remote,
+    record => `${record.deleted_at} ${record.updated_at}`,
+  );
   return {
-    ...winner,
+    ...mergeFields(winner, loser),
     ...(loser.locked === 1 && {locked: 1}),
     version_vector: joinVectors(local.version_vector, remote.version_vector),
   };
 }
 
-// A change by this installation, which other devices therefore adopt.
-function editRecord({installationId}, record, changes) {
-  const editedRecord = {...record, ...changes};
-  return {
-    ...editedRecord,
-    version_vector: incrementVector(
-      editedRecord.version_vector,
-      installationId,
-    ),
-  };
-}
-
-// For a note of the manifest that survives although its notebook is a local tombstone.
-export function reviveNotebookIfPurged(context, manifest, notebookId) {
+// For a note of the snapshot that survives although its notebook is a local tombstone.
+export function reviveNotebookIfPurged(context, snapshot, notebookId) {
   const {snapshots} = context.repositories;
-  const tombstone = snapshots.getTombstone(notebookId);
-  if (tombstone) {
-    const notebook = manifest.notebooks.find(({id}) => id === notebookId);
-    const {version_vector} = tombstone;
-    snapshots.saveRecord(
-      'notebooks',
-      editRecord(context, notebook, {version_vector}),
-    );
+  const local = snapshots.getRecord('notebooks', notebookId);
+  if (isTombstone(local)) {
+    const notebook = {
+      ...snapshot.library.getRecord('notebooks', notebookId),
+      version_vector: local.version_vector,
+    };
+    snapshots.saveRecord('notebooks', editRecord(context, notebook, {}));
   }
 }
 
 // For a note that a merge moves into the notebook, where it has to stay visible.
 export function reviveNotebookIfDeleted({repositories}, notebookId) {
   if (repositories.notebooks.getNotebook(notebookId).deleted_at) {
-    repositories.notebooks.updateNotebook(notebookId, {deleted_at: null});
+    repositories.deletedItems.markRestored({kind: 'notebook', id: notebookId});
   }
 }
 
-// Returns [{tableName, local, remote, merged}] for the manifest's containers.
-function planChanges(context, library, manifest) {
-  const editedNotebookIds = new Set(
-    [
-      ...listUnseenNotes(library, manifest),
-      ...listUnseenNotes(manifest, library),
-    ].map(note => note.notebook_id),
-  );
-  return ['folders', 'notebooks'].flatMap(tableName => {
-    const localRecords = indexRecords(library, tableName);
-    return [...indexRecords(manifest, tableName).values()].map(remote => {
-      const local = localRecords.get(remote.id);
+// Whether the merge leaves a note in the notebook that one side changed without the other's knowledge.
+function hasEditedNote(localLibrary, remoteLibrary, notebookId) {
+  function isEdited(noteId, library, otherLibrary) {
+    const note = library.getRecord('notes', noteId);
+    return (
+      isLiveNote(library, note) &&
+      hasUnseenChange(note, otherLibrary) &&
+      mergeFields(note, otherLibrary.getRecord('notes', noteId)).notebook_id ===
+        notebookId
+    );
+  }
+  return [localLibrary, remoteLibrary]
+    .flatMap(library => library.listNoteIds(notebookId))
+    .some(
+      noteId =>
+        isEdited(noteId, localLibrary, remoteLibrary) ||
+        isEdited(noteId, remoteLibrary, localLibrary),
+    );
+}
+
+// Returns [{tableName, local, remote, merged}] for the snapshot's containers.
+function planChanges(context, {manifest, library}) {
+  const {snapshots} = context.repositories;
+  return ['folders', 'notebooks'].flatMap(tableName =>
+    listRecords(manifest, tableName).map(remote => {
+      const local = snapshots.getRecord(tableName, remote.id);
       let merged = mergeRecords(local, remote);
       // An edit to a note wins over the concurrent deletion of its notebook.
-      if (getDeletionLevel(merged) > 0 && editedNotebookIds.has(merged.id)) {
+      if (
+        getDeletionLevel(merged) > 0 &&
+        hasEditedNote(snapshots, library, merged.id)
+      ) {
         const notebook = [merged, local, remote].find(
           record => !isTombstone(record),
         );
-        merged = editRecord(context, notebook, {
-          deleted_at: null,
-          version_vector: merged.version_vector,
-        });
+        const {version_vector} = merged;
+        merged = editRecord(
+          context,
+          {...notebook, version_vector},
+          {deleted_at: null},
+        );
       }
       return {tableName, local, remote, merged};
-    });
-  });
+    }),
+  );
 }
 
 // Returns the ids from folderId up to the top level, or up to where they would repeat.
@@ -120,7 +133,7 @@ function findMisplacedFolder({maxFolderLevel}, foldersById) {
 // levels. The affected folder or notebook moves to the top level.
 function repairFolderTree(context) {
   const {snapshots} = context.repositories;
-  const {folders, notebooks} = snapshots.readLibrary();
+  const {folders, notebooks} = snapshots.readContainers();
   const foldersById = new Map(folders.map(folder => [folder.id, folder]));
   let folder = findMisplacedFolder(context, foldersById);
   while (folder) {
@@ -141,8 +154,9 @@ function repairFolderTree(context) {
 
 function applyChanges(context, changes) {
   const {snapshots, runInTransaction} = context.repositories;
+  const isDifferent = ({local, merged}) => !comparer.structural(local, merged);
   runInTransaction(() => {
-    for (const {tableName, merged} of changes) {
+    for (const {tableName, merged} of changes.filter(isDifferent)) {
       if (isTombstone(merged)) {
         snapshots.saveTombstone(merged);
       } else {
@@ -160,30 +174,27 @@ function isDeletion({local, merged}) {
 }
 
 // Runs before the notes merge, so that each finds its notebook, already locked if it is to be.
-export function mergeContainerUpdates(context, manifest) {
+export function mergeContainerUpdates(context, snapshot) {
   const {snapshots, runInTransaction} = context.repositories;
-  const library = snapshots.readLibrary();
-  const updates = planChanges(context, library, manifest).filter(
+  const updates = planChanges(context, snapshot).filter(
     change => !isDeletion(change),
   );
   runInTransaction(() => {
     applyChanges(context, updates);
     updates
-      .flatMap(update => addSurvivalCounts(library, manifest, update))
-      .forEach(snapshots.saveNote);
+      .flatMap(update => addSurvivalCounts(snapshots, snapshot.library, update))
+      .forEach(note => snapshots.saveRecord('notes', note));
   });
 }
 
 // Runs after the notes merge, which moves them out of deleted notebooks. A notebook stays while it
 // holds a note for which isProtected(noteId) is true, and is purged only once it is empty.
-export function mergeContainerDeletions(context, manifest, isProtected) {
-  const library = context.repositories.snapshots.readLibrary();
+export function mergeContainerDeletions(context, snapshot, isProtected) {
+  const {snapshots} = context.repositories;
   const isAllowed = ({merged}) =>
-    !library.notes.some(
-      note =>
-        note.notebook_id === merged.id &&
-        (isTombstone(merged) || isProtected(note.id)),
-    );
-  const changes = planChanges(context, library, manifest);
+    !snapshots
+      .listNoteIds(merged.id)
+      .some(noteId => isTombstone(merged) || isProtected(noteId));
+  const changes = planChanges(context, snapshot);
   applyChanges(context, changes.filter(isDeletion).filter(isAllowed));
 }

@@ -1,10 +1,12 @@
 import {z} from 'zod';
 import {AppError} from '../utils/app_error';
 import {compressLines, decompressLines} from './compressed_lines';
-import {ID_SCHEMA, readVerifiedFile} from './file_format';
+import {computeFileHash, ID_SCHEMA, readVerifiedFile} from './file_format';
 
-const STROKES_PER_BATCH = 200;
-const HEX_PATTERN = /^[0-9A-F]+$/;
+// A note file is the size of its page list, the page list as compressed JSON Lines, and the index
+// and the points of each stroke batch. The points are compressed already, and the ids in an index are
+// random, so gzip would spend most of a backup's time on them for little gain.
+const SIZE_FIELD_BYTES = 4;
 const FILE_NAME_PATTERN = /^\w+\.\w+$/;
 
 function getImageFileName(element) {
@@ -39,37 +41,57 @@ const ELEMENT_SCHEMA = z
     return element.kind !== 'image' || FILE_NAME_PATTERN.test(fileName);
   });
 
+const STROKE_BATCH_SCHEMA = z.object({
+  tool: z.string(),
+  color: z.string(),
+  width: z.number(),
+  video_id: z.string().nullable(),
+  stroke_count: z.int(),
+  index_size: z.int().nonnegative(),
+  points_size: z.int().nonnegative(),
+});
+
 const PAGE_SCHEMA = z.object({
   id: ID_SCHEMA,
   position: z.int(),
   background: z.string(),
   elements: z.array(ELEMENT_SCHEMA),
+  stroke_batches: z.array(STROKE_BATCH_SCHEMA),
 });
 
-// Not a zod schema, which would take longer than the rest of a restore.
-function isValidStroke(stroke) {
-  const [id, zIndex, tool, color, width, pointsHex] = stroke;
-  return (
-    [id, tool, color].every(value => typeof value === 'string') &&
-    [zIndex, width].every(Number.isFinite) &&
-    HEX_PATTERN.test(pointsHex) &&
-    pointsHex.length % 2 === 0
-  );
+// Returns readBytes(count), which returns a view of the next count bytes.
+function createByteReader(path, bytes) {
+  let offset = 0;
+  return function readBytes(count) {
+    offset += count;
+    if (offset > bytes.length) {
+      throw new AppError(
+        'backup_damaged',
+        `${path} ends before offset ${offset}`,
+      );
+    }
+    return bytes.subarray(offset - count, offset);
+  };
 }
 
-// Resolves to the note's pages, each {id, position, background, elements, strokeBatches}.
+// Resolves to the note's pages, in the form of stored_pages.js.
 export async function readNoteFile(context, directory, path) {
-  const bytes = await readVerifiedFile(context, directory, path);
+  const readBytes = createByteReader(
+    path,
+    await readVerifiedFile(context, directory, path),
+  );
+  const sizeField = readBytes(SIZE_FIELD_BYTES);
+  const pageListSize = new DataView(sizeField.buffer).getUint32(
+    sizeField.byteOffset,
+  );
   const pages = [];
-  await decompressLines(context, bytes, line => {
-    const value = JSON.parse(line);
-    if (!Array.isArray(value)) {
-      pages.push({...PAGE_SCHEMA.parse(value), strokeBatches: []});
-    } else if (value.every(isValidStroke)) {
-      pages.at(-1).strokeBatches.push(line);
-    } else {
-      throw new TypeError(`${path} has an invalid stroke`);
+  await decompressLines(context, readBytes(pageListSize), line => {
+    const page = PAGE_SCHEMA.parse(JSON.parse(line));
+    for (const batch of page.stroke_batches) {
+      batch.index = readBytes(batch.index_size);
+      batch.points = readBytes(batch.points_size);
     }
+    pages.push(page);
   });
   if (pages.length === 0) {
     throw new AppError('backup_damaged', `${path} has no pages`);
@@ -77,60 +99,52 @@ export async function readNoteFile(context, directory, path) {
   return pages;
 }
 
+function* generatePageLines(pages) {
+  for (const page of pages) {
+    yield JSON.stringify({
+      ...page,
+      stroke_batches: page.stroke_batches.map(({index, points, ...batch}) => ({
+        ...batch,
+        index_size: index.length,
+        points_size: points.length,
+      })),
+    });
+  }
+}
+
+async function concatenateInSteps({yieldControl}, parts) {
+  const bytes = new Uint8Array(
+    parts.reduce((size, part) => size + part.length, 0),
+  );
+  let offset = 0;
+  for (const part of parts) {
+    await yieldControl();
+    bytes.set(part, offset);
+    offset += part.length;
+  }
+  return bytes;
+}
+
 // Resolves to {path, bytes, imagePaths}.
 export async function encodeNoteFile(context, pages) {
-  const lines = pages.flatMap(({strokeBatches, ...page}) => [
-    JSON.stringify(page),
-    ...strokeBatches,
+  const pageList = await compressLines(context, generatePageLines(pages));
+  const sizeField = new Uint8Array(SIZE_FIELD_BYTES);
+  new DataView(sizeField.buffer).setUint32(0, pageList.length);
+  const strokeParts = pages
+    .flatMap(page => page.stroke_batches)
+    .flatMap(({index, points}) => [index, points]);
+  const bytes = await concatenateInSteps(context, [
+    sizeField,
+    pageList,
+    ...strokeParts,
   ]);
-  const bytes = await compressLines(context, lines);
   const imagePaths = pages
     .flatMap(page => page.elements)
     .filter(element => element.kind === 'image')
     .map(element => `images/${getImageFileName(element)}`);
   return {
-    path: `notes/${await context.crypto.computeSha256(bytes)}.bin`,
+    path: `notes/${await computeFileHash(context, bytes)}.bin`,
     bytes,
     imagePaths: [...new Set(imagePaths)],
-  };
-}
-
-async function readPageItems({repositories, yieldControl}, pageId) {
-  const {snapshots} = repositories;
-  const strokeBatches = [];
-  let row = snapshots.readStrokeBatch(pageId, '', STROKES_PER_BATCH);
-  while (row.last_id !== null) {
-    strokeBatches.push(row.stroke_batch);
-    await yieldControl();
-    row = snapshots.readStrokeBatch(pageId, row.last_id, STROKES_PER_BATCH);
-  }
-  return {elements: snapshots.listElementRows(pageId), strokeBatches};
-}
-
-// Resolves to {note, pages} as they were at one instant, although the user may write between the
-// steps: a page whose revision changes is read again. note is undefined if it has been purged.
-export async function readStoredNote(context, noteId) {
-  const {snapshots, pages} = context.repositories;
-  const itemsByPageId = new Map();
-  const isStale = row => itemsByPageId.get(row.id)?.revision !== row.revision;
-
-  let pageRows = pages.listPages(noteId);
-  while (pageRows.some(isStale)) {
-    for (const {id, revision} of pageRows.filter(isStale)) {
-      itemsByPageId.set(id, {
-        revision,
-        items: await readPageItems(context, id),
-      });
-    }
-    pageRows = pages.listPages(noteId);
-  }
-  return {
-    note: snapshots.getNote(noteId),
-    pages: pageRows.map(({id, position, background}) => ({
-      id,
-      position,
-      background,
-      ...itemsByPageId.get(id).items,
-    })),
   };
 }

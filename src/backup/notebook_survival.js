@@ -1,4 +1,10 @@
-import {coversVector, getDeletionLevel, joinVectors} from './versions';
+import {
+  countChanges,
+  coversVector,
+  getDeletionLevel,
+  isTombstone,
+  joinVectors,
+} from './versions';
 
 // A merge can keep a notebook that another device still has in Recently Deleted. When it expires
 // there, that device purges its notes, and their tombstones would empty the notebook here. So each
@@ -6,21 +12,24 @@ import {coversVector, getDeletionLevel, joinVectors} from './versions';
 // to cover. The content_vector stays, so the count never causes a conflict copy.
 
 // local, remote and merged are the versions of one notebook. Returns the local notes to save.
-export function addSurvivalCounts(library, manifest, {local, remote, merged}) {
+export function addSurvivalCounts(
+  localLibrary,
+  remoteLibrary,
+  {local, remote, merged},
+) {
   const deletedVersion = [local, remote].find(record => record?.deleted_at);
   if (!deletedVersion || getDeletionLevel(merged) > 0) {
     return [];
   }
   // The same on every device, and higher for each later deletion.
-  const survivalCount = Object.values(deletedVersion.version_vector).reduce(
-    (sum, count) => sum + count,
-    1,
-  );
-  const remoteNoteIds = new Set(manifest.notes.map(({id}) => id));
-  return library.notes
-    .filter(
-      note => note.notebook_id === merged.id && remoteNoteIds.has(note.id),
-    )
+  const survivalCount = countChanges(deletedVersion.version_vector) + 1;
+  return localLibrary
+    .listNoteIds(merged.id)
+    .filter(id => {
+      const record = remoteLibrary.getRecord('notes', id);
+      return record !== undefined && !isTombstone(record);
+    })
+    .map(id => localLibrary.getRecord('notes', id))
     .map(note => ({
       ...note,
       version_vector: joinVectors(note.version_vector, {

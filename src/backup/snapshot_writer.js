@@ -1,7 +1,8 @@
 import {FORMAT_VERSION, IMAGE_PATH_PATTERN} from './file_format';
 import {getLocalImagePath} from './images';
-import {encodeNoteFile, readStoredNote} from './note_file';
-import {areVectorsEqual} from './versions';
+import {encodeNoteFile} from './note_file';
+import {readStoredNote} from './stored_pages';
+import {areVectorsEqual, isTombstone} from './versions';
 
 // A directory is {sizesByPath, readFile(path), writeFile(path, bytes)}: one installation's part of
 // the cloud, or an archive.
@@ -15,7 +16,7 @@ async function writeFileIfAbsent(directory, path, bytes) {
 // Resolves to the note's manifest entry, or to undefined if the note has been purged.
 async function writeNote(context, directory, noteId) {
   const {note, pages} = await readStoredNote(context, noteId);
-  if (!note) {
+  if (isTombstone(note)) {
     return undefined;
   }
   const {path, bytes, imagePaths} = await encodeNoteFile(context, pages);
@@ -32,11 +33,19 @@ function isEntryCurrent(entry, note, directory) {
   );
 }
 
+function isNotebookCurrent({repositories}, library, notebookId) {
+  const notebook = library.notebooks.find(({id}) => id === notebookId);
+  const current = repositories.snapshots.getRecord('notebooks', notebookId);
+  return (
+    notebook !== undefined &&
+    areVectorsEqual(notebook.version_vector, current.version_vector)
+  );
+}
+
 // Resolves to the library, with a file for each note. entriesById holds the entries written so far.
 async function writeLibrary(context, directory, entriesById) {
   await context.yieldControl();
   const library = context.repositories.snapshots.readLibrary();
-  const notebookIds = new Set(library.notebooks.map(({id}) => id));
   const {notes} = library;
   for (const [index, note] of notes.entries()) {
     const previousEntry = entriesById.get(note.id);
@@ -48,8 +57,8 @@ async function writeLibrary(context, directory, entriesById) {
     await context.yieldControl();
     const entry = await writeNote(context, directory, note.id);
     entriesById.set(note.id, entry);
-    if (!notebookIds.has(entry?.notebook_id)) {
-      // The note was purged, or moved to a new notebook, after library was read.
+    // The note may have been purged, or its notebook created or locked, since library was read.
+    if (!entry || !isNotebookCurrent(context, library, entry.notebook_id)) {
       return writeLibrary(context, directory, entriesById);
     }
     notes[index] = entry;

@@ -17,3 +17,17 @@ export function runInTransaction(database, task) {
     throw error;
   }
 }
+
+// Like runInTransaction, but the commit does not wait for the disk. A power failure can undo it
+// until the next ordinary commit, which syncs the whole write-ahead log.
+export function runInUnsyncedTransaction(database, task) {
+  if (database.isInTransactionSync()) {
+    return task();
+  }
+  database.execSync('PRAGMA synchronous = NORMAL');
+  try {
+    return runInTransaction(database, task);
+  } finally {
+    database.execSync('PRAGMA synchronous = FULL');
+  }
+}

@@ -1,13 +1,15 @@
 // Columns named *_at hold Unix time in milliseconds. A video_id is a provider video id; it has no
 // foreign key, because ink and chips keep their lecture whether or not its metadata is stored.
 // A version_vector is a JSON object that maps an installation id to its change count.
+// field_vectors and content_vector hold the row's version_vector at the last change to a part of it.
 export const INITIAL_SCHEMA = `
 CREATE TABLE folders (
   id TEXT PRIMARY KEY,
   parent_id TEXT REFERENCES folders (id) DEFERRABLE INITIALLY DEFERRED,
   name TEXT NOT NULL,
   created_at INTEGER NOT NULL,
-  version_vector TEXT NOT NULL
+  version_vector TEXT NOT NULL,
+  field_vectors TEXT NOT NULL DEFAULT '{}'
 );
 
 CREATE TABLE notebooks (
@@ -19,7 +21,8 @@ CREATE TABLE notebooks (
   created_at INTEGER NOT NULL,
   updated_at INTEGER NOT NULL,
   deleted_at INTEGER,
-  version_vector TEXT NOT NULL
+  version_vector TEXT NOT NULL,
+  field_vectors TEXT NOT NULL DEFAULT '{}'
 );
 
 CREATE TABLE notes (
@@ -33,18 +36,20 @@ CREATE TABLE notes (
   updated_at INTEGER NOT NULL,
   opened_at INTEGER,
   deleted_at INTEGER,
-  version_vector TEXT NOT NULL
+  version_vector TEXT NOT NULL,
+  field_vectors TEXT NOT NULL DEFAULT '{}',
+  content_vector TEXT NOT NULL
 );
 CREATE INDEX notes_by_notebook ON notes (notebook_id, deleted_at);
 CREATE INDEX notes_by_video ON notes (video_id);
 CREATE INDEX notes_by_opened_at ON notes (opened_at);
 CREATE INDEX notes_by_deleted_at ON notes (deleted_at) WHERE deleted_at IS NOT NULL;
 
--- revision is a random token that every change replaces. Cached page images are keyed by it; a
--- counter could repeat when a restore replaces the page.
+-- revision is a random token that every change replaces. Cached page images are keyed by it.
+-- A page without a note_id is detached: a restore is still writing it, or has yet to delete it.
 CREATE TABLE pages (
   id TEXT PRIMARY KEY,
-  note_id TEXT NOT NULL REFERENCES notes (id) ON DELETE CASCADE,
+  note_id TEXT REFERENCES notes (id) ON DELETE CASCADE,
   position INTEGER NOT NULL,
   background TEXT NOT NULL,
   revision TEXT NOT NULL DEFAULT (hex(randomblob(8)))
@@ -127,14 +132,6 @@ CREATE TABLE pending_imports (
   attempts INTEGER NOT NULL DEFAULT 0,
   error_code TEXT,
   created_at INTEGER NOT NULL
-);
-
--- A restore can raise a note's version_vector without changing its content. While the note still
--- has this version_vector, content_vector is the vector of the edit that produced its content.
-CREATE TABLE merged_notes (
-  note_id TEXT PRIMARY KEY REFERENCES notes (id) ON DELETE CASCADE,
-  version_vector TEXT NOT NULL,
-  content_vector TEXT NOT NULL
 );
 
 -- Keeps a restore from bringing a deleted course back. Importing it again gives a new imported_at.

@@ -46,9 +46,7 @@ export function createDeletedItemRepository(context) {
               'SELECT id FROM notes WHERE notebook_id = ? AND deleted_at IS NULL',
               [id],
             )
-            .forEach(note =>
-              tables.note.updateRow(note.id, {deleted_at: null}),
-            );
+            .forEach(note => tables.note.updateRow(note.id, {notebook_id: id}));
         }
       });
     },

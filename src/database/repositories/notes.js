@@ -5,10 +5,6 @@ export function createNoteRepository(context, pages) {
   const {database, clock, createUuid} = context;
   const table = createVersionedTable(context, 'notes');
 
-  function updateNote(noteId, changes) {
-    table.updateRow(noteId, {...changes, updated_at: clock.getWallTimeMs()});
-  }
-
   return {
     // Creates the note with its first page and returns the note's id.
     createNote({notebook_id, title, video_id = null, default_background}) {
@@ -70,11 +66,11 @@ export function createNoteRepository(context, pages) {
       ).note_count;
     },
 
-    updateNote,
+    updateNote: table.updateRow,
 
     // Belongs in the same transaction as every change to the note's pages or items.
     markNoteChanged(noteId) {
-      updateNote(noteId, {});
+      table.updateRow(noteId, {updated_at: clock.getWallTimeMs()});
     },
 
     // Reading a note is not an edit, so this leaves the version vector unchanged.

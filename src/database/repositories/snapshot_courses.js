@@ -1,4 +1,5 @@
 import {insertRow, upsertRow} from '../rows';
+import {runInTransaction} from '../transactions';
 import {createCourseRepository} from './courses';
 
 export function createSnapshotCourseRepository(context) {
@@ -76,10 +77,11 @@ export function createSnapshotCourseRepository(context) {
       };
     },
 
-    mergeCourseData({videos, courses, deleted_courses}) {
-      videos.forEach(mergeVideo);
-      deleted_courses.forEach(mergeDeletedCourse);
-      courses.forEach(mergeCourse);
-    },
+    mergeVideos: videos =>
+      runInTransaction(database, () => videos.forEach(mergeVideo)),
+    mergeDeletedCourse: row =>
+      runInTransaction(database, () => mergeDeletedCourse(row)),
+    mergeCourse: course =>
+      runInTransaction(database, () => mergeCourse(course)),
   };
 }

@@ -1,18 +1,23 @@
 import {insertRow, upsertRow} from '../rows';
+import {runInUnsyncedTransaction} from '../transactions';
 
-// A stroke batch is the JSON text of [[id, z, tool, color, width, hex of points, video_id,
-// video_time_ms], ...]. SQLite writes and reads it, so no JavaScript runs for each stroke.
-export function createSnapshotPageRepository({database}) {
-  function insertStrokeBatch(pageId, strokeBatch) {
-    database.runSync(
-      `INSERT INTO strokes (page_id, id, z, tool, color, width, points, video_id, video_time_ms)
-       SELECT ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4,
-         unhex(value ->> 5), value ->> 6, value ->> 7
-       FROM json_each(?)`,
-      [pageId, strokeBatch],
-    );
-  }
+// A stroke batch is {tool, color, width, video_id, stroke_count, index, points}: strokes of one page
+// that share the first four values. points is the concatenation of their BLOBs, and index is the
+// UTF-8 JSON of [[id, z, video_time_ms, offset in points, size], ...].
 
+function encodeIndex(strokesJson) {
+  let offset = 0;
+  const entries = JSON.parse(strokesJson).map(([id, z, timeMs, size]) => {
+    const entry = [id, z, timeMs, offset, size];
+    offset += size;
+    return entry;
+  });
+  return new TextEncoder().encode(JSON.stringify(entries));
+}
+
+// A restore fills detached pages in short steps, swaps them with a note's pages in one transaction,
+// and then deletes the old pages in short steps.
+export function createSnapshotPageRepository({database, createUuid}) {
   return {
     listElementRows(pageId) {
       return database.getAllSync(
@@ -22,33 +27,82 @@ export function createSnapshotPageRepository({database}) {
       );
     },
 
-    // Returns {stroke_batch, last_id} for up to maxCount strokes whose ids follow afterId. last_id
-    // is null if there are none. quote() keeps every digit of width, which json_array would round.
-    readStrokeBatch(pageId, afterId, maxCount) {
-      return database.getFirstSync(
-        `SELECT max(id) AS last_id, json_group_array(json_array(
-           id, z, tool, color, json(quote(width)), hex(points), video_id, video_time_ms
-         )) AS stroke_batch
-         FROM (SELECT * FROM strokes WHERE page_id = ? AND id > ? ORDER BY id LIMIT ?)`,
+    // Returns {batches, lastId} for up to maxCount strokes whose ids follow afterId.
+    readStrokeBatches(pageId, afterId, maxCount) {
+      const rows = database.getAllSync(
+        `SELECT tool, color, width, video_id, count(*) AS stroke_count, max(id) AS last_id,
+           json_group_array(json_array(id, z, video_time_ms, length(points))) AS strokes_json,
+           unhex(group_concat(hex(points), '')) AS points
+         FROM (SELECT * FROM strokes WHERE page_id = ? AND id > ? ORDER BY id LIMIT ?)
+         GROUP BY tool, color, width, video_id ORDER BY last_id`,
         [pageId, afterId, maxCount],
       );
+      return {
+        batches: rows.map(({strokes_json, last_id, ...batch}) => ({
+          ...batch,
+          index: encodeIndex(strokes_json),
+        })),
+        lastId: rows.at(-1)?.last_id,
+      };
     },
 
-    // pages is [{id, position, background, elements, strokeBatches}].
-    replacePages(noteId, pages) {
-      database.runSync('DELETE FROM pages WHERE note_id = ?', [noteId]);
-      for (const {id, position, background, elements, strokeBatches} of pages) {
-        insertRow(database, 'pages', {
-          id,
-          note_id: noteId,
-          position,
-          background,
-        });
+    // Returns the new page's id.
+    insertDetachedPage({position, background, elements}) {
+      const id = createUuid();
+      runInUnsyncedTransaction(database, () => {
+        insertRow(database, 'pages', {id, note_id: null, position, background});
         elements.forEach(element =>
           upsertRow(database, 'elements', {...element, page_id: id}),
         );
-        strokeBatches.forEach(batch => insertStrokeBatch(id, batch));
-      }
+      });
+      return id;
+    },
+
+    // Returns the number of strokes inserted, which leaves out the invalid and duplicate ones.
+    insertStrokeBatch(pageId, {tool, color, width, video_id, index, points}) {
+      return runInUnsyncedTransaction(database, () =>
+        database.runSync(
+          `INSERT OR IGNORE INTO strokes (page_id, tool, color, width, video_id, id, z, video_time_ms, points)
+           SELECT ?1, ?2, ?3, ?4, ?5, value ->> 0, CAST(value ->> 1 AS NUMERIC),
+             CAST(value ->> 2 AS NUMERIC), substr(?6, (value ->> 3) + 1, value ->> 4)
+           FROM json_each(iif(json_valid(CAST(?7 AS TEXT)), CAST(?7 AS TEXT), '[]'))
+           WHERE type = 'array'`,
+          // expo-sqlite takes a BLOB as an ArrayBuffer, so each view gets its own.
+          [pageId, tool, color, width, video_id, points.slice(), index.slice()],
+        ),
+      ).changes;
+    },
+
+    // Makes pageIds the note's pages, and detaches those that it had.
+    setNotePages(noteId, pageIds) {
+      database.runSync('UPDATE pages SET note_id = NULL WHERE note_id = ?', [
+        noteId,
+      ]);
+      database.runSync(
+        'UPDATE pages SET note_id = ? WHERE id IN (SELECT value FROM json_each(?))',
+        [noteId, JSON.stringify(pageIds)],
+      );
+    },
+
+    findDetachedPageId() {
+      return database.getFirstSync(
+        'SELECT id FROM pages WHERE note_id IS NULL LIMIT 1',
+        [],
+      )?.id;
+    },
+
+    // Deletes up to maxCount of the page's strokes, and the page if it had fewer.
+    deletePagePart(pageId, maxCount) {
+      runInUnsyncedTransaction(database, () => {
+        const {changes} = database.runSync(
+          `DELETE FROM strokes WHERE page_id = ?1
+           AND id IN (SELECT id FROM strokes WHERE page_id = ?1 LIMIT ?2)`,
+          [pageId, maxCount],
+        );
+        if (changes < maxCount) {
+          database.runSync('DELETE FROM pages WHERE id = ?', [pageId]);
+        }
+      });
     },
   };
 }

@@ -2,15 +2,12 @@ import {upsertRow} from '../rows';
 import {createSnapshotCourseRepository} from './snapshot_courses';
 import {createSnapshotPageRepository} from './snapshot_pages';
 
-const SELECT_NOTES = `
-  SELECT notes.*, coalesce(content_vector, notes.version_vector) AS content_vector
-  FROM notes LEFT JOIN merged_notes
-    ON note_id = id AND merged_notes.version_vector = notes.version_vector`;
+const VECTOR_COLUMNS = ['version_vector', 'field_vectors', 'content_vector'];
 
-function parseVectors(row) {
-  row.version_vector = JSON.parse(row.version_vector);
-  if (row.content_vector) {
-    row.content_vector = JSON.parse(row.content_vector);
+// Changes row in place, and returns it.
+function convertVectors(row, convertValue) {
+  for (const column of VECTOR_COLUMNS) {
+    row[column] &&= convertValue(row[column]);
   }
   return row;
 }
@@ -21,14 +18,17 @@ export function createSnapshotRepository(context) {
   const {database} = context;
 
   function selectRecords(sql, ...params) {
-    return database.getAllSync(sql, params).map(parseVectors);
+    return database
+      .getAllSync(sql, params)
+      .map(row => convertVectors(row, JSON.parse));
+  }
+
+  function selectIds(sql, ...params) {
+    return database.getAllSync(sql, params).map(row => row.id);
   }
 
   function saveRecord(tableName, record) {
-    upsertRow(database, tableName, {
-      ...record,
-      version_vector: JSON.stringify(record.version_vector),
-    });
+    upsertRow(database, tableName, convertVectors({...record}, JSON.stringify));
     database.runSync('DELETE FROM tombstones WHERE id = ?', [record.id]);
   }
 
@@ -36,9 +36,17 @@ export function createSnapshotRepository(context) {
     database.runSync(`DELETE FROM ${tableName} WHERE id = ?`, [id]);
   }
 
+  function readContainers() {
+    return {
+      folders: selectRecords('SELECT * FROM folders ORDER BY id'),
+      notebooks: selectRecords('SELECT * FROM notebooks ORDER BY id'),
+    };
+  }
+
   return {
     ...createSnapshotPageRepository(context),
     ...createSnapshotCourseRepository(context),
+    readContainers,
     saveRecord,
     // Leaves no tombstone.
     deleteRecord,
@@ -59,28 +67,33 @@ export function createSnapshotRepository(context) {
 
     readLibrary() {
       return {
-        folders: selectRecords('SELECT * FROM folders ORDER BY id'),
-        notebooks: selectRecords('SELECT * FROM notebooks ORDER BY id'),
-        notes: selectRecords(`${SELECT_NOTES} ORDER BY id`),
+        ...readContainers(),
+        notes: selectRecords('SELECT * FROM notes ORDER BY id'),
         tombstones: selectRecords('SELECT * FROM tombstones ORDER BY id'),
       };
     },
 
-    getNote(noteId) {
-      return selectRecords(`${SELECT_NOTES} WHERE id = ?`, noteId)[0];
+    // Returns the row or its tombstone, or undefined.
+    getRecord(tableName, id) {
+      return (
+        selectRecords(`SELECT * FROM ${tableName} WHERE id = ?`, id)[0] ??
+        selectRecords('SELECT * FROM tombstones WHERE id = ?', id)[0]
+      );
     },
 
-    getTombstone(id) {
-      return selectRecords('SELECT * FROM tombstones WHERE id = ?', id)[0];
+    // Includes Recently Deleted.
+    listNoteIds(notebookId) {
+      return selectIds(
+        'SELECT id FROM notes WHERE notebook_id = ?',
+        notebookId,
+      );
     },
 
-    saveNote({content_vector, ...note}) {
-      saveRecord('notes', note);
-      upsertRow(database, 'merged_notes', {
-        note_id: note.id,
-        version_vector: JSON.stringify(note.version_vector),
-        content_vector: JSON.stringify(content_vector),
-      });
+    listNoteIdsContaining(text) {
+      return selectIds(
+        'SELECT id FROM notes WHERE instr(id, ?) ORDER BY id',
+        text,
+      );
     },
 
     saveTombstone({id, table_name, version_vector}) {

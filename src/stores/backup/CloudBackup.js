@@ -2,6 +2,7 @@ import {reaction} from 'mobx';
 import {addDisposer, getEnv, getRoot, isAlive, types} from 'mobx-state-tree';
 import {backUpToCloud} from '../../backup/cloud_backup';
 import {listCloudBackups} from '../../backup/cloud_restore';
+import {deleteDetachedPages} from '../../backup/stored_pages';
 import {AppError} from '../../utils/app_error';
 import {createTaskQueue} from '../../utils/task_queue';
 import {persistStore} from '../persistence';
@@ -158,6 +159,8 @@ export const CloudBackup = types
           is_restore_pending: self.is_restore_pending ?? isLibraryEmpty(),
         });
         registerTriggers();
+        // The app may have ended during a restore.
+        self.enqueueTask(null, deleteDetachedPages).catch(recordError);
         refreshStatus();
       },
 

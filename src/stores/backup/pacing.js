@@ -6,8 +6,6 @@ import {AppError} from '../../utils/app_error';
 const EDITOR_SLICE_MS = 4;
 // Each yield can cost a frame, so slices are longer while no pen needs the thread.
 const DEFAULT_SLICE_MS = 32;
-// Longer than the gaps between the strokes of a word.
-export const PEN_IDLE_MS = 500;
 
 // Android runs no timers in the background, where there is also nothing to yield to.
 function isOnScreen(root) {
@@ -20,22 +18,6 @@ function isEditorOnScreen(root) {
 
 function isWriting(root) {
   return isEditorOnScreen(root) && root.workspace.editor.is_writing;
-}
-
-// For a step that cannot be split. Resolves once the pen has been up for PEN_IDLE_MS, or at once
-// without an editor on screen.
-export async function waitForIdlePen(root) {
-  let isIdle = false;
-  while (!isIdle && isEditorOnScreen(root)) {
-    await when(() => !isWriting(root));
-    // when() rejects at its timeout.
-    isIdle = await when(() => isWriting(root) || !isEditorOnScreen(root), {
-      timeout: PEN_IDLE_MS,
-    }).then(
-      () => false,
-      () => true,
-    );
-  }
 }
 
 // Returns yieldControl(), which a task awaits between its steps. It lets other work run at the end

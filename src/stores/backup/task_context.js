@@ -1,7 +1,7 @@
 import {getEnv, getSnapshot} from 'mobx-state-tree';
 import {MAX_FOLDER_LEVEL} from '../models/FolderTree';
 import {applyValidProperties} from '../persistence';
-import {createYieldControl, waitForIdlePen} from './pacing';
+import {createYieldControl} from './pacing';
 
 const SETTINGS_STORE_NAMES = ['tools', 'settings'];
 
@@ -29,7 +29,6 @@ export function createTaskContext(root, onProgress = () => {}) {
     maxFolderLevel: MAX_FOLDER_LEVEL,
     onProgress,
     yieldControl: createYieldControl(root),
-    waitForIdlePen: () => waitForIdlePen(root),
     formatCopyTitle: title => environment.i18n.t('backup.copyTitle', {title}),
     isNoteInUse: noteId => isNoteInUse(root.workspace, noteId),
   };
