@@ -150,6 +150,18 @@ describe('ExportStore', () => {
     expect(await listExportedFiles(app.services)).toEqual([]);
   });
 
+  it('fails instead of exporting a blank page for one that is deleted meanwhile', async () => {
+    const {store, repositories, noteId} = await launchWithNote({pageCount: 2});
+    const [, secondPage] = repositories.pages.listPages(noteId);
+
+    const result = store.pdf_export.createPdfFile({
+      noteId,
+      onProgress: () => repositories.pages.deletePage(secondPage.id),
+    });
+
+    await expect(result).rejects.toMatchObject({code: 'export_pages_changed'});
+  });
+
   it('keeps a shared file for the receiving app, and deletes it ten minutes later', async () => {
     const {store, services, noteId} = await launchWithNote();
     const file = await store.pdf_export.createPdfFile({noteId});

@@ -61,6 +61,17 @@ export const ExportStore = types
       return note;
     }
 
+    // A page that a restore removed before it was read would be blank in the PDF.
+    function assertPagesExist(noteId, pages) {
+      const currentIds = new Set(self.listPages(noteId).map(page => page.id));
+      if (!pages.every(page => currentIds.has(page.id))) {
+        throw new AppError(
+          'export_pages_changed',
+          `Pages of noteId ${noteId} were removed during the export`,
+        );
+      }
+    }
+
     return {
       initializeStore() {
         launchCleanup = deleteDirectory(EXPORT_DIRECTORY);
@@ -99,6 +110,7 @@ export const ExportStore = types
           throwIfCancelled(signal);
           // The notebook may have relocked in the meantime.
           getAccessibleNote(noteId);
+          assertPagesExist(noteId, pages);
         });
         return {noteId, directory, path, fileName, missingImageCount};
       },
