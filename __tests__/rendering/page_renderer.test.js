@@ -183,6 +183,32 @@ describe('renderPagePng', () => {
     expect(getPixel(bitmap, 215, 201)).toEqual([0xc2, 0x41, 0x0c]);
   });
 
+  it.each([
+    ['a dot', [[101, 101]]],
+    [
+      'a corner',
+      [
+        [100, 100],
+        [200, 110],
+        [120, 180],
+      ],
+    ],
+    [
+      'light pressure',
+      [
+        [100, 100, 0.1],
+        [200, 130, 0.1],
+      ],
+    ],
+  ])('draws %s in a thumbnail like the full outline', async (_, points) => {
+    const items = [createStroke(points, {width: 3.5})];
+
+    const bitmap = await renderThumbnail(items, {widthPx: 384});
+
+    const expectedBitmap = drawPageBitmap({items}, {scale: 0.5});
+    expect(countDifferentPixels(bitmap, expectedBitmap, 80)).toBe(0);
+  });
+
   it('crops to the given bounds', async () => {
     const bounds = {x: 100, y: 490, w: 100, h: 20};
 

@@ -6,35 +6,46 @@ import {
   evictStrokePath,
   expandToPixels,
 } from './skia_objects';
-import {forEachInTimeSlices} from './time_slicing';
+import {drawStrokeCenterline} from './stroke_centerline';
+import {forEachInTimeSlices, yieldToEventLoop} from './time_slicing';
 
+// A narrower stroke shows no variation of pressure.
+const MIN_OUTLINE_WIDTH_PX = 2;
+const CENTERLINE_SPACING_PX = 0.75;
 const MAX_SELECTION_PIXEL_COUNT = 6e6;
 // Below the smallest texture size limit of phone GPUs.
 const MAX_SELECTION_EDGE_PX = 4000;
+
+function drawItemOnce(renderer, canvas, item, scale) {
+  if (item.kind === 'stroke' && item.width * scale < MIN_OUTLINE_WIDTH_PX) {
+    drawStrokeCenterline(canvas, item, CENTERLINE_SPACING_PX / scale);
+  } else {
+    renderer.drawItems(canvas, [item]);
+    // Its path would push one of the editor's out of the cache.
+    evictStrokePath(item);
+  }
+}
 
 // Resolves to the PNG bytes of a thumbnail, or of a crop if bounds is given. It draws a few
 // milliseconds at a time, so it may run while the user writes. services is {fonts, files}.
 export async function renderPagePng(
   services,
-  content,
+  {background, items},
   {widthPx, bounds = PAGE_BOUNDS},
 ) {
   const renderer = getPageRenderer(services);
-  const images = content.items.filter(item => item.kind === 'image');
-  await renderer.loadImages(renderer.findItemsInBounds(images, bounds));
-  const surface = createAreaSurface(bounds, widthPx / bounds.w);
+  const scale = widthPx / bounds.w;
+  await renderer.loadImages(items);
+  const surface = createAreaSurface(bounds, scale);
   try {
     const canvas = surface.getCanvas();
-    renderer.drawBackground(canvas, content.background);
-    await forEachInTimeSlices(content.items, item => {
-      renderer.drawItems(
-        canvas,
-        renderer.findItemsInBounds([item], bounds),
-        content,
-      );
-      // These records are drawn once, and their paths would push the editor's out of the cache.
-      evictStrokePath(item);
-    });
+    await yieldToEventLoop();
+    renderer.drawBackground(canvas, background);
+    await yieldToEventLoop();
+    await forEachInTimeSlices(items, item =>
+      drawItemOnce(renderer, canvas, item, scale),
+    );
+    await yieldToEventLoop();
     const image = surface.makeImageSnapshot();
     const bytes = image.encodeToBytes();
     image.dispose();
