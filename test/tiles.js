@@ -13,7 +13,7 @@ export function createDrawnCache(items, options) {
   const cache = new TileCache(services, options);
 
   function setContent(content) {
-    cache.setPage('page', {background: 'plain', items, ...content});
+    return cache.setPage('page', {background: 'plain', items, ...content});
   }
 
   function drawContents(...contents) {

@@ -247,6 +247,21 @@ describe('TileCache', () => {
     expect(getPixel(drawFromTiles(cache), 150, 200)).toEqual(BLACK);
   });
 
+  it('shows old and new ink during a zoom after updating only the bounds of a change', () => {
+    const items = [createLine(20), createLine(200)];
+    const {cache, setContent} = createDrawnCache([items[0]]);
+    cache.updateTiles([], 4);
+
+    const bounds = setContent({items});
+    cache.updateTiles([{pageId: 'page', bounds}], 4);
+
+    const bitmap = drawFromTiles(cache);
+    expect([20, 200].map(y => getPixel(bitmap, 150, y))).toEqual([
+      BLACK,
+      BLACK,
+    ]);
+  });
+
   it('does not show an erased stroke again on returning to an earlier zoom', () => {
     const {cache, setContent} = createDrawnCache([
       createLine(100),
@@ -270,6 +285,17 @@ describe('TileCache', () => {
     );
 
     expect(cache.updateTiles(TILED_AREAS, 1).drawnTileCount).toBe(1);
+  });
+
+  it('keeps the tiles of a view beyond maxTileCount while a part of it is updated', () => {
+    const {cache} = createDrawnCache([], {maxTileCount: 2});
+
+    cache.updateTiles(
+      [{pageId: 'page', bounds: {x: 0, y: 0, w: 10, h: 10}}],
+      1,
+    );
+
+    expect(cache.updateTiles(TILED_AREAS, 1).drawnTileCount).toBe(0);
   });
 
   it('replaces the placeholder once an image file has loaded', async () => {

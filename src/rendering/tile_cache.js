@@ -26,19 +26,20 @@ export class TileCache {
 
   // Compares content (see page_content.js) with the page's previous content and invalidates the
   // areas that differ. Replace content.items and content.hiddenIds; never change them in place.
+  // Returns the bounds to update before the change of items shows whole, or null for no change.
   setPage(pageId, content) {
     const tileContent = {...content, hidesChips: true};
     if (this.pages.has(pageId)) {
-      this.pages.get(pageId).setContent(tileContent);
-    } else {
-      const {renderer, history, onInvalidate} = this;
-      const page = new TiledPage(tileContent, {
-        renderer,
-        history,
-        onImageLoad: onInvalidate,
-      });
-      this.pages.set(pageId, page);
+      return this.pages.get(pageId).setContent(tileContent);
     }
+    const {renderer, history, onInvalidate} = this;
+    const page = new TiledPage(tileContent, {
+      renderer,
+      history,
+      onImageLoad: onInvalidate,
+    });
+    this.pages.set(pageId, page);
+    return PAGE_BOUNDS;
   }
 
   // Frees every page whose id is not in pageIds.
@@ -95,12 +96,14 @@ export class TileCache {
   }
 
   markTilesUsed(neededTiles) {
+    // A view that needs more than maxTileCount keeps its tiles while only a part is updated.
+    const maxCount = Math.max(this.maxTileCount, this.tiles.size);
     neededTiles.forEach(tile => {
       this.tiles.delete(tile);
       this.tiles.add(tile);
     });
     for (const tile of this.tiles) {
-      if (this.tiles.size <= this.maxTileCount || neededTiles.has(tile)) {
+      if (this.tiles.size <= maxCount || neededTiles.has(tile)) {
         break;
       }
       this.removeTile(tile);

@@ -1,4 +1,4 @@
-import {intersectsBounds} from '../ink/item_bounds';
+import {getUnionBounds, intersectsBounds} from '../ink/item_bounds';
 import {PAGE_BOUNDS, PAGE_WIDTH} from '../ink/page_size';
 import {compareContents, hasSameFade, selectVisibleItems} from './page_content';
 import {PageTile} from './page_tile';
@@ -22,6 +22,7 @@ export class TiledPage {
     this.requestedFileNames = new Set();
   }
 
+  // Returns the bounds of the changed items and of the tiles that they touch, or null for none.
   setContent(content) {
     const previousContent = this.content;
     this.content = content;
@@ -38,10 +39,11 @@ export class TiledPage {
     if (removedItems.length === 0 && addedItems.length === 1) {
       this.history.recordAddedItem(addedItems[0]);
     }
-    if (removedItems.length > 0 || addedItems.length > 0) {
-      this.itemsByRow.clear();
-      this.replaceItems(removedItems, addedItems);
+    if (removedItems.length === 0 && addedItems.length === 0) {
+      return null;
     }
+    this.itemsByRow.clear();
+    return this.replaceItems(removedItems, addedItems);
   }
 
   replaceItems(removedItems, addedItems) {
@@ -49,7 +51,8 @@ export class TiledPage {
     const changedBounds = renderer.getUnionPaintBounds(
       removedItems.concat(addedItems),
     );
-    this.findTiles(changedBounds).forEach(tile => {
+    const changedTiles = this.findTiles(changedBounds);
+    changedTiles.forEach(tile => {
       if (removedItems.length + addedItems.length > MAX_TRACKED_ITEM_COUNT) {
         tile.invalidateItems(changedBounds);
       } else {
@@ -59,6 +62,10 @@ export class TiledPage {
         );
       }
     });
+    return getUnionBounds([
+      changedBounds,
+      ...changedTiles.map(tile => tile.bounds),
+    ]);
   }
 
   // For a change after which the same items look different.

@@ -88,14 +88,23 @@ export const PageImageStore = types
       }
     }
 
+    // Resolves to {page, items}, of one revision. page is null if it was deleted meanwhile.
+    async function readPage(pageId) {
+      const readBatch = repositories.items.createBatchReader(pageId);
+      let items = readBatch();
+      while (!items) {
+        await yieldToEventLoop();
+        items = readBatch();
+      }
+      return {page: repositories.pages.getPage(pageId), items};
+    }
+
     async function renderToCache(request) {
       if (!isAlive(self) || !self.canShowPage(request.pageId)) {
         return null;
       }
-      // Both are read in one tick, so that the revision describes these items.
-      const page = repositories.pages.getPage(request.pageId);
-      const items = repositories.items.listItems(page.id);
-      const content = selectContent(page, items, request.chipId);
+      const {page, items} = await readPage(request.pageId);
+      const content = page && selectContent(page, items, request.chipId);
       if (!content) {
         return null;
       }

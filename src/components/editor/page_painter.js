@@ -1,6 +1,10 @@
 import {PixelRatio} from 'react-native';
 import {reaction} from 'mobx';
-import {inflateBounds} from '../../ink/item_bounds';
+import {
+  getIntersectionBounds,
+  inflateBounds,
+  intersectsBounds,
+} from '../../ink/item_bounds';
 import {PAGE_BOUNDS} from '../../ink/page_size';
 import {getPageTop, listPageAreas} from '../../ink/viewport_geometry';
 import {getBackground} from '../../rendering/backgrounds';
@@ -71,7 +75,7 @@ export class PagePainter {
     const previousLayer = this.liveLayer;
     this.liveLayer = layer;
     if (previousLayer || this.editor.is_selection_lifted) {
-      this.drawPages({isUrgent: true});
+      this.drawChanges();
     }
     this.drawLiveLayer();
     previousLayer?.dispose?.();
@@ -80,7 +84,7 @@ export class PagePainter {
   requestFrame() {
     this.frameRequestId ??= requestAnimationFrame(() => {
       this.frameRequestId = null;
-      this.drawPages({isUrgent: false});
+      this.drawPages();
       this.drawLiveLayer();
     });
   }
@@ -102,7 +106,7 @@ export class PagePainter {
     const erasedIds = liveLayer?.page === page ? liveLayer.erasedIds : null;
     return {
       background: page.background,
-      items: page.items,
+      items: page.is_loaded ? page.items : [],
       hiddenIds: erasedIds?.size ? erasedIds : editor.hidden_item_ids,
       fade: timeMs === null ? null : {videoId: playback.video_id, timeMs},
     };
@@ -113,39 +117,64 @@ export class PagePainter {
     return listPageAreas(this.camera.view, pages.length, overscan).map(
       area => ({
         ...area,
+        page: pages[area.pageIndex],
         pageId: pages[area.pageIndex].id,
       }),
     );
   }
 
-  // An urgent frame completes the visible tiles. Others share the work out over several frames.
-  drawPages({isUrgent}) {
+  // Hands the loaded pages and the zoom to the tiles. Returns setPage's results by page id.
+  updateContents() {
     const {camera, tiles} = this;
-    const pages = this.listDrawnPages();
-    tiles.retainPages(camera.nearbyPageIds);
-    pages.forEach(page => tiles.setPage(page.id, this.getContent(page)));
     if (
       !camera.isMoving ||
       this.getPixelScale() < this.tileScale * MIN_TILE_SCALE_RATIO
     ) {
       this.tileScale = this.getPixelScale();
     }
+    tiles.retainPages(camera.nearbyPageIds);
+    return new Map(
+      this.listDrawnPages()
+        .filter(page => page.is_loaded)
+        .map(page => [page.id, tiles.setPage(page.id, this.getContent(page))]),
+    );
+  }
 
-    const visibleAreas = this.listAreas(0);
-    const drawnAreas = this.listAreas(OVERSCAN);
-    const {drawnTileCount, isComplete} = isUrgent
-      ? tiles.updateTiles(visibleAreas, this.tileScale, Infinity)
-      : tiles.updateTiles(
-          [...visibleAreas, ...drawnAreas],
-          this.tileScale,
-          this.liveLayer || camera.isMoving
-            ? GESTURE_TILE_BUDGET_MS
-            : IDLE_TILE_BUDGET_MS,
-        );
+  // Completes the visible tiles under the latest changes, and leaves the rest to later frames.
+  drawChanges() {
+    const changedBoundsByPage = this.updateContents();
+    const changedAreas = this.listAreas(0).flatMap(({pageId, bounds}) => {
+      const changedBounds = changedBoundsByPage.get(pageId);
+      return changedBounds && intersectsBounds(bounds, changedBounds)
+        ? [{pageId, bounds: getIntersectionBounds(bounds, changedBounds)}]
+        : [];
+    });
+    this.tiles.updateTiles(changedAreas, this.tileScale);
+    this.recordPages();
+    this.requestFrame();
+  }
+
+  // Loads pages and draws tiles for one frame's budget, the visible ones first.
+  drawPages() {
+    const {camera} = this;
+    const budgetMs =
+      this.liveLayer || camera.isMoving
+        ? GESTURE_TILE_BUDGET_MS
+        : IDLE_TILE_BUDGET_MS;
+    const deadline = performance.now() + budgetMs;
+    const areas = [...this.listAreas(0), ...this.listAreas(OVERSCAN)];
+    areas.forEach(({page}) => page.loadItems(deadline));
+    const loadedAreas = areas.filter(({page}) => page.is_loaded);
+    this.updateContents();
+    const {drawnTileCount, isComplete} = this.tiles.updateTiles(
+      loadedAreas,
+      this.tileScale,
+      deadline - performance.now(),
+    );
     if (drawnTileCount > 0 || camera.view !== this.drawnView) {
-      this.recordPages(drawnAreas);
+      this.recordPages();
     }
-    if (isUrgent || !isComplete) {
+    if (!isComplete || loadedAreas.length < areas.length) {
       this.requestFrame();
     }
   }
@@ -172,7 +201,8 @@ export class PagePainter {
       );
   }
 
-  recordPages(areas) {
+  recordPages() {
+    const areas = this.listAreas(OVERSCAN).filter(({page}) => page.is_loaded);
     this.drawnView = this.camera.view;
     this.originTop = getPageTop(this.camera.firstPageIndex);
     this.sharedFrame.originTop.set(this.originTop);

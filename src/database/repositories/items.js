@@ -3,13 +3,21 @@ import {getElementText, normalizeSearchText} from '../../utils/search_text';
 import {isBlankTextBox} from '../../utils/text_box';
 import {parseElementRow} from '../rows';
 
+export const STROKE_BATCH_SIZE = 200;
+// SQLite's LIMIT for all rows.
+const NO_LIMIT = -1;
+
+function sortByZ(items) {
+  return items.sort((first, second) => first.z - second.z);
+}
+
 // An item is a stroke or an element.
 export function createItemRepository({database}) {
-  function listStrokes(pageId) {
+  function listStrokes(pageId, {afterId = '', limit = NO_LIMIT} = {}) {
     const strokes = database.getAllSync(
       `SELECT id, 'stroke' AS kind, z, tool, color, width, points, video_id, video_time_ms
-       FROM strokes WHERE page_id = ?`,
-      [pageId],
+       FROM strokes WHERE page_id = ? AND id > ? ORDER BY id LIMIT ?`,
+      [pageId, afterId, limit],
     );
     for (const stroke of strokes) {
       stroke.points = decodePoints(stroke.points);
@@ -25,6 +33,12 @@ export function createItemRepository({database}) {
         [pageId],
       )
       .map(parseElementRow);
+  }
+
+  function getRevision(pageId) {
+    return database.getFirstSync('SELECT revision FROM pages WHERE id = ?', [
+      pageId,
+    ])?.revision;
   }
 
   function saveStroke(pageId, stroke) {
@@ -78,11 +92,35 @@ export function createItemRepository({database}) {
   }
 
   return {
+    listElements,
+
     // Returns the page's items from back to front.
     listItems(pageId) {
-      return listStrokes(pageId)
-        .concat(listElements(pageId))
-        .sort((first, second) => first.z - second.z);
+      return sortByZ(listStrokes(pageId).concat(listElements(pageId)));
+    },
+
+    // Returns a function that reads one batch of strokes per call and passes it to onBatch. It
+    // returns null until the last batch, and then the result of listItems. A save between two calls
+    // makes it start over.
+    createBatchReader(pageId, onBatch) {
+      let strokes = [];
+      let readRevision;
+      return () => {
+        const revision = getRevision(pageId);
+        if (revision !== readRevision) {
+          readRevision = revision;
+          strokes = [];
+        }
+        const batch = listStrokes(pageId, {
+          afterId: strokes.at(-1)?.id,
+          limit: STROKE_BATCH_SIZE,
+        });
+        strokes.push(...batch);
+        onBatch?.(batch);
+        return batch.length < STROKE_BATCH_SIZE
+          ? sortByZ(strokes.concat(listElements(pageId)))
+          : null;
+      };
     },
 
     saveItem(pageId, item) {

@@ -53,10 +53,12 @@ export function createPageRepository(context) {
       return JSON.parse(pages_json);
     },
 
+    // A restore detaches a page from its note before it deletes the page.
     getPage(pageId) {
-      return database.getFirstSync('SELECT * FROM pages WHERE id = ?', [
-        pageId,
-      ]);
+      return database.getFirstSync(
+        'SELECT * FROM pages WHERE id = ? AND note_id IS NOT NULL',
+        [pageId],
+      );
     },
 
     // pages is [{id, background}] in order. Stored pages that it omits are kept, after the others.

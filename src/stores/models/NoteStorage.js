@@ -33,6 +33,21 @@ export const NoteStorage = types
       const storedItems = getEnv(self).repositories.items.listItems(pageId);
       return self.changes.applyToItems(pageId, storedItems);
     },
+    readElements(pageId) {
+      const elements = getEnv(self).repositories.items.listElements(pageId);
+      return self.changes
+        .applyToItems(pageId, elements)
+        .filter(item => item.kind !== 'stroke');
+    },
+    // Like the item repository's createBatchReader, with the result of readItems.
+    createBatchReader(pageId, onBatch) {
+      const {items} = getEnv(self).repositories;
+      const readBatch = items.createBatchReader(pageId, onBatch);
+      return () => {
+        const storedItems = readBatch();
+        return storedItems && self.changes.applyToItems(pageId, storedItems);
+      };
+    },
   }))
   .actions(self => {
     const {repositories, files} = getEnv(self);

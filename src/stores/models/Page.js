@@ -1,4 +1,5 @@
 import {createAtom} from 'mobx';
+import {getItemBounds} from '../../ink/item_bounds';
 import {replaceItems} from '../../ink/item_list';
 
 // An observable page of the open note. It is a class because opening a note creates up to 500 of
@@ -10,6 +11,8 @@ export class Page {
     this.current_background = background;
     this.initial_revision = revision;
     this.loaded_items = null;
+    // The batch reader of a load that loadItems has not finished.
+    this.batch_reader = null;
     this.content_atom = null;
   }
 
@@ -25,12 +28,21 @@ export class Page {
   // In ascending z order. The first read loads them from the database.
   get items() {
     this.observeContent();
-    this.loaded_items ??= this.storage.readItems(this.id);
+    if (!this.is_loaded) {
+      this.setLoadedItems(this.storage.readItems(this.id));
+    }
     return this.loaded_items;
   }
 
   get strokes() {
     return this.items.filter(item => item.kind === 'stroke');
+  }
+
+  // Does not load the page's strokes.
+  get chips() {
+    this.observeContent();
+    const items = this.loaded_items ?? this.storage.readElements(this.id);
+    return items.filter(item => item.kind === 'timestamp');
   }
 
   get is_loaded() {
@@ -52,7 +64,25 @@ export class Page {
     this.content_atom.reportChanged();
   }
 
+  setLoadedItems(items) {
+    this.loaded_items = items;
+    this.batch_reader = null;
+  }
+
+  // Continues loading until the time deadline, and caches the bounds that drawing will need.
+  loadItems(deadline) {
+    while (!this.is_loaded && performance.now() < deadline) {
+      this.batch_reader ??= this.storage.createBatchReader(this.id, strokes =>
+        strokes.forEach(getItemBounds),
+      );
+      const items = this.batch_reader();
+      if (items) {
+        this.setLoadedItems(items);
+      }
+    }
+  }
+
   unloadItems() {
-    this.loaded_items = null;
+    this.setLoadedItems(null);
   }
 }
