@@ -6,8 +6,6 @@ import {
   getImageByteCount,
 } from './skia_objects';
 
-export {getImagePath, IMAGE_DIRECTORY} from '../utils/image_paths';
-
 const MAX_ENCODED_BYTES = 96 * 1024 * 1024;
 const MAX_DECODED_BYTES = 64 * 1024 * 1024;
 
