@@ -1,3 +1,5 @@
+import {strToU8, Zlib} from 'fflate';
+import {mergeUint8Arrays} from 'pdf-lib';
 import {getItemBounds} from '../ink/item_bounds';
 import {computeStrokeOutline} from '../ink/stroke_outline';
 import {
@@ -5,7 +7,6 @@ import {
   createPlaceholderPrimitives,
 } from '../rendering/element_primitives';
 import {getStrokeStyle} from '../rendering/stroke_style';
-import {ContentCompressor} from './content_compressor';
 import {
   formatColor,
   formatElementTransform,
@@ -24,18 +25,20 @@ export class PdfContent {
     this.images = images;
     this.fonts = fonts;
     this.resources = {XObject: {}, ExtGState: {}};
-    this.compressor = new ContentCompressor();
+    this.chunks = [];
+    this.compressor = new Zlib({level: 1}, chunk => this.chunks.push(chunk));
     this.writeLine(ROUND_CAPS_AND_JOINS);
   }
 
   writeLine(operators) {
-    this.compressor.writeText(`${operators}\n`);
+    this.compressor.push(strToU8(`${operators}\n`));
   }
 
   // Ends the stream and returns its reference. entries go in its dictionary.
   registerStream(context, entries = {}) {
+    this.compressor.push(new Uint8Array(0), true);
     return context.register(
-      context.stream(this.compressor.finishStream(), {
+      context.stream(mergeUint8Arrays(this.chunks), {
         Filter: 'FlateDecode',
         ...entries,
       }),
