@@ -38,6 +38,23 @@ describe('placeChip', () => {
     );
   });
 
+  it('keeps four chips inserted in a row off the word before them', () => {
+    const word = createStroke([
+      [100, 190],
+      [280, 210],
+    ]);
+    const chips = [];
+
+    while (chips.length < 4) {
+      const box = placeChip(SIZE, {x: 280, y: 210}, [word, ...chips]);
+      chips.push(createElement('timestamp', box));
+    }
+
+    expect(
+      chips.filter(chip => intersectsBounds(chip, getItemBounds(word))),
+    ).toEqual([]);
+  });
+
   it.each([
     ['right to left', 500, 400],
     ['up to the right edge', 600, 760],

@@ -12,6 +12,8 @@ const PAGE_MARGIN = 8;
 const PEN_GAP = 12;
 // Keeps one chip's touch target off the next chip when the page is fitted to a phone.
 const CHIP_GAP = 30;
+// A chip that another chip displaces tries this many positions before it may cover ink.
+const NEARBY_BOX_COUNT = 12;
 
 function clampToPage({x, y, w, h}) {
   return {
@@ -53,22 +55,31 @@ function listBoxesAround(origin) {
 
 function findFreeBox(boxes, obstacles) {
   const isFree = box => !obstacles.some(other => intersectsBounds(box, other));
-  return boxes.find(isFree) ?? boxes[0];
+  return boxes.find(isFree);
 }
 
 // Returns the {x, y, w, h} of a new chip: beside penPosition, on the side that has no ink, or at
 // the page centre if penPosition is null. It then moves as little as it must to clear other chips.
 export function placeChip(size, penPosition, items) {
-  const preferredBox = penPosition
-    ? findFreeBox(
-        listBoxesBesidePen(penPosition, size),
-        items.map(getItemBounds),
-      )
-    : {x: (PAGE_WIDTH - size.w) / 2, y: (PAGE_HEIGHT - size.h) / 2, ...size};
+  const itemAreas = items.map(getItemBounds);
+  const preferredBoxes = penPosition
+    ? listBoxesBesidePen(penPosition, size)
+    : [{x: (PAGE_WIDTH - size.w) / 2, y: (PAGE_HEIGHT - size.h) / 2, ...size}];
+  const preferredBox =
+    findFreeBox(preferredBoxes, itemAreas) ?? preferredBoxes[0];
   const chipAreas = items
     .filter(item => item.kind === 'timestamp')
     .map(chip => inflateBounds(getItemBounds(chip), CHIP_GAP));
-  return findFreeBox(listBoxesAround(preferredBox), chipAreas);
+  const boxes = listBoxesAround(preferredBox);
+  return (
+    findFreeBox([preferredBox], chipAreas) ??
+    findFreeBox(boxes.slice(0, NEARBY_BOX_COUNT), [
+      ...chipAreas,
+      ...itemAreas,
+    ]) ??
+    findFreeBox(boxes, chipAreas) ??
+    preferredBox
+  );
 }
 
 // Returns the {x, w} of chip for a new text. The sizes are unscaled. At the page's edge the label
