@@ -1,7 +1,8 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {FADED_OPACITY} from '../../src/rendering/page_content';
 import {openLectureScreen} from '../../test/lecture_screen';
-import {createChip} from '../../test/playback';
-import {getPlayerState} from '../../test/player';
+import {createChip, VIDEO_ID} from '../../test/playback';
+import {getPlayerState, setPlayerTime} from '../../test/player';
 import {pressPointer, tapPage} from '../../test/pointer_input';
 import {
   PHONE_SIZE,
@@ -126,4 +127,26 @@ describe('the chip sheet', () => {
       expect(editor.can_undo).toBe(false);
     },
   );
+});
+
+describe('a chip that was corrected from 2:30 to 2:05, in review mode', () => {
+  async function showChipAtTime(seconds) {
+    const chip = {
+      ...createChip({seconds: 125}),
+      video_id: VIDEO_ID,
+      video_time_ms: 150000,
+    };
+    await openLectureScreen({items: [chip]});
+    await pressButton('Review mode');
+    await setPlayerTime(seconds);
+    return screen.getByLabelText('Play from 2:05');
+  }
+
+  it('is faded at 2:04', async () => {
+    expect(await showChipAtTime(124)).toHaveStyle({opacity: FADED_OPACITY});
+  });
+
+  it('is not faded at 2:05', async () => {
+    expect(await showChipAtTime(125)).not.toHaveStyle({opacity: FADED_OPACITY});
+  });
 });

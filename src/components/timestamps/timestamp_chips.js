@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import {computed} from 'mobx';
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
-import {FADED_OPACITY, isItemFaded} from '../../rendering/page_content';
+import {FADED_OPACITY} from '../../rendering/page_content';
 import {Touchable} from '../controls/touchable';
 import {useStore} from '../hooks/store_context';
 import {showSheet} from '../sheets/sheet';
@@ -24,8 +24,13 @@ function getTargetStyle(chip, scale) {
   };
 }
 
-function isChipFaded(chip, {video_id: videoId, fade_time_ms: timeMs}) {
-  return timeMs !== null && isItemFaded(chip, {videoId, timeMs});
+// A chip appears at the time that it shows, which can precede the time of its insertion.
+function isChipFaded({payload}, {video_id: videoId, fade_time_ms: timeMs}) {
+  return (
+    timeMs !== null &&
+    payload.videoId === videoId &&
+    payload.seconds * 1000 > timeMs
+  );
 }
 
 // The page's pointer input handles touches on a chip, so that a palm never seeks. The handlers here
