@@ -123,9 +123,18 @@ describe('a deleted note', () => {
 });
 
 describe('a note that was deleted on another device', () => {
-  it('is purged 30 days after its deletion date', async () => {
+  beforeEach(() => {
     app.repositories.deletedItems.markDeleted({kind: 'note', id: noteId});
+    return relaunchAfterDays(31);
+  });
 
+  it('has 30 days left whatever its deletion date', () => {
+    expect(
+      recentlyDeleted.all_items.map(recentlyDeleted.getRemainingDays),
+    ).toEqual([30]);
+  });
+
+  it('is purged 30 days after this device first saw it', async () => {
     await relaunchAfterDays(30);
 
     expect(recentlyDeleted.all_items).toEqual([]);

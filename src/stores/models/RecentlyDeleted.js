@@ -4,8 +4,8 @@ import {readData, writeData} from '../repository_access';
 const RETENTION_DAYS = 30;
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-// The age of an item that was deleted on this device is measured with the monotonic clock, so a
-// wrong date cannot purge it early. An item that a restore brought in has only its deleted_at.
+// An item's age counts from when this device first saw it deleted. It is measured with the monotonic
+// clock, so a wrong date here or on another device cannot purge it early.
 export const RecentlyDeleted = types
   .model('RecentlyDeleted', {
     // By item id, as of the monotonic time measured_at_ms.
@@ -36,9 +36,7 @@ export const RecentlyDeleted = types
         .filter(notebook => !lock.canAccessNotebook(notebook));
     },
     getRemainingDays(item) {
-      const ageMs =
-        self.measured_ages_ms.get(item.id) ??
-        Math.max(0, getEnv(self).clock.getWallTimeMs() - item.deleted_at);
+      const ageMs = self.measured_ages_ms.get(item.id) ?? 0;
       return RETENTION_DAYS - Math.floor(ageMs / DAY_MS);
     },
   }))
@@ -49,10 +47,12 @@ export const RecentlyDeleted = types
       const elapsedMs =
         nowMs >= self.measured_at_ms ? nowMs - self.measured_at_ms : 0;
       self.measured_at_ms = nowMs;
-      self.measured_ages_ms.replace(
-        self.all_items
-          .filter(({id}) => self.measured_ages_ms.has(id))
-          .map(({id}) => [id, self.measured_ages_ms.get(id) + elapsedMs]),
+      const agesMs = self.measured_ages_ms;
+      agesMs.replace(
+        self.all_items.map(({id}) => [
+          id,
+          agesMs.has(id) ? agesMs.get(id) + elapsedMs : 0,
+        ]),
       );
     }
 
