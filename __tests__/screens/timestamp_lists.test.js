@@ -4,7 +4,7 @@ import {openLectureScreen, waitForTimeline} from '../../test/lecture_screen';
 import {matchTitle} from '../../test/library';
 import {simulateBackground} from '../../test/lifecycle';
 import {countDarkPixels, decodeBitmap} from '../../test/pixels';
-import {createChip, seedCourse} from '../../test/playback';
+import {COURSE_ID, createChip, seedCourse} from '../../test/playback';
 import {getPlayerState} from '../../test/player';
 import {drawStroke} from '../../test/pointer_input';
 import {seedNote, TEST_VIDEO} from '../../test/repositories';
@@ -124,13 +124,12 @@ describe('the course timestamp list', () => {
 
   it('renders crops only for the visible rows of 700', async () => {
     const {services} = await openCourseTimestamps(seedLongCourse);
-    const countRows = () => screen.getAllByLabelText(/^\d+:00$/).length;
+    const countRows = () => screen.getAllByLabelText(/^\d+:00$/, HIDDEN).length;
+    const countCrops = () =>
+      screen.queryAllByTestId('page-image', HIDDEN).length;
 
-    await waitFor(() =>
-      expect(screen.getAllByTestId('page-image', HIDDEN)).toHaveLength(
-        countRows(),
-      ),
-    );
+    // Compares numbers, because printing elements at each failed poll would starve the renderer.
+    await waitFor(() => expect(countCrops()).toBe(countRows()));
 
     expect(countRows()).toBeLessThan(20);
     expect(services.files.bytesByPath.size).toBe(countRows());
@@ -155,6 +154,18 @@ describe('the course timestamp list', () => {
     await waitFor(async () =>
       expect(await countCropInkPixels(app, '2:05, Basis')).toBeGreaterThan(100),
     );
+  });
+
+  it('lists the chips of the course’s locked notebook once its row unlocks it', async () => {
+    await openCourseTimestamps(app => {
+      const {notebookId} = seedChipOnSecondPage(app);
+      app.repositories.courses.setNotebook(COURSE_ID, notebookId);
+      app.repositories.notebooks.setLocked(notebookId, true);
+    });
+
+    await pressButton(/^Algebra, Open it with/);
+
+    expect(await screen.findByText('Basis')).toBeOnTheScreen();
   });
 
   it('removes the rows of a notebook when it relocks', async () => {

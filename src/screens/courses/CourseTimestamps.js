@@ -1,6 +1,7 @@
 import {StyleSheet} from 'react-native';
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
+import {LockedNotebookCell} from '../../components/cells/locked_notebook_cell';
 import {SafeArea} from '../../components/controls/safe_area';
 import {EmptyState} from '../../components/feedback/empty_state';
 import {useStore} from '../../components/hooks/store_context';
@@ -10,7 +11,13 @@ import {TimestampList} from '../../components/timestamps/timestamp_list';
 
 export const CourseTimestamps = observer(function CourseTimestamps({route}) {
   const {t} = useTranslation();
-  const chips = useStore().playback.listCourseChips(route.params.courseId);
+  const {courses, library, lock, playback} = useStore();
+  const {courseId} = route.params;
+  const chips = playback.listCourseChips(courseId);
+  const notebook = library.getNotebook(
+    courses.getCourse(courseId)?.notebook_id,
+  );
+  const isNotebookClosed = Boolean(notebook) && !lock.canAccess(notebook.id);
   const openNote = useOpenNote();
 
   function openChip({note_id, page_id, y, payload: {videoId, seconds}}) {
@@ -22,7 +29,7 @@ export const CourseTimestamps = observer(function CourseTimestamps({route}) {
     });
   }
 
-  if (chips.length === 0) {
+  if (chips.length === 0 && !isNotebookClosed) {
     return (
       <EmptyState
         icon="timestamp"
@@ -33,7 +40,13 @@ export const CourseTimestamps = observer(function CourseTimestamps({route}) {
   }
   return (
     <SafeArea edges={['left', 'right']} style={styles.column}>
-      <TimestampList chips={chips} onSelect={openChip} />
+      {isNotebookClosed && (
+        <LockedNotebookCell
+          notebook={notebook}
+          description={t('lock.lockedMessage')}
+        />
+      )}
+      {chips.length > 0 && <TimestampList chips={chips} onSelect={openChip} />}
     </SafeArea>
   );
 });

@@ -5,14 +5,12 @@ import {useFocusEffect} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
 import {useTranslation} from 'react-i18next';
 import {DeletedItemCell} from '../../components/cells/deleted_item_cell';
-import {RowCell} from '../../components/cells/row_cell';
+import {LockedNotebookCell} from '../../components/cells/locked_notebook_cell';
 import {ActionButton} from '../../components/controls/action_button';
 import {AppText} from '../../components/controls/app_text';
-import {Icon} from '../../components/controls/icon';
 import {SafeArea} from '../../components/controls/safe_area';
 import {EmptyState} from '../../components/feedback/empty_state';
 import {useStore} from '../../components/hooks/store_context';
-import {SmallCover} from '../../components/library/cover_art';
 import {useFolderNames} from '../../components/library/use_folder_names';
 import {READABLE_WIDTH} from '../../components/theme/theme';
 
@@ -52,7 +50,7 @@ const DeleteAllButton = observer(function DeleteAllButton() {
 
 const ListHeader = observer(function ListHeader() {
   const {t} = useTranslation();
-  const {library, lock, feedback} = useStore();
+  const {library} = useStore();
   return (
     <>
       <AppText
@@ -62,15 +60,10 @@ const ListHeader = observer(function ListHeader() {
         {t('recentlyDeleted.explanation')}
       </AppText>
       {library.recently_deleted.closed_notebooks.map(notebook => (
-        <RowCell
+        <LockedNotebookCell
           key={notebook.id}
-          leading={<SmallCover colorName={notebook.cover_color} />}
-          title={notebook.title}
+          notebook={notebook}
           description={t('recentlyDeleted.unlockToSee')}
-          trailing={<Icon name="lock" size={20} color="secondaryText" />}
-          onPress={() =>
-            feedback.runReportingErrors(() => lock.requestAccess(notebook.id))
-          }
         />
       ))}
     </>
