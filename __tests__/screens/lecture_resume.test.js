@@ -68,6 +68,18 @@ it('offers the next lecture on a phone when the video ends', async () => {
   expect(screen.getByLabelText('Next lecture, Matrices')).toBeOnTheScreen();
 });
 
+it('opens the next lecture from the Continue card of a watched lecture', async () => {
+  const app = await openFirstLectureOfCourse();
+  await setPlayerTime(2990);
+  await pressButton('Back');
+  const restartedApp = await restartApp(app);
+
+  await pressButton('Next lecture, Matrices');
+  await waitForTimeline(restartedApp);
+
+  expect(getPlayerState().videoId).toBe(OTHER_VIDEO_ID);
+});
+
 it('goes back 10 seconds from the end of the video on a phone', async () => {
   const {store} = await openFirstLectureOfCourse({windowSize: PHONE_SIZE});
   await setPlayerTime(3000);

@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
 import {formatTimestamp} from '../../utils/timestamps';
@@ -10,6 +10,7 @@ import {VideoThumbnail} from '../courses/video_thumbnail';
 import {useStore} from '../hooks/store_context';
 import {useOpenNote} from '../library/use_open_note';
 import {CORNER_RADIUS, createThemedStyles} from '../theme/theme';
+import {NextLecture} from './next_lecture';
 
 // fraction is null while the duration is unknown.
 function describeProgress({position_sec, duration_sec, completed}, t) {
@@ -27,7 +28,8 @@ function describeProgress({position_sec, duration_sec, completed}, t) {
   };
 }
 
-// Reopens the last lecture note at its saved page and video position.
+// Reopens the last lecture note at its saved page and video position. Once that lecture is watched,
+// it also offers the next one.
 export const ContinueCard = observer(function ContinueCard() {
   const {t} = useTranslation();
   const lecture = useStore().playback.progress.last_lecture;
@@ -39,43 +41,52 @@ export const ContinueCard = observer(function ContinueCard() {
   }
   const {text, fraction} = describeProgress(lecture, t);
   return (
-    <Touchable
-      aria-label={[t('playback.continue'), lecture.title, text].join(', ')}
-      onPress={() => openNote({noteId: lecture.note_id})}
-      style={styles.card}>
-      <VideoThumbnail videoId={lecture.video_id} style={styles.thumbnail} />
-      <View style={styles.details}>
-        <AppText variant="label" color="accent">
-          {t('playback.continue')}
-        </AppText>
-        <AppText variant="heading" numberOfLines={2}>
-          {lecture.title}
-        </AppText>
-        <View style={styles.progress}>
-          {fraction !== null && (
-            <ProgressLine
-              fraction={fraction}
-              label={text}
-              style={styles.line}
-            />
-          )}
-          <AppText variant="caption" color="secondaryText">
-            {text}
+    <View style={styles.card}>
+      <Touchable
+        aria-label={[t('playback.continue'), lecture.title, text].join(', ')}
+        onPress={() => openNote({noteId: lecture.note_id})}
+        style={styles.lecture}>
+        <VideoThumbnail videoId={lecture.video_id} style={styles.thumbnail} />
+        <View style={styles.details}>
+          <AppText variant="label" color="accent">
+            {t('playback.continue')}
           </AppText>
+          <AppText variant="heading" numberOfLines={2}>
+            {lecture.title}
+          </AppText>
+          <View style={styles.progress}>
+            {fraction !== null && (
+              <ProgressLine
+                fraction={fraction}
+                label={text}
+                style={styles.line}
+              />
+            )}
+            <AppText variant="caption" color="secondaryText">
+              {text}
+            </AppText>
+          </View>
         </View>
-      </View>
-      <Icon name="chevronForward" size={18} color="outline" />
-    </Touchable>
+        <Icon name="chevronForward" size={18} color="outline" />
+      </Touchable>
+      {lecture.completed === 1 && (
+        <NextLecture videoId={lecture.video_id} style={styles.nextLecture} />
+      )}
+    </View>
   );
 });
 
 const useStyles = createThemedStyles(colors => ({
   card: {
-    padding: 12,
     borderRadius: CORNER_RADIUS,
-    flexDirection: 'row',
-    alignItems: 'center',
+    overflow: 'hidden',
     backgroundColor: colors.surface,
+  },
+  lecture: {padding: 12, flexDirection: 'row', alignItems: 'center'},
+  nextLecture: {
+    paddingVertical: 4,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.divider,
   },
   thumbnail: {width: '34%', maxWidth: 160},
   details: {flex: 1, paddingStart: 12, paddingEnd: 4},

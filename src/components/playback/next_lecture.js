@@ -9,14 +9,17 @@ import {VideoThumbnail} from '../courses/video_thumbnail';
 import {useStore} from '../hooks/store_context';
 import {LectureTitle} from './lecture_title';
 
-// Opens the lecture after the note's own, if its course has one. onSelect is called first.
+// Opens the lecture after videoId, by default the open note's, if its course has one. onSelect is
+// called first.
 export const NextLecture = observer(function NextLecture({
+  videoId,
   hasThumbnail = true,
   onSelect,
   style,
 }) {
   const {t} = useTranslation();
-  const video = useStore().playback.next_video;
+  const {courses, playback} = useStore();
+  const video = videoId ? courses.getNextVideo(videoId) : playback.next_video;
   const openLecture = useOpenLecture();
 
   function handlePress() {
