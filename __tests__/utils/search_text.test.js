@@ -29,6 +29,12 @@ describe('createSnippet', () => {
     expect(formatSnippet('เส้น', 'เส')).toBe('[เส้]น');
   });
 
+  it('keeps the start of a title that fits', () => {
+    expect(
+      formatSnippet('Lecture 8: Orthogonality and Projections', 'pro'),
+    ).toBe('Lecture 8: Orthogonality and [Pro]jections');
+  });
+
   it('starts at a word shortly before a distant match', () => {
     const text = `${'introduction '.repeat(50)}the kernel`;
 

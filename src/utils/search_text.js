@@ -48,6 +48,8 @@ const WORD_PUNCTUATION_PATTERN =
 
 // A character with its combining marks, which must stay in one text span.
 const CLUSTER_PATTERN = /.\p{M}*/gu;
+// Fits on a result's two lines.
+const MAX_UNCUT_LENGTH = 56;
 const SNIPPET_LEAD_LENGTH = 24;
 const SNIPPET_LENGTH = 200;
 
@@ -128,7 +130,7 @@ function findMatchingClusters(clusters, words) {
 // Starts shortly before the match, at a word boundary if there is one.
 function getSnippetStart(clusters, matchIndex) {
   const start = matchIndex - SNIPPET_LEAD_LENGTH;
-  return start <= 0
+  return start <= 0 || clusters.length <= MAX_UNCUT_LENGTH
     ? 0
     : start + clusters.slice(start, matchIndex).indexOf(' ') + 1;
 }
