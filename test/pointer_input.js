@@ -8,6 +8,8 @@ import {toScreenPoint} from '../src/ink/viewport_geometry';
 
 const SAMPLE_INTERVAL_MS = 8;
 const GESTURE_INTERVAL_MS = 1000;
+// Relative to the dragged view: the centre of a handle.
+const PAN_DOWN_POINT = {x: 22, y: 22};
 
 let pointerCount = 0;
 let timeMs = 0;
@@ -18,9 +20,9 @@ export function getViewport() {
     .props.viewport;
 }
 
-// Puts a pointer down and returns {movePointer(...points), liftPointer(phase?, delayMs?)}.
-// delayMs is the time until the next pointer event. The path is fixed to the screen as view shows
-// it, even if the page scrolls.
+// Puts a pointer down and returns {movePointer(...points), holdPointer(durationMs),
+// liftPointer(phase?, delayMs?)}. Holding needs fake timers, and delayMs is the time until the next
+// pointer event. The path is fixed to the screen as view shows it, even if the page scrolls.
 export function pressPointer(
   point,
   {pointerType = 'pen', pageIndex = 0, view = getViewport().camera.view} = {},
@@ -49,6 +51,10 @@ export function pressPointer(
   sendPoints('down', [point]);
   return {
     movePointer: (...points) => sendPoints('move', points),
+    holdPointer(durationMs) {
+      timeMs += durationMs;
+      act(() => jest.advanceTimersByTime(durationMs));
+    },
     liftPointer(phase = 'up', delayMs = GESTURE_INTERVAL_MS) {
       sendPoints(phase, [lastPoint]);
       timeMs += delayMs;
@@ -101,7 +107,13 @@ export function pinchPage({center: [x, y], zoomFactor, dy = 0}) {
 }
 
 function createPanPosition(x, y) {
-  return {absoluteX: x, absoluteY: y, translationX: x, translationY: y};
+  return {
+    ...PAN_DOWN_POINT,
+    absoluteX: x,
+    absoluteY: y,
+    translationX: x,
+    translationY: y,
+  };
 }
 
 // Starts dragging the selection and returns {moveDrag(offset, overrides?), endDrag(state?)}. mode is

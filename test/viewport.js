@@ -1,4 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {registerCleanup} from './cleanup';
 import {seedPages} from './editor';
 import {openNoteFromLibrary} from './library';
 import {countDarkPixels, drawBitmap} from './pixels';
@@ -25,6 +26,18 @@ export async function renderViewport(noteOptions) {
   await screen.findByTestId('page-viewport');
   layoutViewport(VIEWPORT_SIZE);
   return {...app, ...ids, editor: app.store.workspace.editor};
+}
+
+// For the current test. React's act needs the real task queues.
+export function installFakeTimers() {
+  jest.useFakeTimers({
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  });
+  registerCleanup(() => jest.useRealTimers());
+}
+
+export function advanceTimers(durationMs) {
+  act(() => jest.advanceTimersByTime(durationMs));
 }
 
 export async function waitForPainting() {

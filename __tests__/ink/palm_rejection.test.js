@@ -79,7 +79,7 @@ describe.each([false, true])('a palm, with canFingerDraw %s', canFingerDraw => {
     const {pressPointer, strokes, handler} = createInput({canFingerDraw});
 
     const palm = pressPointer('touch', 300, 300, PALM_RADIUS);
-    palm.moveTo(380, 340);
+    palm.moveTo(380, 340, PALM_RADIUS + 10);
     palm.liftPointer();
 
     expect(strokes).toEqual([]);
@@ -174,6 +174,14 @@ describe('a finger', () => {
     const {pressPointer, handler} = createInput();
 
     pressPointer('touch', 300, 400, FLAT_FINGER_RADIUS).moveTo(300, 385);
+
+    expect(handler.moveViewport).toHaveBeenCalledTimes(1);
+  });
+
+  it('scrolls on a touchscreen that reports one large radius for every contact', () => {
+    const {pressPointer, handler} = createInput();
+
+    pressPointer('touch', 300, 400, PALM_RADIUS).moveTo(300, 300);
 
     expect(handler.moveViewport).toHaveBeenCalledTimes(1);
   });

@@ -4,6 +4,7 @@ import {PenGesture} from '../../src/ink/tools/pen_gesture';
 import {openTestEditor, performGesture} from '../../test/editor';
 import {createElement, createStroke} from '../../test/item_factories';
 
+const PEN_STYLE = {tool: 'pen', color: '#14181F', width: 2};
 const NO_VIDEO_TIME = {video_id: null, video_time_ms: null};
 
 function createVerticalStroke(x) {
@@ -14,10 +15,9 @@ function createVerticalStroke(x) {
 }
 
 function dragPen(editor, points) {
-  const style = {tool: 'pen', color: '#14181F', width: 2};
   performGesture(
     editor,
-    new PenGesture(editor.current_page, style, NO_VIDEO_TIME),
+    new PenGesture(editor.current_page, PEN_STYLE, NO_VIDEO_TIME),
     points,
   );
 }
@@ -40,6 +40,28 @@ describe('the pen', () => {
     ]);
 
     expect(editor.last_pen_position).toEqual({page_id: pageId, x: 80, y: 40});
+  });
+
+  it('keeps the video time and the pressure of a stroke that becomes a line', async () => {
+    const {editor} = await openTestEditor();
+    const videoTime = {video_id: 'lecture0001', video_time_ms: 125000};
+    const gesture = new PenGesture(editor.current_page, PEN_STYLE, videoTime);
+    const points = [
+      {x: 10, y: 10},
+      {x: 200, y: 10},
+    ];
+    points.forEach(point => gesture.addPoint(point, 0.75));
+
+    gesture.setShape({type: 'line', points});
+    gesture.commitGesture(editor);
+
+    expect(editor.current_page.items).toMatchObject([
+      {
+        kind: 'stroke',
+        ...videoTime,
+        points: Float32Array.of(10, 10, 0.75, 200, 10, 0.75),
+      },
+    ]);
   });
 
   it('stores nothing for a stroke that stays beside the page', async () => {

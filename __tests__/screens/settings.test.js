@@ -59,6 +59,14 @@ describe('Settings', () => {
     ).toBeChecked();
   });
 
+  it('turns "Hold to straighten" off', async () => {
+    const {store} = await openSettings();
+
+    await pressControl('switch', /^Hold to straighten/);
+
+    expect(store.settings.hold_to_straighten).toBe(false);
+  });
+
   it("opens YouTube's terms", async () => {
     const {services} = await openSettings();
 

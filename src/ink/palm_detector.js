@@ -20,6 +20,9 @@ export class PalmDetector {
     this.touches = new Map();
     this.stylusTimeMs = -Infinity;
     this.hoverSample = null;
+    // Some Android touchscreens without stylus support report one radius for every contact.
+    this.isRadiusMeasured = false;
+    this.firstRadius = null;
     // From the stylus's tip to the palm during the latest stroke, so it suits either hand.
     this.palmOffset = DEFAULT_PALM_OFFSET;
   }
@@ -30,6 +33,7 @@ export class PalmDetector {
 
   // sample is the event's last. Only a cancellation can lack one.
   recordPointer(event, sample) {
+    this.isRadiusMeasured ||= event.pointerType === 'pen';
     if (event.phase === 'hover') {
       this.hoverSample = sample;
       this.classifyByPosition(sample.timeMs);
@@ -56,7 +60,10 @@ export class PalmDetector {
     const touch = this.touches.get(pointerId);
     if (touch) {
       touch.lastSample = sample;
-      touch.isPalm ||= contactRadius > MAX_FINGER_RADIUS;
+      this.firstRadius ??= contactRadius;
+      this.isRadiusMeasured ||= contactRadius !== this.firstRadius;
+      touch.isPalm ||=
+        this.isRadiusMeasured && contactRadius > MAX_FINGER_RADIUS;
       this.classifyByPosition(sample.timeMs);
     }
   }

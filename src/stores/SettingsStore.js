@@ -21,6 +21,7 @@ export const SettingsStore = types
       types.enumeration(FINGER_DRAWING_MODES),
       'auto',
     ),
+    hold_to_straighten: true,
     player_side: types.optional(types.enumeration(PLAYER_SIDES), 'left'),
     preroll_seconds: 5,
     pause_while_writing: false,

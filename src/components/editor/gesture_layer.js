@@ -6,8 +6,8 @@ export class GestureLayer {
   constructor(gesture, pixelScale) {
     this.gesture = gesture;
     this.page = gesture.page;
-    this.strokeRenderer =
-      gesture.recorder && new LiveStrokeRenderer(gesture.recorder, pixelScale);
+    this.pixelScale = pixelScale;
+    this.strokeRenderer = null;
   }
 
   get erasedIds() {
@@ -21,8 +21,18 @@ export class GestureLayer {
     } else if (gesture.toolName === 'lasso') {
       drawDashedPolyline(canvas, gesture.points, scale);
     } else {
-      this.strokeRenderer.drawStroke(canvas);
+      this.drawStroke(canvas);
     }
+  }
+
+  // Straightening replaces the gesture's recorder.
+  drawStroke(canvas) {
+    const {recorder} = this.gesture;
+    if (this.strokeRenderer?.recorder !== recorder) {
+      this.strokeRenderer?.dispose();
+      this.strokeRenderer = new LiveStrokeRenderer(recorder, this.pixelScale);
+    }
+    this.strokeRenderer.drawStroke(canvas);
   }
 
   dispose() {

@@ -3,6 +3,7 @@ import {
   LONG_PRESS_DURATION_MS,
 } from '../../ink/input_state_machine';
 import {findItemAtPoint} from '../../ink/intersections';
+import {StrokeStraightener} from '../../ink/shapes/stroke_straightener';
 import {EraserGesture} from '../../ink/tools/eraser_gesture';
 import {LassoGesture} from '../../ink/tools/lasso_gesture';
 import {PenGesture} from '../../ink/tools/pen_gesture';
@@ -13,6 +14,8 @@ import {GestureLayer} from './gesture_layer';
 // is often written right beside a chip.
 const TAP_TOLERANCE = 14;
 const INK_TAP_TOLERANCE = 1;
+// From the first tap's end to the second tap's end, in a slow double tap.
+export const DOUBLE_TAP_GUARD_MS = 600;
 
 function isChip(item) {
   return item.kind === 'timestamp';
@@ -20,15 +23,18 @@ function isChip(item) {
 
 // Carries out the decisions of InputStateMachine.
 export class PageInputHandler {
-  constructor({editor, camera, painter, tools, playback}) {
+  constructor({editor, camera, painter, tools, playback, settings}) {
     this.editor = editor;
     this.camera = camera;
     this.painter = painter;
     this.tools = tools;
     this.playback = playback;
+    this.settings = settings;
     this.stateMachine = new InputStateMachine(this);
     this.gesture = null;
+    this.straightener = null;
     this.longPressTimer = null;
+    this.doubleTapTimer = null;
   }
 
   handlePointerInput(event) {
@@ -54,6 +60,21 @@ export class PageInputHandler {
     this.stateMachine.interruptGesture();
   }
 
+  // Call it when a tap on a control has put the page under the pointer. If that was half of a double
+  // tap, the other half then neither draws nor erases.
+  startDoubleTapGuard() {
+    this.stopDoubleTapGuard();
+    this.doubleTapTimer = setTimeout(
+      () => this.stopDoubleTapGuard(),
+      DOUBLE_TAP_GUARD_MS,
+    );
+  }
+
+  stopDoubleTapGuard() {
+    clearTimeout(this.doubleTapTimer);
+    this.doubleTapTimer = null;
+  }
+
   canDraw(pointerType) {
     return (
       !this.playback.is_review_mode &&
@@ -77,14 +98,28 @@ export class PageInputHandler {
     );
   }
 
+  createStraightener(pointerType) {
+    const {gesture, camera, painter} = this;
+    if (!(gesture instanceof PenGesture && this.settings.hold_to_straighten)) {
+      return null;
+    }
+    const options = {
+      tool: gesture.toolName,
+      pointerType,
+      scale: camera.view.scale,
+    };
+    return new StrokeStraightener(gesture, options, () =>
+      painter.drawLiveLayer(),
+    );
+  }
+
   addSamples(samples) {
     const pageIndex = this.editor.pages.indexOf(this.gesture.page);
     const {view} = this.camera;
     for (const sample of samples) {
-      this.gesture.addPoint(
-        toPagePoint(view, pageIndex, sample),
-        sample.pressure,
-      );
+      const point = toPagePoint(view, pageIndex, sample);
+      this.gesture.addPoint(point, sample.pressure);
+      this.straightener?.addSample(sample, point);
     }
   }
 
@@ -93,6 +128,7 @@ export class PageInputHandler {
     const page = this.editor.pages[this.camera.findPageIndex(sample.y)];
     this.camera.anchorView();
     this.gesture = this.createGesture(tool, page);
+    this.straightener = this.createStraightener(pointerType);
     this.addSamples([sample]);
     this.painter.setLiveLayer(
       new GestureLayer(this.gesture, this.painter.getPixelScale()),
@@ -117,6 +153,7 @@ export class PageInputHandler {
 
   finishDrawing() {
     this.dismissFocus();
+    this.stopDoubleTapGuard();
     if (this.editor.pages.includes(this.gesture.page)) {
       this.gesture.commitGesture(this.editor);
     }
@@ -128,6 +165,8 @@ export class PageInputHandler {
   }
 
   removeGesture() {
+    this.straightener?.dispose();
+    this.straightener = null;
     this.gesture = null;
     this.painter.setLiveLayer(null);
     this.editor.setWriting(false);
@@ -186,7 +225,7 @@ export class PageInputHandler {
     } else if (this.tools.active_tool === 'lasso' && pointerType !== 'eraser') {
       this.selectTarget(this.findTarget(point, TAP_TOLERANCE));
     } else {
-      return this.dismissFocus();
+      return this.dismissFocus() || this.doubleTapTimer !== null;
     }
     return true;
   }
@@ -211,9 +250,7 @@ export class PageInputHandler {
   }
 
   releaseViewport(velocity) {
-    if (this.camera.isMoving) {
-      this.camera.releaseGesture(velocity);
-    }
+    this.camera.releaseGesture(velocity);
   }
 
   revertViewport() {

@@ -15,12 +15,7 @@ const ACCESSIBILITY_STEPS = {
 // The area that moves the selection. bounds is in screen points.
 export function SelectionBody({label, bounds, editor, viewport, pageIndex}) {
   const {t} = useTranslation();
-  const pan = useSelectionPan({
-    mode: 'move',
-    editor,
-    viewport,
-    start: {x: 0, y: 0},
-  });
+  const pan = useSelectionPan({mode: 'move', editor, viewport, origin: bounds});
 
   function handleTap({x, y}) {
     // The hand that drags a handle with the stylus can touch the selection.

@@ -41,14 +41,17 @@ export const SelectionControls = observer(function SelectionControls({
   const {t} = useTranslation();
   const {selection} = editor;
   const {camera} = viewport;
-  if (!selection || camera.isMoving) {
+  // A drag can scroll, and unmounting its view would cancel it.
+  const isDragging = editor.is_selection_lifted;
+  if (!selection || (!isDragging && camera.isMoving)) {
     return null;
   }
   const view = camera.restingView;
   const pageIndex = editor.getPageIndex(selection.page_id);
   const frame = getScreenFrame(editor, view, pageIndex);
   const bounds = getItemBounds(frame);
-  if (!intersectsBounds(bounds, {x: 0, y: 0, w: view.width, h: view.height})) {
+  const viewBounds = {x: 0, y: 0, w: view.width, h: view.height};
+  if (!isDragging && !intersectsBounds(bounds, viewBounds)) {
     return null;
   }
   const [, , resizeCorner, rotateCorner] = getFrameCorners({
@@ -57,15 +60,16 @@ export const SelectionControls = observer(function SelectionControls({
   });
   const canRotate = selection.items.every(item => item.kind !== 'timestamp');
   const {w, h, rotation} = editor.selection_frame;
-  const sharedProps = {editor, viewport, pageIndex};
+  const sharedProps = {editor, viewport};
 
   return (
     <LeftToRight
       collapsable={false}
-      style={[styles.layer, editor.is_selection_lifted && styles.hidden]}>
+      style={[styles.layer, isDragging && styles.hidden]}>
       <SelectionBody
         label={t('selection.label', {count: selection.items.length})}
         bounds={bounds}
+        pageIndex={pageIndex}
         {...sharedProps}
       />
       {canRotate && (
@@ -88,7 +92,7 @@ export const SelectionControls = observer(function SelectionControls({
         {...sharedProps}
       />
       {/* On Android, a transparent button still takes the dragging hand's touches. */}
-      {!editor.is_selection_lifted && (
+      {!isDragging && (
         <SelectionActionBar
           editor={editor}
           selectionBounds={bounds}

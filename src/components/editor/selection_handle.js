@@ -1,6 +1,5 @@
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
-import {toPagePoint} from '../../ink/viewport_geometry';
 import {clampValue} from '../../utils/numbers';
 import {Icon} from '../controls/icon';
 import {TOUCH_TARGET} from '../theme/theme';
@@ -21,15 +20,14 @@ export function SelectionHandle({
   corner,
   editor,
   viewport,
-  pageIndex,
 }) {
   const view = viewport.camera.restingView;
   const radius = TOUCH_TARGET / 2;
   // The handle stays reachable when its corner is off screen.
   const x = clampValue(corner.x, radius, view.width - radius);
   const y = clampValue(corner.y, radius, view.height - radius);
-  const start = toPagePoint(view, pageIndex, {x, y});
-  const pan = useSelectionPan({mode, editor, viewport, start});
+  const origin = {x: x - radius, y: y - radius};
+  const pan = useSelectionPan({mode, editor, viewport, origin});
   const steps = ACCESSIBILITY_STEPS[mode];
   return (
     <GestureDetector gesture={pan}>
@@ -42,7 +40,7 @@ export function SelectionHandle({
         onAccessibilityAction={({nativeEvent}) =>
           viewport.transformer.applyStep(mode, steps[nativeEvent.actionName])
         }
-        style={[styles.target, {left: x - radius, top: y - radius}]}>
+        style={[styles.target, {left: origin.x, top: origin.y}]}>
         <FloatingBar style={styles.handle}>
           <Icon name={mode} size={16} color="accent" />
         </FloatingBar>

@@ -1,8 +1,11 @@
 import {createStepDrag} from '../../ink/selection_geometry';
+import {toPagePoint} from '../../ink/viewport_geometry';
+import {EdgeScroller} from './edge_scroller';
 import {createSelectionDrag} from './selection_drag';
 
 // Moves, resizes and rotates the selection, by a drag or in steps. mode is 'move', 'resize' or
-// 'rotate', and a drag is {start, end} in the points of the selection's page.
+// 'rotate', and a drag is {start, end} in the points of the selection's page. A pointer's position
+// is in screen points.
 export class SelectionTransformer {
   constructor({editor, camera, painter, services}) {
     this.editor = editor;
@@ -12,6 +15,9 @@ export class SelectionTransformer {
     // The mode and the live layer of the drag in progress.
     this.mode = null;
     this.layer = null;
+    this.scroller = null;
+    this.dragStart = null;
+    this.pointer = null;
   }
 
   createLayer(mode, drag) {
@@ -25,20 +31,44 @@ export class SelectionTransformer {
     this.editor.transformSelection(layer.getResultItems(), layer.page.id);
   }
 
-  beginDrag(mode, drag) {
+  getPagePoint(pointer) {
+    const {editor, camera} = this;
+    const pageIndex = editor.getPageIndex(editor.selected_page_id);
+    return toPagePoint(camera.view, pageIndex, pointer);
+  }
+
+  getDrag() {
+    return {start: this.dragStart, end: this.getPagePoint(this.pointer)};
+  }
+
+  beginDrag(mode, startPointer, pointer) {
     this.mode = mode;
-    this.layer = this.createLayer(mode, drag);
+    this.dragStart = this.getPagePoint(startPointer);
+    this.pointer = pointer;
+    this.layer = this.createLayer(mode, this.getDrag());
+    this.scroller = new EdgeScroller(this.camera, startPointer, () =>
+      this.updateLayer(),
+    );
     this.editor.setSelectionLifted(true);
     this.painter.setLiveLayer(this.layer);
   }
 
-  continueDrag(drag) {
-    this.layer.updateDrag(drag);
+  updateLayer() {
+    this.layer.updateDrag(this.getDrag());
     this.painter.drawLiveLayer();
   }
 
-  finishDrag(drag) {
-    this.layer.updateDrag(drag);
+  continueDrag(pointer) {
+    this.pointer = pointer;
+    this.updateLayer();
+    if (this.mode === 'move') {
+      this.scroller.setPointer(pointer);
+    }
+  }
+
+  finishDrag(pointer) {
+    this.pointer = pointer;
+    this.layer.updateDrag(this.getDrag());
     this.commitLayer(this.layer);
     this.removeDrag();
   }
@@ -48,6 +78,7 @@ export class SelectionTransformer {
     if (this.layer) {
       this.mode = null;
       this.layer = null;
+      this.scroller.stopScrolling();
       this.editor.setSelectionLifted(false);
       this.painter.setLiveLayer(null);
     }

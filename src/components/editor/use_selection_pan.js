@@ -4,25 +4,22 @@ import {Gesture} from 'react-native-gesture-handler';
 // In screen points. Gesture Handler's default is too coarse for nudging a word.
 const MIN_DRAG_DISTANCE = 3;
 
-// Returns the pan gesture that drags the selection in mode, from the page point `start`.
-export function useSelectionPan({mode, editor, viewport, start}) {
-  const {camera, input, transformer} = viewport;
-  const downPointRef = useRef(null);
-  // The movement before activation, which the event's translation leaves out. The absolute position
-  // is no substitute, because it jumps when the hand lands on the selection as a second pointer.
-  const offsetRef = useRef(null);
+// Returns the pan gesture that drags the selection in mode. origin is the top left corner of the
+// gesture's view, in screen points.
+export function useSelectionPan({mode, editor, viewport, origin}) {
+  const {input, transformer} = viewport;
+  const downEventRef = useRef(null);
+  // Includes the movement before activation, which the event's translation leaves out. The absolute
+  // position is no substitute, because it jumps when the hand lands as a second pointer.
+  const translationOriginRef = useRef(null);
 
-  function getDrag({translationX, translationY}) {
-    const {scale} = camera.view;
-    const end = {
-      x: start.x + (offsetRef.current.x + translationX) / scale,
-      y: start.y + (offsetRef.current.y + translationY) / scale,
-    };
-    return {start, end};
+  function getPointer({translationX, translationY}) {
+    const {x, y} = translationOriginRef.current;
+    return {x: x + translationX, y: y + translationY};
   }
 
-  function handleBegin({absoluteX, absoluteY}) {
-    downPointRef.current = {x: absoluteX, y: absoluteY};
+  function handleBegin(event) {
+    downEventRef.current = event;
   }
 
   function handleStart(event) {
@@ -30,17 +27,19 @@ export function useSelectionPan({mode, editor, viewport, start}) {
     if (input.gesture || transformer.mode || !editor.selection) {
       return;
     }
-    offsetRef.current = {
-      x: event.absoluteX - event.translationX - downPointRef.current.x,
-      y: event.absoluteY - event.translationY - downPointRef.current.y,
+    const {x, y, absoluteX, absoluteY} = downEventRef.current;
+    const start = {x: origin.x + x, y: origin.y + y};
+    translationOriginRef.current = {
+      x: start.x + event.absoluteX - absoluteX - event.translationX,
+      y: start.y + event.absoluteY - absoluteY - event.translationY,
     };
     input.interruptGesture();
-    transformer.beginDrag(mode, getDrag(event));
+    transformer.beginDrag(mode, start, getPointer(event));
   }
 
   function handleUpdate(event) {
     if (transformer.mode === mode) {
-      transformer.continueDrag(getDrag(event));
+      transformer.continueDrag(getPointer(event));
     }
   }
 
@@ -49,7 +48,7 @@ export function useSelectionPan({mode, editor, viewport, start}) {
       return;
     }
     if (isSuccessful) {
-      transformer.finishDrag(getDrag(event));
+      transformer.finishDrag(getPointer(event));
     } else {
       transformer.removeDrag();
     }

@@ -30,9 +30,13 @@ function connectGestures({camera, input, transformer}, editor, store) {
       interruptGestures,
     ),
     // When the page moves under a pointer, as in a rotation, the next sample would draw a stray line.
+    // The camera is moving only when a drag itself scrolls it.
     reaction(
       () => [camera.view.scale, camera.view.left, camera.view.top],
-      () => (input.gesture || transformer.mode) && interruptGestures(),
+      () =>
+        (input.gesture || transformer.mode) &&
+        !camera.isMoving &&
+        interruptGestures(),
       {equals: comparer.shallow},
     ),
     reaction(
@@ -43,6 +47,18 @@ function connectGestures({camera, input, transformer}, editor, store) {
       () => playback.is_review_mode,
       () => input.dismissFocus(),
     ),
+    // Opening the note, "Add page", the zoom button and a selection's Cut and Delete each leave the
+    // page where their control was.
+    reaction(
+      () => [
+        editor.scroll_request,
+        camera.zoomPercent > 100,
+        editor.selection !== null,
+      ],
+      () => input.startDoubleTapGuard(),
+      {equals: comparer.shallow, fireImmediately: true},
+    ),
+    () => input.stopDoubleTapGuard(),
   ];
 }
 
@@ -61,7 +77,7 @@ export function useViewport(editor, {width, height}) {
   };
 
   const [viewport] = useState(() => {
-    const {tools, playback} = store;
+    const {tools, playback, settings} = store;
     const camera = new ViewportCamera(
       editor,
       {left, top, scale},
@@ -81,6 +97,7 @@ export function useViewport(editor, {width, height}) {
       painter,
       tools,
       playback,
+      settings,
     });
     const transformer = new SelectionTransformer({
       editor,

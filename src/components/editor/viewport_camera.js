@@ -174,6 +174,9 @@ export class ViewportCamera {
 
   // velocity is the pointer's {x, y} in screen points per second.
   releaseGesture(velocity) {
+    if (!this.isMoving) {
+      return;
+    }
     const hasZoomed =
       Math.abs(this.view.scale / this.restingScale - 1) > ZOOM_THRESHOLD;
     if (hasZoomed) {

@@ -33,6 +33,13 @@ export const WritingGroup = observer(function WritingGroup() {
           title: t(`fingerDrawingModes.${value}`),
         }))}
       />
+      <SwitchCell
+        icon="shape"
+        title={t('settings.holdToStraighten')}
+        description={t('settings.holdToStraightenExplanation')}
+        isOn={settings.hold_to_straighten}
+        onChange={isOn => settings.updateSettings({hold_to_straighten: isOn})}
+      />
       <SettingChoiceRow
         settingName="player_side"
         icon="playerSide"

@@ -50,10 +50,14 @@ export const EditorPosition = types
       self.visible_areas = areas;
     },
 
-    // Frees the items of the other pages. Their unsaved edits stay in the note's storage.
+    // Frees the items of the other pages, except the selection's. Their unsaved edits stay in the
+    // note's storage.
     retainPages(pageIds) {
       self.pages
-        .filter(page => page.is_loaded && !pageIds.includes(page.id))
+        .filter(
+          page =>
+            page.id !== self.selected_page_id && !pageIds.includes(page.id),
+        )
         .forEach(page => page.unloadItems());
     },
   }));
