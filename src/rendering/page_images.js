@@ -7,7 +7,7 @@ import {
   expandToPixels,
 } from './skia_objects';
 import {drawStrokeCenterline} from './stroke_centerline';
-import {forEachInTimeSlices, yieldToEventLoop} from './time_slicing';
+import {createTimeSlicer} from './time_slicing';
 
 // A narrower stroke shows no variation of pressure.
 const MIN_OUTLINE_WIDTH_PX = 2;
@@ -36,16 +36,17 @@ export async function renderPagePng(
   const renderer = getPageRenderer(services);
   const scale = widthPx / bounds.w;
   await renderer.loadImages(items);
+  const yieldIfDue = createTimeSlicer();
   const surface = createAreaSurface(bounds, scale);
   try {
     const canvas = surface.getCanvas();
-    await yieldToEventLoop();
+    await yieldIfDue();
     renderer.drawBackground(canvas, background);
-    await yieldToEventLoop();
-    await forEachInTimeSlices(items, item =>
-      drawItemOnce(renderer, canvas, item, scale),
-    );
-    await yieldToEventLoop();
+    for (const item of items) {
+      await yieldIfDue();
+      drawItemOnce(renderer, canvas, item, scale);
+    }
+    await yieldIfDue();
     const image = surface.makeImageSnapshot();
     const bytes = image.encodeToBytes();
     image.dispose();
