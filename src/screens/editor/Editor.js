@@ -1,4 +1,10 @@
-import {useEffect, useLayoutEffect, useRef, useState} from 'react';
+import {
+  useDeferredValue,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import {observer} from 'mobx-react';
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
@@ -40,6 +46,8 @@ function useLeavingConfirmation(routeParams) {
 const OpenNote = observer(function OpenNote({params, appliedParamsRef}) {
   const {workspace, playback} = useStore();
   const {editor} = workspace;
+  // React renders a deferred update in short slices, and shows its result at once.
+  const isOpen = useDeferredValue(editor !== null);
 
   useLayoutEffect(() => {
     const {playFrom, ...target} =
@@ -53,7 +61,9 @@ const OpenNote = observer(function OpenNote({params, appliedParamsRef}) {
 
   useLayoutEffect(() => () => workspace.closeNote(), [workspace]);
 
-  return editor && <NoteWorkspace key={editor.note_id} editor={editor} />;
+  return (
+    isOpen && editor && <NoteWorkspace key={editor.note_id} editor={editor} />
+  );
 });
 
 export const Editor = observer(function Editor({route, navigation}) {
@@ -61,6 +71,8 @@ export const Editor = observer(function Editor({route, navigation}) {
   const {library} = useStore();
   const params = useLeavingConfirmation(route.params);
   const appliedParamsRef = useRef(null);
+  // The screen starts to slide in before the note is read.
+  const hasMounted = useDeferredValue(true, false);
   const note = library.getNote(params.noteId);
 
   return (
@@ -69,7 +81,9 @@ export const Editor = observer(function Editor({route, navigation}) {
         <AccessGate
           notebookId={note.notebook_id}
           onDenied={() => navigation.goBack()}>
-          <OpenNote params={params} appliedParamsRef={appliedParamsRef} />
+          {hasMounted && (
+            <OpenNote params={params} appliedParamsRef={appliedParamsRef} />
+          )}
         </AccessGate>
       ) : (
         <EmptyState icon="note" message={t('errors.note_not_found')}>
