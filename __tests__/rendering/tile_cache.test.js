@@ -173,6 +173,37 @@ describe('TileCache', () => {
     expect(getPixel(drawFromTiles(cache), 150, 100)).toEqual(BLACK);
   });
 
+  it('does not redraw a stroke that lies between hundreds of faded strokes', () => {
+    const fadedItems = Array.from({length: 300}, (_, index) =>
+      createLine(index % 2 ? 20 : 280, {video_id: 'a', video_time_ms: 5000}),
+    );
+    const middleLine = createLine(150);
+    const {drawContents, listDrawnItems} = createDrawnCache([
+      ...fadedItems,
+      middleLine,
+    ]);
+
+    drawContents({fade: {videoId: 'a', timeMs: 0}});
+
+    expect(listDrawnItems()).toHaveLength(fadedItems.length);
+  });
+
+  it('shows a stroke that is added between two large changes of one frame', () => {
+    const pastedItems = Array.from({length: 300}, () => createLine(100));
+    const line = createLine(200);
+    const {cache, setContent, drawContents} = createDrawnCache([]);
+
+    setContent({items: pastedItems});
+    setContent({items: [...pastedItems, line]});
+    drawContents({items: [line]});
+
+    const bitmap = drawFromTiles(cache);
+    expect([100, 200].map(y => getPixel(bitmap, 150, y))).toEqual([
+      WHITE,
+      BLACK,
+    ]);
+  });
+
   it('spreads the drawing of tiles over calls when the time budget is spent', () => {
     const {cache, setContent} = createDrawnCache([]);
     setContent({background: 'lined'});

@@ -1,5 +1,6 @@
 import {getUnionBounds} from '../ink/item_bounds';
 import {replaceItems} from '../ink/item_list';
+import {compareContents} from './page_content';
 import {Tile} from './tile';
 import {TileDraft} from './tile_draft';
 
@@ -13,18 +14,20 @@ export class PageTile extends Tile {
     this.page = page;
     // The visible items that touch the tile, in z order, or null until they are searched.
     this.items = null;
+    // The tile's content from before items was last set to null.
+    this.previousContent = null;
     // The items that the image shows once draft is in it, or null if they would now look different.
     this.drawnItems = null;
     // The area to redraw from the background up, or null.
     this.dirtyBounds = this.bounds;
-    // Items to draw over the image. Empty while the tile needs a redraw.
+    // Items to draw over the image. Empty while there are dirtyBounds.
     this.appendedItems = [];
     // An unfinished redraw, or null. Later changes wait for it, so they cannot starve it.
     this.draft = null;
   }
 
   needsRedraw() {
-    return Boolean(this.dirtyBounds || this.draft);
+    return Boolean(!this.items || this.dirtyBounds || this.draft);
   }
 
   isCurrent() {
@@ -47,10 +50,31 @@ export class PageTile extends Tile {
     this.appendedItems = [];
   }
 
-  // For a change of any items inside bounds.
-  invalidateItems(bounds) {
-    this.items = null;
-    this.invalidateArea(bounds);
+  // For a change of any items since the page had previousContent.
+  invalidateItems(previousContent) {
+    if (this.items) {
+      this.previousContent = {...previousContent, items: this.items};
+      this.items = null;
+    }
+  }
+
+  // Finds the items, and invalidates the area of those that differ from previousContent.
+  searchItems() {
+    const {page, previousContent} = this;
+    this.items = page.findTileItems(this);
+    this.previousContent = null;
+    if (previousContent) {
+      const {removedItems, addedItems} = compareContents(previousContent, {
+        ...page.content,
+        items: this.items,
+      });
+      const bounds = page.renderer.getUnionPaintBounds(
+        removedItems.concat(addedItems),
+      );
+      if (bounds) {
+        this.invalidateArea(bounds);
+      }
+    }
   }
 
   // Both lists hold only items that touch the tile, in z order.
@@ -90,6 +114,12 @@ export class PageTile extends Tile {
   // Does one step of work on an outdated tile, until about the time deadline. Returns whether the
   // image changed.
   updateContent(deadline) {
+    if (!this.draft && !this.items) {
+      this.searchItems();
+    }
+    if (this.isCurrent()) {
+      return false;
+    }
     if (!this.draft) {
       this.beginUpdate();
     }
@@ -104,7 +134,6 @@ export class PageTile extends Tile {
 
   beginUpdate() {
     const {page} = this;
-    this.items ??= page.findTileItems(this);
     if (!page.history.restorePixels(this, this.items)) {
       const bounds = this.getOutdatedBounds();
       this.savePixels(this.drawnItems, bounds);

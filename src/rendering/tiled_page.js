@@ -43,10 +43,10 @@ export class TiledPage {
       return null;
     }
     this.itemsByRow.clear();
-    return this.replaceItems(removedItems, addedItems);
+    return this.replaceItems(removedItems, addedItems, previousContent);
   }
 
-  replaceItems(removedItems, addedItems) {
+  replaceItems(removedItems, addedItems, previousContent) {
     const {renderer} = this;
     const changedBounds = renderer.getUnionPaintBounds(
       removedItems.concat(addedItems),
@@ -54,7 +54,7 @@ export class TiledPage {
     const changedTiles = this.findTiles(changedBounds);
     changedTiles.forEach(tile => {
       if (removedItems.length + addedItems.length > MAX_TRACKED_ITEM_COUNT) {
-        tile.invalidateItems(changedBounds);
+        tile.invalidateItems(previousContent);
       } else {
         tile.replaceItems(
           renderer.findItemsInBounds(removedItems, tile.bounds),
@@ -125,9 +125,10 @@ export class TiledPage {
         this.content,
       );
       this.discardHistory();
-      if (elements.length > 0) {
-        this.replaceItems(elements, elements);
-      }
+      elements.forEach(element => {
+        const bounds = this.renderer.getPaintBounds(element);
+        this.findTiles(bounds).forEach(tile => tile.invalidateArea(bounds));
+      });
       if (this.tiles.size > 0) {
         this.onImageLoad();
       }
