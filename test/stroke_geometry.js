@@ -42,3 +42,28 @@ export function isInsideOutline(outline, [x, y]) {
   }
   return windingNumber !== 0;
 }
+
+// An edge is visible if there is no ink just outside its middle.
+function listEdges(outline) {
+  return listCoordinates(outline, 2).map(([x, y], index, vertices) => {
+    const [startX, startY] = vertices.at(index - 1);
+    const angle = Math.atan2(y - startY, x - startX);
+    const isVisible = !isInsideOutline(outline, [
+      (startX + x) / 2 + 0.001 * Math.sin(angle),
+      (startY + y) / 2 - 0.001 * Math.cos(angle),
+    ]);
+    return {angle, length: Math.hypot(x - startX, y - startY), isVisible};
+  });
+}
+
+// For each convex vertex between two visible edges, how far its shorter edge lies from the arc
+// that it replaces.
+export function listFlatteningErrors(outline) {
+  return listEdges(outline).flatMap((edge, index, edges) => {
+    const previous = edges.at(index - 1);
+    const turn = (edge.angle - previous.angle + 2 * Math.PI) % (2 * Math.PI);
+    return previous.isVisible && edge.isVisible && turn < Math.PI
+      ? [(turn * Math.min(previous.length, edge.length)) / 8]
+      : [];
+  });
+}

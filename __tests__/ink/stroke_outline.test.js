@@ -1,10 +1,13 @@
 import {getItemBounds} from '../../src/ink/item_bounds';
 import {computeStrokeOutline} from '../../src/ink/stroke_outline';
-import {createPoints} from '../../test/item_factories';
+import {getPointRadius} from '../../src/ink/stroke_points';
+import {generateHandwriting} from '../../test/generated_handwriting';
+import {createPoints, createStoredStroke} from '../../test/item_factories';
 import {checkStrokeProperty} from '../../test/stroke_arbitraries';
 import {
   isInsideOutline,
   listCoordinates,
+  listFlatteningErrors,
   measureMaxDistance,
 } from '../../test/stroke_geometry';
 
@@ -145,5 +148,51 @@ describe('computeStrokeOutline', () => {
     expect(listUncoveredPoints(outline, [zigzag[0], zigzag.at(-1)])).toEqual(
       [],
     );
+  });
+});
+
+describe.each([
+  ['dense samples of a thin pen', 1, 2],
+  ['dense samples of a wide pen', 1, 7],
+  ['sparse samples of a thin pen', 4, 2],
+  ['sparse samples of a wide pen', 4, 7],
+])('the outline of handwriting stored from %s', (_, sampleInterval, width) => {
+  const strokes = generateHandwriting({seed: 3, strokeCount: 60}).map(input => {
+    const samples = listCoordinates(input.points).filter(
+      (sample, index) => index % sampleInterval === 0,
+    );
+    const {points} = createStoredStroke({points: createPoints(samples), width});
+    return {samples, outline: computeStrokeOutline(points, width)};
+  });
+
+  it('has no gap within a third of a radius of any sample', () => {
+    const gaps = strokes.flatMap(({samples, outline}) =>
+      listUncoveredPoints(
+        outline,
+        samples.flatMap(sample =>
+          listCirclePoints(6, getPointRadius(sample[2], width) / 3, sample),
+        ),
+      ),
+    );
+
+    expect(gaps).toEqual([]);
+  });
+
+  it('has no spike beyond its largest radius', () => {
+    const overshoots = strokes.map(
+      ({samples, outline}) =>
+        measureMaxDistance(listCoordinates(outline, 2), samples) -
+        Math.max(...samples.map(sample => getPointRadius(sample[2], width))),
+    );
+
+    expect(Math.max(...overshoots)).toBeLessThan(0.2);
+  });
+
+  it('has no visible polygon edge', () => {
+    const errors = strokes.flatMap(({outline}) =>
+      listFlatteningErrors(outline),
+    );
+
+    expect(Math.max(...errors)).toBeLessThan(0.15);
   });
 });

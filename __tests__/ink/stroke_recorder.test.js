@@ -6,7 +6,7 @@ import {
 } from '../../test/generated_handwriting';
 import {createStoredStroke} from '../../test/item_factories';
 import {checkStrokeProperty} from '../../test/stroke_arbitraries';
-import {listCoordinates} from '../../test/stroke_geometry';
+import {isInsideOutline, listCoordinates} from '../../test/stroke_geometry';
 
 function createRecorder(overrides) {
   return new StrokeRecorder({
@@ -46,6 +46,20 @@ describe('StrokeRecorder', () => {
         ...computeStrokeOutline(recorder.getPoints(), 2),
       ]);
     });
+  });
+
+  it('leaves no gap between the parts of a long stroke', () => {
+    const recorder = createRecorder();
+    const coordinates = generateCoordinates(600);
+
+    coordinates.forEach(point => recorder.addPoint(...point));
+
+    const parts = [...recorder.finishedOutlines, recorder.getActiveOutline()];
+    const gaps = coordinates.filter(
+      point => !parts.some(outline => isInsideOutline(outline, point)),
+    );
+    expect(parts.length).toBeGreaterThan(2);
+    expect(gaps).toEqual([]);
   });
 
   it('keeps the active outline short however long the stroke is', () => {

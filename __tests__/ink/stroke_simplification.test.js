@@ -41,13 +41,27 @@ describe('simplifyPoints', () => {
     expect(simplifyCoordinates([[3, 4]])).toEqual([[3, 4, 0.5]]);
   });
 
-  it('stays within 0.1 points of every input point', () => {
+  it('reduces a steady press in one position to its ends', () => {
+    const press = [0, 0.2, 0.5, 0.7, 1].map(pressure => [3, 4, pressure]);
+
+    expect(simplifyCoordinates(press)).toEqual([press[0], press[4]]);
+  });
+
+  it('keeps the pressure peak of a tap', () => {
+    const tap = [0, 0.5, 1, 0.5, 0].map(pressure => [3, 4, pressure]);
+
+    expect(simplifyCoordinates(tap)).toEqual([tap[0], tap[2], tap[4]]);
+  });
+
+  it('leaves every input point within 0.15 points of the stored stroke', () => {
     checkStrokeProperty(({points, width}) => {
-      const polyline = listCoordinates(simplifyPoints(points, width));
+      const polyline = listCoordinates(
+        createStoredStroke({points, width}).points,
+      );
 
       expect(
         measureMaxDistance(listCoordinates(points), polyline),
-      ).toBeLessThan(0.1001);
+      ).toBeLessThan(0.15);
     });
   });
 

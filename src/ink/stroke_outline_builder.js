@@ -1,4 +1,5 @@
-import {StrokePolygon} from './stroke_polygon';
+import {clampValue} from '../utils/numbers';
+import {getPointRadius, POINT_STRIDE} from './stroke_points';
 
 // Largest change of radius per unit of length.
 const MAX_RADIUS_SLOPE = 0.5;
@@ -6,157 +7,292 @@ const MAX_RADIUS_SLOPE = 0.5;
 const MIN_SEGMENT_LENGTH = 0.01;
 // A turn of about 90° or more is a corner.
 const MAX_CORNER_COSINE = 0.01;
+// Largest distance between the polygon and the curve that it approximates, in page points.
+const FLATTENING_TOLERANCE = 0.05;
+// Largest distance between a point and the curve that rounds it: in page points, and as a
+// fraction of the radius, so that the point stays inside the ink.
+const MAX_ROUNDING_OFFSET = 2;
+const MAX_ROUNDING_RATIO = 0.8;
+// Most edges in one half circle or one curve.
+const MAX_STEP_COUNT = 48;
+const MIN_HALF_CIRCLE_STEP_COUNT = 6;
+// Array elements that one join and two caps can add at either end of the buffer.
+const BUFFER_MARGIN = 10 * MAX_STEP_COUNT;
+const LEFT = 1;
+const RIGHT = -1;
 
-// Hermes interprets this code, so the paths that run per point avoid calls of Math.min and Math.max.
 const {sqrt} = Math;
 
-// The unit vector from a segment's centre line to its edge. sign is 1 for left and -1 for right.
-function getEdgeDirection({unitX, unitY, slope}, sign) {
-  const normalLength = sign * sqrt(1 - slope * slope);
-  return {
-    x: normalLength * unitY - slope * unitX,
-    y: -normalLength * unitX - slope * unitY,
-  };
-}
-
-// A point of the stroke, with the segment that leads to it. The first point's length is 0.
-function createSegment(x, y, radius) {
-  return {x, y, radius, length: 0, unitX: 1, unitY: 0, slope: 0};
+// The angle between the vertices of a stroke's arcs.
+function getArcStepAngle(strokeWidth) {
+  const maxAngle = sqrt((16 * FLATTENING_TOLERANCE) / strokeWidth);
+  const stepCount = Math.ceil(Math.PI / maxAngle);
+  return (
+    Math.PI / clampValue(stepCount, MIN_HALF_CIRCLE_STEP_COUNT, MAX_STEP_COUNT)
+  );
 }
 
 // Builds the envelope of a circle that moves along the stroke. The inner side of a tight turn is
 // traced too, loops included, which gives every covered position a non-zero winding number.
-export class StrokeOutlineBuilder {
-  constructor() {
-    this.polygon = new StrokePolygon();
-    // Swapped with tip at each point: allocating one object per point costs a tenth of the time.
-    this.spareSegment = createSegment(0, 0, 0);
+//
+// Hermes interprets this code. The state is in closure variables, and the code that runs per point
+// avoids objects and calls, because a class with an object per segment takes half as long again.
+export function createOutlineBuilder() {
+  let strokeWidth, stepCosine, stepSine;
+  // The vertices are buffer[start..end). The stroke's left side grows at the end and its right
+  // side at the start, so extending the stroke never moves earlier vertices.
+  let capacity = 4 * BUFFER_MARGIN;
+  let buffer = new Float32Array(capacity);
+  let start, end;
+  // The newest point.
+  let tipX, tipY, tipRadius;
+  // The segment that leads to the tip: its unit vector, its change of radius per unit of length,
+  // its length (0 until there is a segment), and how much of it the vertices already cover.
+  let inX, inY, inSlope, inLength, coveredLength;
+
+  function beginStroke(width) {
+    if (width !== strokeWidth) {
+      const stepAngle = getArcStepAngle(width);
+      stepCosine = Math.cos(stepAngle);
+      stepSine = Math.sin(stepAngle);
+      strokeWidth = width;
+    }
+    start = end = capacity / 2;
+    tipX = tipY = inX = inY = inSlope = inLength = coveredLength = 0;
+    tipRadius = -Infinity;
   }
 
-  beginStroke(strokeWidth) {
-    this.polygon.setStrokeWidth(strokeWidth);
-    this.polygon.clearVertices();
-    // The newest segment, and how much of it the polygon already covers.
-    this.tip = null;
-    this.coveredLength = 0;
+  function growBuffer() {
+    const oldBuffer = buffer;
+    buffer = new Float32Array(2 * capacity);
+    buffer.set(oldBuffer, capacity / 2);
+    start += capacity / 2;
+    end += capacity / 2;
+    capacity *= 2;
   }
 
-  addPoint(x, y, radius) {
-    const previous = this.tip;
-    if (previous === null) {
-      this.tip = createSegment(x, y, radius);
-      return;
+  // points is a flat x, y, pressure array.
+  function addPoints(points) {
+    const {length} = points;
+    let previousPressure, radius;
+    for (let index = 0; index < length; index += POINT_STRIDE) {
+      const x = points[index];
+      const y = points[index + 1];
+      const pressure = points[index + 2];
+      if (pressure !== previousPressure) {
+        radius = getPointRadius(pressure, strokeWidth);
+        previousPressure = pressure;
+      }
+      const dx = x - tipX;
+      const dy = y - tipY;
+      const growth = radius - tipRadius;
+      const outLength = sqrt(dx * dx + dy * dy);
+      // The stroke starts here if this circle contains all before it.
+      if (inLength === 0 && growth >= outLength) {
+        tipX = x;
+        tipY = y;
+        tipRadius = radius;
+        continue;
+      }
+      if (outLength < MIN_SEGMENT_LENGTH || outLength <= -growth) {
+        continue;
+      }
+
+      if (start < BUFFER_MARGIN || end > capacity - BUFFER_MARGIN) {
+        growBuffer();
+      }
+      const outX = dx / outLength;
+      const outY = dy / outLength;
+      let outSlope = growth / outLength;
+      if (outSlope > MAX_RADIUS_SLOPE) {
+        outSlope = MAX_RADIUS_SLOPE;
+      } else if (outSlope < -MAX_RADIUS_SLOPE) {
+        outSlope = -MAX_RADIUS_SLOPE;
+      }
+      const turnCosine = inX * outX + inY * outY;
+      if (inLength === 0) {
+        addCap(-outX, -outY, -outSlope);
+      } else if (turnCosine > MAX_CORNER_COSINE) {
+        addCurve(outX, outY, outSlope, outLength, turnCosine);
+      } else {
+        const outerSide = inX * outY > inY * outX ? LEFT : RIGHT;
+        addJoin(outerSide, outX, outY, outSlope, true);
+        addJoin(-outerSide, outX, outY, outSlope, false);
+        coveredLength = 0;
+      }
+      tipX = x;
+      tipY = y;
+      tipRadius += outSlope * outLength;
+      inX = outX;
+      inY = outY;
+      inSlope = outSlope;
+      inLength = outLength;
     }
-    const previousRadius = previous.radius;
-    const dx = x - previous.x;
-    const dy = y - previous.y;
-    const growth = radius - previousRadius;
-    const length = sqrt(dx * dx + dy * dy);
-    const isFirstSegment = previous.length === 0;
-    // The stroke starts again here if this circle contains the only one so far.
-    if (isFirstSegment && growth >= length) {
-      this.tip = createSegment(x, y, radius);
-      return;
+  }
+
+  // Rounds the tip with a quadratic Bézier curve that reaches at most the middle of each segment,
+  // and adds both its sides.
+  function addCurve(outX, outY, outSlope, outLength, turnCosine) {
+    // About how far the edges turn, in radians. A change of slope turns them too.
+    const slopeChange = outSlope - inSlope;
+    const squaredTurn = 2 - 2 * turnCosine + slopeChange * slopeChange;
+    const turn = squaredTurn > 0 ? sqrt(squaredTurn) : 0;
+    let maxOffset = MAX_ROUNDING_RATIO * tipRadius;
+    if (maxOffset > MAX_ROUNDING_OFFSET) {
+      maxOffset = MAX_ROUNDING_OFFSET;
     }
-    if (length < MIN_SEGMENT_LENGTH || length <= -growth) {
-      return;
+    // From a turn of 60° on, the curve tightens into a corner.
+    if (turnCosine < 0.5) {
+      maxOffset *= 2 * turnCosine;
+    }
+    const maxLength = (8 * maxOffset) / turn;
+    const inReach = (inLength < maxLength ? inLength : maxLength) / 2;
+    const outReach = (outLength < maxLength ? outLength : maxLength) / 2;
+
+    const shorterReach = inReach < outReach ? inReach : outReach;
+    const sagitta = ((2 * shorterReach + tipRadius * turn) * turn) / 8;
+    let stepCount = 1;
+    while (
+      sagitta > stepCount * stepCount * FLATTENING_TOLERANCE &&
+      stepCount < MAX_STEP_COUNT
+    ) {
+      stepCount += 1;
     }
 
-    let slope = growth / length;
-    if (slope > MAX_RADIUS_SLOPE) {
-      slope = MAX_RADIUS_SLOPE;
-    } else if (slope < -MAX_RADIUS_SLOPE) {
-      slope = -MAX_RADIUS_SLOPE;
+    // The previous curve may have ended where this one starts.
+    const firstStep = coveredLength + inReach === inLength ? 1 : 0;
+    for (let step = firstStep; step < stepCount; step += 1) {
+      // Steps are even in direction, and t is the curve parameter with that tangent.
+      const outWeight = step / (stepCount - step);
+      const t = (outWeight * inReach) / (outWeight * inReach + outReach);
+      const inDistance = (1 - t) * (1 - t) * inReach;
+      const outDistance = t * t * outReach;
+      const tangentX = inX + outWeight * outX;
+      const tangentY = inY + outWeight * outY;
+      const slope = inSlope + outWeight * outSlope;
+      // Where the radius grows, the envelope touches the circle behind its centre.
+      const squaredLength = tangentX * tangentX + tangentY * tangentY;
+      const radius = tipRadius - inSlope * inDistance + outSlope * outDistance;
+      const scale = radius / squaredLength;
+      const behind = scale * slope;
+      const across = scale * sqrt(squaredLength - slope * slope);
+      const baseX =
+        tipX - inX * inDistance + outX * outDistance - behind * tangentX;
+      const baseY =
+        tipY - inY * inDistance + outY * outDistance - behind * tangentY;
+      const leftX = across * tangentY;
+      const leftY = -across * tangentX;
+      start -= 2;
+      buffer[start] = baseX - leftX;
+      buffer[start + 1] = baseY - leftY;
+      buffer[end] = baseX + leftX;
+      buffer[end + 1] = baseY + leftY;
+      end += 2;
     }
-    const tip = this.spareSegment;
-    tip.x = x;
-    tip.y = y;
-    tip.radius = previousRadius + slope * length;
-    tip.length = length;
-    tip.unitX = dx / length;
-    tip.unitY = dy / length;
-    tip.slope = slope;
-    this.tip = tip;
-    this.spareSegment = previous;
 
-    const {polygon} = this;
-    polygon.reserveCapacity();
-    const turnCosine = (previous.unitX * dx + previous.unitY * dy) / length;
-    if (isFirstSegment) {
-      this.addCap(previous, tip, -1);
-    } else if (turnCosine > MAX_CORNER_COSINE) {
-      this.coveredLength = polygon.addCurve(
-        previous,
-        tip,
-        turnCosine,
-        this.coveredLength,
-      );
+    // The last step lies on the next segment, which takes a third of the arithmetic.
+    const endRadius = tipRadius + outSlope * outReach;
+    const ahead = outReach - endRadius * outSlope;
+    const across = endRadius * sqrt(1 - outSlope * outSlope);
+    const baseX = tipX + outX * ahead;
+    const baseY = tipY + outY * ahead;
+    const leftX = across * outY;
+    const leftY = -across * outX;
+    start -= 2;
+    buffer[start] = baseX - leftX;
+    buffer[start + 1] = baseY - leftY;
+    buffer[end] = baseX + leftX;
+    buffer[end + 1] = baseY + leftY;
+    end += 2;
+    coveredLength = outReach;
+  }
+
+  // Joins the edges of the two segments at the tip, on side LEFT or RIGHT, with an arc or a line.
+  function addJoin(side, outX, outY, outSlope, isRound) {
+    const inAcross = side * sqrt(1 - inSlope * inSlope);
+    const outAcross = side * sqrt(1 - outSlope * outSlope);
+    // From the tip to the current vertex, and the unit vector to the last one.
+    let offsetX = tipRadius * (inAcross * inY - inSlope * inX);
+    let offsetY = tipRadius * (-inAcross * inX - inSlope * inY);
+    const lastX = outAcross * outY - outSlope * outX;
+    const lastY = -outAcross * outX - outSlope * outY;
+    const sine = side * stepSine;
+    const minProjection = isRound ? tipRadius * stepCosine : -Infinity;
+    const indexStep = 2 * side;
+    let index = side === LEFT ? end : start - 2;
+    buffer[index] = tipX + offsetX;
+    buffer[index + 1] = tipY + offsetY;
+    while (offsetX * lastX + offsetY * lastY < minProjection) {
+      const rotatedX = offsetX * stepCosine - offsetY * sine;
+      offsetY = offsetX * sine + offsetY * stepCosine;
+      offsetX = rotatedX;
+      index += indexStep;
+      buffer[index] = tipX + offsetX;
+      buffer[index + 1] = tipY + offsetY;
+    }
+    index += indexStep;
+    buffer[index] = tipX + tipRadius * lastX;
+    buffer[index + 1] = tipY + tipRadius * lastY;
+    if (side === LEFT) {
+      end = index + 2;
     } else {
-      this.addCorner(previous, tip);
+      start = index;
     }
   }
 
-  // Returns the closed polygon.
-  getOutline() {
-    const {polygon, tip} = this;
-    const {end} = polygon;
-    if (tip?.length === 0) {
-      this.addCap(tip, tip, -1);
+  // Makes the given segment the one that leads to the tip, and joins it to its own reverse.
+  function addCap(unitX, unitY, slope) {
+    inX = unitX;
+    inY = unitY;
+    inSlope = slope;
+    addJoin(LEFT, -unitX, -unitY, -slope, true);
+  }
+
+  // Returns the closed polygon, as a flat x, y Float32Array.
+  function getOutline() {
+    const openEnd = end;
+    if (inLength > 0) {
+      addCap(inX, inY, inSlope);
+    } else if (tipRadius > 0) {
+      addCap(-1, 0, 0);
+      addCap(1, 0, 0);
     }
-    if (tip) {
-      this.addCap(tip, tip, 1);
-    }
-    const outline = polygon.copyVertices();
-    polygon.end = end;
+    const outline = buffer.slice(start, end);
+    end = openEnd;
     return outline;
   }
 
-  // Returns what getOutline would after addPoint, without adding the point.
-  previewOutline(x, y, radius) {
-    const {polygon, tip, spareSegment, coveredLength} = this;
-    polygon.reserveCapacity();
-    const {start, end} = polygon;
-    this.addPoint(x, y, radius);
-    const outline = this.getOutline();
-    this.tip = tip;
-    this.spareSegment = spareSegment;
-    this.coveredLength = coveredLength;
-    polygon.start = start;
-    polygon.end = end;
+  // Returns what getOutline would after addPoints(points), without adding them.
+  function previewOutline(points) {
+    const vertices = {capacity, buffer, start, end, coveredLength};
+    const tip = {tipX, tipY, tipRadius, inX, inY, inSlope, inLength};
+    addPoints(points);
+    const outline = getOutline();
+    ({capacity, buffer, start, end, coveredLength} = vertices);
+    ({tipX, tipY, tipRadius, inX, inY, inSlope, inLength} = tip);
     return outline;
   }
 
   // Removes the part that later points cannot change and returns it as a closed polygon.
-  detachOutline() {
-    const {polygon, tip} = this;
-    const distance = tip.length - this.coveredLength;
-    const splitCircle = {
-      x: tip.x - tip.unitX * distance,
-      y: tip.y - tip.unitY * distance,
-      radius: tip.radius - tip.slope * distance,
-    };
-    this.addCap(splitCircle, tip, 1);
-    const outline = polygon.copyVertices();
-    polygon.clearVertices();
-    this.addCap(splitCircle, tip, -1);
+  function detachOutline() {
+    const tip = {tipX, tipY, tipRadius, inX, inY, inSlope};
+    const uncoveredLength = inLength - coveredLength;
+    tipX -= inX * uncoveredLength;
+    tipY -= inY * uncoveredLength;
+    tipRadius -= inSlope * uncoveredLength;
+    const outline = getOutline();
+    start = end = capacity / 2;
+    addCap(-inX, -inY, -inSlope);
+    ({tipX, tipY, tipRadius, inX, inY, inSlope} = tip);
     return outline;
   }
 
-  // Closes segment with an arc of circle. sign is 1 at the segment's end and -1 at its start.
-  addCap(circle, segment, sign) {
-    const from = getEdgeDirection(segment, sign);
-    const to = getEdgeDirection(segment, -sign);
-    this.polygon.addArc('left', circle, from, to, true);
-  }
-
-  addCorner(point, next) {
-    const isClockwise = point.unitX * next.unitY > point.unitY * next.unitX;
-    const fromLeft = getEdgeDirection(point, 1);
-    const fromRight = getEdgeDirection(point, -1);
-    const toLeft = getEdgeDirection(next, 1);
-    const toRight = getEdgeDirection(next, -1);
-    this.polygon.addArc('left', point, fromLeft, toLeft, isClockwise);
-    this.polygon.addArc('right', point, fromRight, toRight, isClockwise);
-    this.coveredLength = 0;
-  }
+  return {
+    beginStroke,
+    addPoints,
+    getOutline,
+    previewOutline,
+    detachOutline,
+    getVertexCount: () => (end - start) / 2,
+  };
 }

@@ -1,6 +1,5 @@
-import {quantizePosition, quantizePressure} from './stroke_codec';
-import {StrokeOutlineBuilder} from './stroke_outline_builder';
-import {getPointRadius, NEUTRAL_PRESSURE} from './stroke_points';
+import {createOutlineBuilder} from './stroke_outline_builder';
+import {NEUTRAL_PRESSURE} from './stroke_points';
 import {StrokeSimplifier} from './stroke_simplification';
 
 const MAX_ACTIVE_VERTEX_COUNT = 192;
@@ -14,15 +13,10 @@ export class StrokeRecorder {
     this.width = width;
     // Closed polygons that no later point changes. With getActiveOutline they cover the stroke.
     this.finishedOutlines = [];
-    this.keptValues = [];
-    this.builder = new StrokeOutlineBuilder();
+    this.builder = createOutlineBuilder();
     this.builder.beginStroke(width);
-    this.simplifier = new StrokeSimplifier(width, (x, y, pressure) =>
-      this.keepPoint(
-        quantizePosition(x),
-        quantizePosition(y),
-        quantizePressure(pressure),
-      ),
+    this.simplifier = new StrokeSimplifier(width, point =>
+      this.extendOutline(point),
     );
   }
 
@@ -32,10 +26,9 @@ export class StrokeRecorder {
     this.simplifier.addPoint(x, y, isHighlighter ? NEUTRAL_PRESSURE : pressure);
   }
 
-  keepPoint(x, y, pressure) {
-    this.keptValues.push(x, y, pressure);
-    this.builder.addPoint(x, y, getPointRadius(pressure, this.width));
-    if (this.builder.polygon.getVertexCount() > MAX_ACTIVE_VERTEX_COUNT) {
+  extendOutline({x, y, pressure}) {
+    this.builder.addPoints([x, y, pressure]);
+    if (this.builder.getVertexCount() > MAX_ACTIVE_VERTEX_COUNT) {
       this.finishedOutlines.push(this.builder.detachOutline());
     }
   }
@@ -43,26 +36,13 @@ export class StrokeRecorder {
   // Returns the polygon of the stroke's newest part.
   getActiveOutline() {
     const point = this.simplifier.pendingPoint;
-    if (!point) {
-      return this.builder.getOutline();
-    }
-    return this.builder.previewOutline(
-      quantizePosition(point.x),
-      quantizePosition(point.y),
-      getPointRadius(quantizePressure(point.pressure), this.width),
-    );
+    return point
+      ? this.builder.previewOutline([point.x, point.y, point.pressure])
+      : this.builder.getOutline();
   }
 
   // Returns the Float32Array for the stroke record: simplified, and exactly what the codec stores.
   getPoints() {
-    const point = this.simplifier.pendingPoint;
-    const lastValues = point
-      ? [
-          quantizePosition(point.x),
-          quantizePosition(point.y),
-          quantizePressure(point.pressure),
-        ]
-      : [];
-    return new Float32Array(this.keptValues.concat(lastValues));
+    return this.simplifier.getPoints();
   }
 }
