@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import {computed} from 'mobx';
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
 import {PAGE_HEIGHT, PAGE_WIDTH} from '../../ink/page_size';
@@ -30,7 +31,8 @@ export const PageCell = observer(function PageCell({
   const styles = useStyles();
   const pageIndex = editor.getPageIndex(pageId);
   const actions = usePageActions(editor, pageId, pageIndex);
-  const isCurrent = pageIndex === editor.current_page_index;
+  // As a computed value, it renders only the two cells whose state changes.
+  const isCurrent = computed(() => pageId === editor.current_page.id).get();
   const number = pageIndex + 1;
   return (
     <View style={[styles.row, {height: getPageCellHeight(imageWidth)}]}>
