@@ -1,4 +1,5 @@
-import {screen} from '@testing-library/react-native';
+import {FlatList} from 'react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {createElement} from '../../test/item_factories';
 import {openLectureScreen} from '../../test/lecture_screen';
 import {choosePageAction, listStoredPageIds} from '../../test/page_panel';
@@ -18,6 +19,18 @@ describe('the page panel', () => {
     await pressButton('Page 3');
 
     expect(editor.current_page_index).toBe(2);
+  });
+
+  it('centres the current page only once the list has a height', async () => {
+    const scrollToIndex = jest.spyOn(FlatList.prototype, 'scrollToIndex');
+    await openPagePanel({pageCount: 3});
+    expect(scrollToIndex).not.toHaveBeenCalled();
+
+    fireEvent(screen.getByTestId('page-list'), 'layout', {
+      nativeEvent: {layout: {width: 170, height: 600}},
+    });
+
+    expect(scrollToIndex.mock.calls).toEqual([[{index: 0, viewPosition: 0.5}]]);
   });
 
   it('reorders pages without dragging', async () => {

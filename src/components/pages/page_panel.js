@@ -21,6 +21,7 @@ export const PagePanel = observer(function PagePanel({editor, isCompact}) {
   const {feedback} = useStore();
   const styles = useStyles();
   const listRef = useRef(null);
+  const [listHeight, setListHeight] = useState(0);
   const currentPageId = editor.current_page.id;
   const [initialIndex] = useState(() =>
     editor.current_page_index < MAX_VISIBLE_ROWS
@@ -31,11 +32,13 @@ export const PagePanel = observer(function PagePanel({editor, isCompact}) {
   const imageWidth = isCompact ? COMPACT_IMAGE_WIDTH : IMAGE_WIDTH;
   const rowHeight = getPageCellHeight(imageWidth);
 
-  const revealCurrentPage = useCallback(() => {
-    const index = editor.getPageIndex(currentPageId);
-    listRef.current?.scrollToIndex({index, viewPosition: 0.5});
-  }, [editor, currentPageId]);
-  useEffect(revealCurrentPage, [revealCurrentPage]);
+  // Before its layout, the list would centre the page in a height of 0, and then scroll back.
+  useEffect(() => {
+    if (listHeight > 0) {
+      const index = editor.getPageIndex(currentPageId);
+      listRef.current?.scrollToIndex({index, viewPosition: 0.5});
+    }
+  }, [editor, currentPageId, listHeight]);
 
   const renderPage = useCallback(
     ({item: pageId, drag, isActive}) => (
@@ -69,7 +72,7 @@ export const PagePanel = observer(function PagePanel({editor, isCompact}) {
         })}
         initialScrollIndex={Math.min(initialIndex, pageIds.length - 1)}
         initialNumToRender={6}
-        onLayout={revealCurrentPage}
+        onLayout={event => setListHeight(event.nativeEvent.layout.height)}
         windowSize={5}
         containerStyle={styles.list}
       />
