@@ -8,7 +8,7 @@
 export const FADED_OPACITY = 0.2;
 
 // An item written with no video, or with another video, is never faded. fade may be null.
-export function isItemFaded(item, fade) {
+function isItemFaded(item, fade) {
   return (
     Boolean(fade) &&
     item.video_id === fade.videoId &&
