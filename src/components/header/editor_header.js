@@ -1,3 +1,4 @@
+import {Children} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {observer} from 'mobx-react';
 import {useNavigation} from '@react-navigation/native';
@@ -8,22 +9,34 @@ import {IconButton} from '../controls/icon_button';
 import {MenuButton} from '../controls/menus';
 import {useStore} from '../hooks/store_context';
 import {useNoteActions} from '../library/use_note_actions';
+import {CONTROL_FONT_SCALE_LIMIT} from '../playback/time_text';
 import {showSheet} from '../sheets/sheet';
 import {usePlayerSizeActions} from '../split_view/use_player_size_actions';
-import {createThemedStyles} from '../theme/theme';
+import {createThemedStyles, TOUCH_TARGET} from '../theme/theme';
 import {ReviewModeButton} from '../timestamps/review_mode_button';
 
 const NOTE_ACTION_IDS = ['rename', 'linkLecture', 'exportPdf'];
 // In a narrower window, a title of two lines would break inside a word.
 const MIN_WINDOW_WIDTH_FOR_WRAPPING = 360;
+const PADDING = 4;
+const BUTTONS_WIDTH = 6 * TOUCH_TARGET;
+// Either set of tools that can share the row is about this wide.
+const TOOLS_WIDTH = 320;
+// At the default text size. With less, Review mode and Pages move into the menu.
+const MIN_TITLE_WIDTH = 72;
 
-const EditorMenu = observer(function EditorMenu({editor, split}) {
+const EditorMenu = observer(function EditorMenu({
+  editor,
+  split,
+  overflowActions,
+}) {
   const {t} = useTranslation();
   const {playback} = useStore();
   const getNoteActions = useNoteActions();
   const playerActions = Object.values(usePlayerSizeActions(split));
   const {note_id: id, title, video_id} = editor;
   const actions = [
+    ...overflowActions,
     ...getNoteActions({id, title, video_id}).filter(action =>
       NOTE_ACTION_IDS.includes(action.id),
     ),
@@ -50,9 +63,27 @@ export const EditorHeader = observer(function EditorHeader({
 }) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const {playback} = useStore();
   const {width, fontScale} = useWindowDimensions();
   const canWrapTitle =
     isCompact && fontScale <= 1 && width >= MIN_WINDOW_WIDTH_FOR_WRAPPING;
+  const toolsWidth = Children.toArray(children).length > 0 ? TOOLS_WIDTH : 0;
+  const titleWidth = split.width - 2 * PADDING - BUTTONS_WIDTH - toolsWidth;
+  const hasAllButtons = titleWidth >= MIN_TITLE_WIDTH * fontScale;
+  const overflowActions = [
+    {
+      id: 'reviewMode',
+      title: t('playback.reviewMode'),
+      icon: playback.is_review_mode ? 'check' : 'review',
+      onSelect: () => playback.toggleReviewMode(),
+    },
+    {
+      id: 'pages',
+      title: t('pagePanel.title'),
+      icon: isPagePanelOpen ? 'check' : 'pages',
+      onSelect: onTogglePagePanel,
+    },
+  ];
   const styles = useStyles();
   return (
     <View style={styles.header}>
@@ -65,7 +96,7 @@ export const EditorHeader = observer(function EditorHeader({
         role="heading"
         variant={isCompact ? 'label' : 'heading'}
         numberOfLines={canWrapTitle ? 2 : 1}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={CONTROL_FONT_SCALE_LIMIT}
         style={styles.title}>
         {editor.title}
       </AppText>
@@ -82,14 +113,22 @@ export const EditorHeader = observer(function EditorHeader({
         disabled={!editor.can_redo}
         onPress={() => editor.redoEdit()}
       />
-      <ReviewModeButton hasLabel={hasReviewLabel} />
-      <IconButton
-        icon="pages"
-        label={t('pagePanel.title')}
-        isSelected={isPagePanelOpen}
-        onPress={onTogglePagePanel}
+      {hasAllButtons && (
+        <>
+          <ReviewModeButton hasLabel={hasReviewLabel} />
+          <IconButton
+            icon="pages"
+            label={t('pagePanel.title')}
+            isSelected={isPagePanelOpen}
+            onPress={onTogglePagePanel}
+          />
+        </>
+      )}
+      <EditorMenu
+        editor={editor}
+        split={split}
+        overflowActions={hasAllButtons ? [] : overflowActions}
       />
-      <EditorMenu editor={editor} split={split} />
     </View>
   );
 });
@@ -97,7 +136,7 @@ export const EditorHeader = observer(function EditorHeader({
 const useStyles = createThemedStyles(colors => ({
   header: {
     height: HEADER_HEIGHT,
-    paddingHorizontal: 4,
+    paddingHorizontal: PADDING,
     flexDirection: 'row',
     alignItems: 'center',
     borderBottomWidth: StyleSheet.hairlineWidth,
