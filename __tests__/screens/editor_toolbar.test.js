@@ -1,3 +1,4 @@
+import {Dimensions} from 'react-native';
 import {act, screen} from '@testing-library/react-native';
 import {openLectureScreen} from '../../test/lecture_screen';
 import {simulateBackground} from '../../test/lifecycle';
@@ -46,6 +47,57 @@ describe('the toolbar', () => {
     await waitForSheetsToClose(app);
 
     expect(app.editor.selection.items[0].payload.type).toBe('ellipse');
+  });
+});
+
+describe('the header at 200% text on a phone', () => {
+  async function openWithLargeText() {
+    const app = await openLectureScreen({windowSize: PHONE_SIZE});
+    const dimensions = {...Dimensions.get('window'), fontScale: 2};
+    act(() => Dimensions.set({window: dimensions, screen: dimensions}));
+    return app;
+  }
+
+  it('gives the title the room of two buttons', async () => {
+    await openWithLargeText();
+
+    expect(
+      screen.queryByRole('button', {name: /^(Review mode|Pages)$/}),
+    ).toBeNull();
+  });
+
+  it('offers review mode in its menu', async () => {
+    const {store} = await openWithLargeText();
+
+    await pressButton('More actions');
+    await pressControl('menuitem', 'Review mode');
+
+    expect(store.playback.is_review_mode).toBe(true);
+  });
+});
+
+describe('text that reaches the bottom of the page', () => {
+  const LONG_TEXT = 'Line\n'.repeat(25);
+
+  it('is all saved, with advice on how to go on', async () => {
+    const {repositories, pageId} = await typeInNewTextBox(LONG_TEXT);
+
+    expect(screen.getByText(/Continue on a new one/)).toBeOnTheScreen();
+    expect(repositories.items.listItems(pageId)[0].payload.text).toBe(
+      LONG_TEXT,
+    );
+  });
+
+  it('continues in a text box on a new page', async () => {
+    const {editor} = await typeInNewTextBox(LONG_TEXT);
+
+    await pressButton('Add page');
+    await typeText('Type here', 'Rank');
+
+    expect(editor.pages.map(page => page.items[0].payload.text)).toEqual([
+      LONG_TEXT,
+      'Rank',
+    ]);
   });
 });
 

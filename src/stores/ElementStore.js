@@ -7,6 +7,7 @@ import {measureElementHeight} from '../rendering/element_layout';
 import {AppError} from '../utils/app_error';
 import {isBlankTextBox} from '../utils/text_box';
 import {
+  createContinuationDraft,
   createImageDraft,
   createShapeDraft,
   createStickerDraft,
@@ -141,6 +142,20 @@ export const ElementStore = types
         const h = Math.max(draft.h, measureElementHeight(draft, fonts));
         const {id} = insertDraft({...draft, h}, PAGE_BOUNDS);
         self.editor.beginElementEditing(self.editor.current_page.id, id);
+      },
+
+      // Moves the cursor from the edited text box to a new one on a new page. Throws page_limit_reached.
+      continueOnNewPage() {
+        const {editor} = self;
+        const draft = createContinuationDraft(self.edited_element);
+        const page = editor.addPage(
+          editor.getPageIndex(editor.editing_target.page_id),
+        );
+        const {id} = editor.insertElement({
+          ...draft,
+          h: measureElementHeight(draft, fonts),
+        });
+        editor.beginElementEditing(page.id, id);
       },
 
       insertShape(type) {

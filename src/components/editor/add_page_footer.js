@@ -12,7 +12,7 @@ function ignoreLongPress() {}
 
 export const AddPageFooter = observer(function AddPageFooter({editor, camera}) {
   const {t} = useTranslation();
-  const {feedback} = useStore();
+  const {elements, feedback} = useStore();
   const {top, scale} = camera.sharedView;
   const lastIndex = editor.pages.length - 1;
   const noteHeight = getPageTop(lastIndex) + PAGE_HEIGHT;
@@ -22,7 +22,7 @@ export const AddPageFooter = observer(function AddPageFooter({editor, camera}) {
 
   return (
     <Animated.View style={[styles.footer, positionStyle]}>
-      {camera.lastPageIndex === lastIndex && (
+      {camera.lastPageIndex === lastIndex && !elements.is_editing && (
         <ActionButton
           variant="secondary"
           icon="addPage"

@@ -17,6 +17,7 @@ export const STICKY_COLORS = {
 const LINE_BOX_HEIGHT = 24;
 const SHAPE_ASPECT_RATIO = 1.5;
 const DEFAULT_IMAGE_EDGE = 420;
+const CONTINUATION_TOP = 64;
 
 export const DEFAULT_DRAFTS = {
   text: {
@@ -38,6 +39,18 @@ export const DEFAULT_DRAFTS = {
     payload: {rows: 3, cols: 3, cells: createEmptyCells(3, 3), fontSize: 20},
   },
 };
+
+// An empty text box like the given one, at the top of a page.
+export function createContinuationDraft({kind, x, w, payload}) {
+  return {
+    kind,
+    x,
+    y: CONTINUATION_TOP,
+    w,
+    h: 0,
+    payload: {...payload, text: ''},
+  };
+}
 
 export function createShapeDraft(type, color, w = 210) {
   return {

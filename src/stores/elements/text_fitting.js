@@ -1,5 +1,7 @@
+import {getItemBounds} from '../../ink/item_bounds';
 import {PAGE_HEIGHT, PAGE_WIDTH} from '../../ink/page_size';
 import {measureElementHeight} from '../../rendering/element_layout';
+import {LINE_HEIGHT} from '../../rendering/paragraph';
 import {AppError} from '../../utils/app_error';
 
 const FONT_SIZES = [12, 14, 16, 18, 20, 24, 28, 32, 40, 48, 64];
@@ -12,6 +14,15 @@ export function getNextFontSize(fontSize, direction) {
   return direction > 0
     ? FONT_SIZES.find(size => size > fontSize)
     : FONT_SIZES.findLast(size => size < fontSize);
+}
+
+// Whether element is a text box that one more line would move up the page.
+export function isTextAtPageEnd(element) {
+  if (element?.kind !== 'text') {
+    return false;
+  }
+  const {y, h} = getItemBounds(element);
+  return y + h + element.payload.fontSize * LINE_HEIGHT > PAGE_HEIGHT;
 }
 
 function createOverflowError({id}) {
