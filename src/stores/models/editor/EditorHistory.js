@@ -56,7 +56,7 @@ export const EditorHistory = types
     }
 
     // getStep is getUndoStep or getRedoStep. Scrolls to a change that is off screen, so that undo
-    // never removes ink unseen.
+    // never removes or moves ink unseen.
     function commitHistoryStep(getStep) {
       const pageId = self.current_page_id;
       const step = getStep(self.getHistory(pageId));
@@ -69,7 +69,7 @@ export const EditorHistory = types
       );
       self.clearSelection();
       self.endElementEditing();
-      const bounds = getItemsBounds(before.concat(after));
+      const bounds = getItemsBounds(after.length > 0 ? after : before);
       if (!intersectsBounds(bounds, self.getVisibleBounds(pageId))) {
         self.scrollToPage(pageId, bounds.y, bounds.x);
       }
