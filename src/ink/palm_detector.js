@@ -40,7 +40,7 @@ export class PalmDetector {
     } else if (event.pointerType === 'touch') {
       this.recordTouch(event, sample);
     } else if (sample) {
-      this.recordStylus(sample);
+      this.recordStylus(event.phase, sample);
     }
   }
 
@@ -68,12 +68,14 @@ export class PalmDetector {
     }
   }
 
-  recordStylus(sample) {
+  recordStylus(phase, sample) {
     this.stylusTimeMs = sample.timeMs;
     for (const touch of this.touches.values()) {
       const {x, y} = touch.lastSample;
-      if (getDistance(sample, {x, y}) < MAX_PALM_OFFSET) {
-        touch.isPalm = true;
+      const isNear = getDistance(sample, {x, y}) < MAX_PALM_OFFSET;
+      touch.isPalm ||= isNear;
+      // At pen-down, the other hand's finger may not have lifted yet.
+      if (isNear && phase === 'up') {
         this.palmOffset = {x: x - sample.x, y: y - sample.y};
       }
     }

@@ -16,7 +16,7 @@ function createEmptyPicture() {
 
 // Ends a stroke or a drag that cannot continue. Returns disposers, the first of which ends it too.
 function connectGestures({camera, input, transformer}, editor, store) {
-  const {device, playback} = store;
+  const {device, feedback, playback} = store;
 
   function interruptGestures() {
     input.interruptGesture();
@@ -47,13 +47,14 @@ function connectGestures({camera, input, transformer}, editor, store) {
       () => playback.is_review_mode,
       () => input.dismissFocus(),
     ),
-    // Opening the note, "Add page", the zoom button and a selection's Cut and Delete each leave the
-    // page where their control was.
+    // Opening the note, "Add page", the zoom button, deleting a selection and closing a sheet each
+    // leave the page where their control was.
     reaction(
       () => [
         editor.scroll_request,
         camera.zoomPercent > 100,
         editor.selection !== null,
+        feedback.open_sheet_count,
       ],
       () => input.startDoubleTapGuard(),
       {equals: comparer.shallow, fireImmediately: true},
