@@ -48,7 +48,8 @@ function Navigation() {
     <NavigationContainer
       theme={themes.navigation}
       direction={layoutDirection.isRtl() ? 'rtl' : 'ltr'}>
-      <View style={styles.layer}>
+      {/* Flattening this view would let a sheet's zIndex raise it above the toasts. */}
+      <View collapsable={false} style={styles.layer}>
         <SheetProvider>
           <ScreenLayer>
             <RootStack />
