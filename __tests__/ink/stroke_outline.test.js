@@ -63,6 +63,19 @@ describe('computeStrokeOutline', () => {
     ).toEqual([[5, 2]]);
   });
 
+  it('has its full width right after a quick press', () => {
+    const outline = computeOutline(
+      [
+        [0, 0, 0],
+        [1.125, 0, 0.5],
+        [20, 0, 0.5],
+      ],
+      4,
+    );
+
+    expect(isInsideOutline(outline, [4, 1.8])).toBe(true);
+  });
+
   it('keeps a right angle sharp', () => {
     const corner = [
       [0, 0],

@@ -6,7 +6,7 @@ const POSITION_STEPS = 8;
 // The largest even number of 5 bits, so that 0, 0.5 and 1 are exact.
 const PRESSURE_STEPS = 30;
 
-// The leading bits of a point's first byte. A small step has none but a 0.
+// The leading bits of a point's first byte. A small step's tag is a single 0 bit.
 const SAME_PRESSURE_TAG = 0b10000000;
 const SAME_POSITION_TAG = 0b11000000;
 const LARGE_STEP_TAG = 0b11100000;

@@ -32,7 +32,7 @@ function getArcStepAngle(strokeWidth) {
   );
 }
 
-// Builds the envelope of a circle that moves along the stroke. The inner side of a tight turn is
+// Builds the envelope of a circle that moves along the stroke. The inner side of a tight curve is
 // traced too, loops included, which gives every covered position a non-zero winding number.
 //
 // Hermes interprets this code. The state is in closure variables, and the code that runs per point
@@ -111,12 +111,17 @@ export function createOutlineBuilder() {
       }
       const turnCosine = inX * outX + inY * outY;
       if (inLength === 0) {
+        // A quick press widens the start, or the slope limit would thin what follows it.
+        if (outSlope === MAX_RADIUS_SLOPE) {
+          tipRadius = radius - outSlope * outLength;
+        }
         addCap(-outX, -outY, -outSlope);
       } else if (turnCosine > MAX_CORNER_COSINE) {
         addCurve(outX, outY, outSlope, outLength, turnCosine);
       } else {
         const outerSide = inX * outY > inY * outX ? LEFT : RIGHT;
         addJoin(outerSide, outX, outY, outSlope, true);
+        // The inner side of a corner is under ink, so it needs no arc.
         addJoin(-outerSide, outX, outY, outSlope, false);
         coveredLength = 0;
       }
@@ -151,35 +156,36 @@ export function createOutlineBuilder() {
 
     const shorterReach = inReach < outReach ? inReach : outReach;
     const sagitta = ((2 * shorterReach + tipRadius * turn) * turn) / 8;
+    const errorRatio = sagitta / FLATTENING_TOLERANCE;
     let stepCount = 1;
-    while (
-      sagitta > stepCount * stepCount * FLATTENING_TOLERANCE &&
-      stepCount < MAX_STEP_COUNT
-    ) {
-      stepCount += 1;
+    while (stepCount * stepCount < errorRatio && stepCount < MAX_STEP_COUNT) {
+      stepCount++;
     }
 
+    // The changes of x, y and radius between the curve's three control points.
+    const inDx = inX * inReach;
+    const inDy = inY * inReach;
+    const inGrowth = inSlope * inReach;
+    const outDx = outX * outReach;
+    const outDy = outY * outReach;
+    const outGrowth = outSlope * outReach;
     // The previous curve may have ended where this one starts.
     const firstStep = coveredLength + inReach === inLength ? 1 : 0;
-    for (let step = firstStep; step < stepCount; step += 1) {
+    for (let step = firstStep; step <= stepCount; step++) {
       // Steps are even in direction, and t is the curve parameter with that tangent.
-      const outWeight = step / (stepCount - step);
-      const t = (outWeight * inReach) / (outWeight * inReach + outReach);
-      const inDistance = (1 - t) * (1 - t) * inReach;
-      const outDistance = t * t * outReach;
-      const tangentX = inX + outWeight * outX;
-      const tangentY = inY + outWeight * outY;
-      const slope = inSlope + outWeight * outSlope;
+      const outWeight = step * inReach;
+      const t = outWeight / (outWeight + (stepCount - step) * outReach);
+      const u = 1 - t;
+      const tangentX = u * inDx + t * outDx;
+      const tangentY = u * inDy + t * outDy;
+      const growth = u * inGrowth + t * outGrowth;
       // Where the radius grows, the envelope touches the circle behind its centre.
       const squaredLength = tangentX * tangentX + tangentY * tangentY;
-      const radius = tipRadius - inSlope * inDistance + outSlope * outDistance;
-      const scale = radius / squaredLength;
-      const behind = scale * slope;
-      const across = scale * sqrt(squaredLength - slope * slope);
-      const baseX =
-        tipX - inX * inDistance + outX * outDistance - behind * tangentX;
-      const baseY =
-        tipY - inY * inDistance + outY * outDistance - behind * tangentY;
+      const scale = (tipRadius - u * inGrowth + t * growth) / squaredLength;
+      const ahead = t - scale * growth;
+      const across = scale * sqrt(squaredLength - growth * growth);
+      const baseX = tipX - u * inDx + ahead * tangentX;
+      const baseY = tipY - u * inDy + ahead * tangentY;
       const leftX = across * tangentY;
       const leftY = -across * tangentX;
       start -= 2;
@@ -189,26 +195,16 @@ export function createOutlineBuilder() {
       buffer[end + 1] = baseY + leftY;
       end += 2;
     }
-
-    // The last step lies on the next segment, which takes a third of the arithmetic.
-    const endRadius = tipRadius + outSlope * outReach;
-    const ahead = outReach - endRadius * outSlope;
-    const across = endRadius * sqrt(1 - outSlope * outSlope);
-    const baseX = tipX + outX * ahead;
-    const baseY = tipY + outY * ahead;
-    const leftX = across * outY;
-    const leftY = -across * outX;
-    start -= 2;
-    buffer[start] = baseX - leftX;
-    buffer[start + 1] = baseY - leftY;
-    buffer[end] = baseX + leftX;
-    buffer[end + 1] = baseY + leftY;
-    end += 2;
     coveredLength = outReach;
   }
 
   // Joins the edges of the two segments at the tip, on side LEFT or RIGHT, with an arc or a line.
   function addJoin(side, outX, outY, outSlope, isRound) {
+    // The unary plus spares Hermes a type check at each use.
+    const x = +tipX;
+    const y = +tipY;
+    const cosine = +stepCosine;
+    const sine = side * stepSine;
     const inAcross = side * sqrt(1 - inSlope * inSlope);
     const outAcross = side * sqrt(1 - outSlope * outSlope);
     // From the tip to the current vertex, and the unit vector to the last one.
@@ -216,23 +212,22 @@ export function createOutlineBuilder() {
     let offsetY = tipRadius * (-inAcross * inX - inSlope * inY);
     const lastX = outAcross * outY - outSlope * outX;
     const lastY = -outAcross * outX - outSlope * outY;
-    const sine = side * stepSine;
-    const minProjection = isRound ? tipRadius * stepCosine : -Infinity;
+    const minProjection = isRound ? tipRadius * cosine : -Infinity;
     const indexStep = 2 * side;
-    let index = side === LEFT ? end : start - 2;
-    buffer[index] = tipX + offsetX;
-    buffer[index + 1] = tipY + offsetY;
+    let index = side === LEFT ? +end : start - 2;
+    buffer[index] = x + offsetX;
+    buffer[index + 1] = y + offsetY;
     while (offsetX * lastX + offsetY * lastY < minProjection) {
-      const rotatedX = offsetX * stepCosine - offsetY * sine;
-      offsetY = offsetX * sine + offsetY * stepCosine;
+      const rotatedX = offsetX * cosine - offsetY * sine;
+      offsetY = offsetX * sine + offsetY * cosine;
       offsetX = rotatedX;
       index += indexStep;
-      buffer[index] = tipX + offsetX;
-      buffer[index + 1] = tipY + offsetY;
+      buffer[index] = x + offsetX;
+      buffer[index + 1] = y + offsetY;
     }
     index += indexStep;
-    buffer[index] = tipX + tipRadius * lastX;
-    buffer[index + 1] = tipY + tipRadius * lastY;
+    buffer[index] = x + tipRadius * lastX;
+    buffer[index + 1] = y + tipRadius * lastY;
     if (side === LEFT) {
       end = index + 2;
     } else {
