@@ -21,6 +21,7 @@ const TABLE_NAMES = [
   'courses',
   'course_videos',
   'deleted_courses',
+  'manifest_records',
 ];
 
 // A device is both the services of an app and the context of the functions in src/backup.
@@ -200,7 +201,7 @@ export async function addCompleteLibrary(device) {
     ),
     createElement('text', {payload: {text: 'مرحبا "x"\n\u2028𝑓 🙂'}}),
     await createImageElement(device, new Uint8Array([1, 2, 3])),
-    createStroke([[5, 5, 0.25]], {
+    createStroke([[5, 5, 0.3]], {
       tool: 'highlighter',
       width: 0.1 + 0.2,
       video_id,

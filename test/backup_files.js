@@ -1,10 +1,15 @@
 import {openCloudDirectory} from '../src/backup/cloud_directory';
 import {listManifestPaths} from '../src/backup/file_format';
-import {readManifest, writeManifest} from '../src/backup/manifest';
+import {
+  loadManifest,
+  openManifest,
+  writeManifest,
+} from '../src/backup/manifest';
 
 async function readCloudManifest(device) {
   const directory = await openCloudDirectory(device, device.installationId);
-  return readManifest(device, directory, listManifestPaths(directory)[0]);
+  const [path] = listManifestPaths(directory);
+  return loadManifest(await openManifest(device, directory, path));
 }
 
 export async function rewriteCloudManifest(device, changes) {

@@ -4,7 +4,8 @@ import {tmpdir} from 'node:os';
 import {strToU8, zipSync} from 'fflate';
 import {exportArchive, importArchive} from '../../src/backup/archive';
 import {buildManifestPath} from '../../src/backup/file_format';
-import {writeManifest} from '../../src/backup/manifest';
+import {compressLines} from '../../src/backup/compressed_lines';
+import {buildManifestPath, computeFileHash} from '../../src/backup/file_format';
 import {
   BLOCK_BYTES,
   encodeTarEnd,
@@ -51,14 +52,14 @@ function prependEntry(path, archiveBytes) {
 }
 
 async function createNewerArchive() {
-  const entries = [];
-  const directory = {
-    writeFile: (path, bytes) => entries.push(encodeTarEntry(path, bytes, 0)),
-  };
-  await writeManifest(source, directory, {format_version: 2, notes: []}, 1);
+  const bytes = await compressLines(source, [
+    '{"format_version":2}',
+    '["audio",{}]',
+  ]);
+  const path = buildManifestPath(1, await computeFileHash(source, bytes));
   return prependEntry(
     'audio/1.bin',
-    concatenateBytes([...entries, encodeTarEnd()]),
+    concatenateBytes([encodeTarEntry(path, bytes, 0), encodeTarEnd()]),
   );
 }
 

@@ -31,6 +31,25 @@ it('keeps lines and characters whole across decompression steps', async () => {
   expect(lines).toEqual(expectedLines);
 });
 
+it('keeps every line wherever a gzip member ends within a step', async () => {
+  // Each added character moves the end of the first member by about 2 bytes, across offset 2,048.
+  for (let characterCount = 955; characterCount < 1000; characterCount++) {
+    const expectedLines = [
+      createLongLine(characterCount).padEnd(70000),
+      'last',
+    ];
+    const lines = [];
+
+    await decompressLines(
+      context,
+      await compressLines(context, expectedLines),
+      line => lines.push(line),
+    );
+
+    expect(lines).toEqual(expectedLines);
+  }
+});
+
 it('yields between the lines of a large file', async () => {
   const bytes = await compressLines(context, [
     createLongLine(),

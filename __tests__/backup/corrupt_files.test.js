@@ -217,6 +217,16 @@ describe('an unusable manifest', () => {
     },
   );
 
+  it('never replaces the previous snapshot', async () => {
+    deviceA.database.runSync('UPDATE notes SET opened_at = -1');
+
+    await expect(backUpToCloud(deviceA)).rejects.toThrow('opened_at');
+
+    expect(listNoteContents(await createRestoredDevice(cloud))).toEqual([
+      'first',
+    ]);
+  });
+
   it('fails its checksum when one bit differs', async () => {
     flipCloudByte(cloud, listCloudPaths(cloud, '/manifests/')[0]);
 

@@ -1,9 +1,11 @@
 import {createFakeCloud} from '../../dev/fakes/cloud_storage';
+import {backUpToCloud} from '../../src/backup/cloud_backup';
 import {
   addCourse,
   addNote,
   addStroke,
   createDevice,
+  createRestoredDevice,
   dumpTables,
   exchangeBackups,
   listNoteContents,
@@ -11,11 +13,12 @@ import {
 } from '../../test/backup_devices';
 import {TEST_VIDEO} from '../../test/repositories';
 
+let cloud;
 let deviceA;
 let deviceB;
 
 beforeEach(async () => {
-  const cloud = createFakeCloud();
+  cloud = createFakeCloud();
   deviceA = await createDevice(cloud);
   deviceB = await createDevice(cloud);
 });
@@ -233,6 +236,27 @@ describe('a lock', () => {
     await exchangeBackups(deviceA, deviceB);
 
     expect([deviceA, deviceB].map(isLocked)).toEqual([true, true]);
+  });
+});
+
+describe('a locked notebook that A purged and that B kept without ever seeing the lock', () => {
+  it('stays locked on a third device', async () => {
+    const {noteId, notebookId} = await addSharedNote();
+    deviceA.repositories.notebooks.setLocked(notebookId, true);
+    await backUpToCloud(deviceA);
+    const deviceC = await createRestoredDevice(cloud);
+    addStroke(deviceC, noteId, 'secret');
+    deviceA.repositories.deletedItems.purgeItems([
+      {kind: 'notebook', id: notebookId},
+    ]);
+    addStroke(deviceB, noteId, 'b');
+    await exchangeBackups(deviceA, deviceB);
+
+    await transferBackup(deviceB, deviceC);
+
+    expect(deviceC.repositories.notebooks.getNotebook(notebookId).locked).toBe(
+      true,
+    );
   });
 });
 

@@ -290,6 +290,19 @@ describe('a note edited on both devices', () => {
     ]);
   });
 
+  it('restores after 12 conflicts, each over the previous copy', async () => {
+    for (let conflictIndex = 0; conflictIndex < 12; conflictIndex++) {
+      editOnBothDevices();
+      await transferBackup(deviceB, deviceA);
+      await transferBackup(deviceA, deviceB);
+      noteId = listVisibleNotes(deviceA).at(-1).id;
+    }
+
+    expect(listVisibleNotes(await createRestoredDevice(cloud))).toHaveLength(
+      13,
+    );
+  });
+
   it('does not bring back a conflict copy that the user purged', async () => {
     editOnBothDevices();
     await transferBackup(deviceB, deviceA);

@@ -60,6 +60,10 @@ const NOTE_ACTIONS = {
   addSiblingNote: ({device, note}) =>
     addNote(device, {notebookId: note.notebook_id}),
   lockNote: ({device, note}) => moveToLockedNotebook(device, note.id),
+  lockNotebook: ({device, note}) =>
+    device.repositories.notebooks.setLocked(note.notebook_id, true),
+  unlockNotebook: ({device, note}) =>
+    device.repositories.notebooks.setLocked(note.notebook_id, false),
   deleteNote: ({device, note}) =>
     device.repositories.deletedItems.markDeleted({kind: 'note', id: note.id}),
   purgeNote: ({device, note}) =>
@@ -110,7 +114,7 @@ const DEVICE_ACTIONS = {
 
 function createStepsArbitrary(actionName, maxLength) {
   return fc.array(
-    fc.record({deviceIndex: fc.nat(2), choice: fc.nat(23), actionName}),
+    fc.record({deviceIndex: fc.nat(2), choice: fc.nat(119), actionName}),
     {maxLength, size: 'max'},
   );
 }
@@ -169,10 +173,19 @@ function listVisibleStrokeIds(device) {
   return listVisibleNotes(device).flatMap(note => note.strokeIds);
 }
 
-// expectedIds are the written strokes, except those in a note that a user deleted.
+function listUnlockedStrokeIds(device) {
+  const {getNotebook} = device.repositories.notebooks;
+  return listVisibleNotes(device)
+    .filter(note => !getNotebook(note.notebook_id).locked)
+    .flatMap(note => note.strokeIds);
+}
+
+// expectedIds are the written strokes, except those in a note that a user deleted. secretIds are
+// those that no user put into an unlocked notebook.
 async function runSteps(steps) {
   const devices = await createSeededDevices();
   const expectedIds = new Set();
+  const secretIds = new Set();
   for (const [index, {deviceIndex, choice, actionName}] of steps.entries()) {
     const device = devices[deviceIndex];
     const notes = listVisibleNotes(device);
@@ -181,10 +194,15 @@ async function runSteps(steps) {
     } else if (notes.length > 0) {
       const strokeId = `stroke-${index}`;
       const note = chooseValue(notes, choice);
+      const unlockedIds = listUnlockedStrokeIds(device);
       NOTE_ACTIONS[actionName]({device, note, strokeId, choice});
       if (actionName === 'write') {
         expectedIds.add(strokeId);
+        secretIds.add(strokeId);
       }
+      listUnlockedStrokeIds(device)
+        .filter(id => !unlockedIds.includes(id))
+        .forEach(id => secretIds.delete(id));
       const remainingIds = listVisibleNotes(device).map(({id}) => id);
       notes
         .filter(({id}) => !remainingIds.includes(id))
@@ -192,7 +210,7 @@ async function runSteps(steps) {
         .forEach(id => expectedIds.delete(id));
     }
   }
-  return {steps, devices, expectedIds: [...expectedIds]};
+  return {devices, expectedIds: [...expectedIds], secretIds};
 }
 
 function assertProperty(stepsArbitrary, numRuns, checkOutcome) {
@@ -217,6 +235,18 @@ describe('three devices that edit, delete, back up and restore in any order', ()
         );
       }
     }));
+
+  it('unlock no stroke that was written under a lock, unless a user moves it out', () => {
+    const stepsArbitrary = ANY_STEPS.map(steps =>
+      steps.filter(step => step.actionName !== 'unlockNotebook'),
+    );
+    return assertProperty(stepsArbitrary, 30, async ({devices, secretIds}) => {
+      await exchangeBackups(...devices);
+
+      const unlockedIds = devices.flatMap(listUnlockedStrokeIds);
+      expect(unlockedIds.filter(id => secretIds.has(id))).toEqual([]);
+    });
+  });
 
   it('end with one library that further restores leave unchanged', () =>
     assertProperty(ANY_STEPS, 40, async ({devices}) => {

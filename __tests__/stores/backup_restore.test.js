@@ -8,7 +8,6 @@ import {
   dumpTables,
   launchDevice,
   listNoteContents,
-  listVisibleNotes,
   waitForBackupTasks,
 } from '../../test/backup_devices';
 import {findNotePath, flipCloudByte} from '../../test/backup_files';

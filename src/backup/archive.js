@@ -1,6 +1,6 @@
 import {AppError} from '../utils/app_error';
 import {listManifestPaths, MAX_FILE_BYTES} from './file_format';
-import {readManifest, writeManifest} from './manifest';
+import {openManifest, writeManifest} from './manifest';
 import {mergeSnapshot} from './merge_snapshot';
 import {writeSnapshotFiles} from './snapshot_writer';
 import {encodeTarEnd, encodeTarEntry, listTarEntries} from './tar';
@@ -111,6 +111,6 @@ export async function importArchive(context, archivePath) {
       `The archive has ${manifestPaths.length} manifests, expected 1`,
     );
   }
-  const manifest = await readManifest(context, directory, manifestPaths[0]);
-  return mergeSnapshot(context, {directory, manifest});
+  const manifestFile = await openManifest(context, directory, manifestPaths[0]);
+  return mergeSnapshot(context, {directory, manifestFile});
 }

@@ -2,7 +2,7 @@ import {comparer} from 'mobx';
 import {findNewestSnapshot, openCloudDirectory} from './cloud_directory';
 import {deleteDamagedFiles} from './damage_markers';
 import {getSequenceNumber, listManifestPaths} from './file_format';
-import {listReferencedPaths, writeManifest} from './manifest';
+import {listReferencedPaths, loadManifest, writeManifest} from './manifest';
 import {writeSnapshotFiles} from './snapshot_writer';
 
 function hasSameContent(manifest, otherManifest) {
@@ -14,6 +14,17 @@ function hasSameContent(manifest, otherManifest) {
 
 function listSnapshotPaths({manifestPath, manifest}) {
   return [manifestPath, ...listReferencedPaths(manifest)];
+}
+
+// Resolves to {manifestPath, manifest}, or to null.
+async function loadNewestSnapshot(context, directory) {
+  const snapshot = await findNewestSnapshot(context, directory);
+  return (
+    snapshot && {
+      manifestPath: snapshot.manifestPath,
+      manifest: await loadManifest(snapshot.manifestFile),
+    }
+  );
 }
 
 async function pruneDirectory(directory, keptPaths) {
@@ -54,7 +65,7 @@ export async function backUpToCloud(context, cachedSnapshot) {
   const previousSnapshot =
     cachedSnapshot?.manifestPath === manifestPaths[0]
       ? cachedSnapshot
-      : await findNewestSnapshot(context, directory);
+      : await loadNewestSnapshot(context, directory);
   const manifest = await writeSnapshotFiles(
     context,
     directory,

@@ -3,7 +3,7 @@ import {
   listManifestPaths,
   MANIFEST_PATH_PATTERN,
 } from './file_format';
-import {readManifest} from './manifest';
+import {openManifest} from './manifest';
 
 // One installation's files, addressed by relative paths. cloudFiles is a listing that includes them.
 function createCloudDirectory(cloudStorage, installationId, cloudFiles) {
@@ -62,8 +62,8 @@ export async function listCloudDirectories({cloudStorage}) {
   );
 }
 
-// Resolves to the snapshot {directory, manifestPath, manifest} of the newest readable manifest that
-// is not in excludedPaths, or to null.
+// Resolves to the snapshot {directory, manifestPath, manifestFile} of the newest readable manifest
+// that is not in excludedPaths, or to null.
 export async function findNewestSnapshot(
   context,
   directory,
@@ -74,8 +74,8 @@ export async function findNewestSnapshot(
   );
   for (const manifestPath of manifestPaths) {
     try {
-      const manifest = await readManifest(context, directory, manifestPath);
-      return {directory, manifestPath, manifest};
+      const manifestFile = await openManifest(context, directory, manifestPath);
+      return {directory, manifestPath, manifestFile};
     } catch (error) {
       if (!isUnreadableFileError(error)) {
         throw error;

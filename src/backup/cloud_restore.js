@@ -8,7 +8,6 @@ import {hasUnseenChange} from './conflict_copies';
 import {markDamagedFiles} from './damage_markers';
 import {listManifestPaths} from './file_format';
 import {filterMissingImages} from './images';
-import {createManifestLibrary, isLiveNote} from './library';
 import {mergeSnapshot} from './merge_snapshot';
 import {coversVector} from './versions';
 
@@ -44,21 +43,35 @@ async function openSnapshot(context, directory) {
   return snapshot;
 }
 
+// Counts the notes that are outside Recently Deleted.
+async function countNotes({repositories}, manifestFile) {
+  const liveNotebookIds = new Set();
+  const counts = {noteCount: 0, unseenNoteCount: 0};
+  await manifestFile.forEachRow((tableName, row) => {
+    if (row.deleted_at) {
+      return;
+    }
+    if (tableName === 'notebooks') {
+      liveNotebookIds.add(row.id);
+    } else if (tableName === 'notes' && liveNotebookIds.has(row.notebook_id)) {
+      counts.noteCount += 1;
+      counts.unseenNoteCount += Number(
+        hasUnseenChange(row, repositories.snapshots),
+      );
+    }
+  });
+  return counts;
+}
+
 async function describeBackup(context, directory) {
   const {installationId} = directory;
   try {
-    const {manifest} = await openSnapshot(context, directory);
-    const library = createManifestLibrary(manifest);
-    const liveNotes = manifest.notes.filter(note => isLiveNote(library, note));
-    const {snapshots} = context.repositories;
+    const {manifestFile} = await openSnapshot(context, directory);
     return {
       installationId,
-      deviceName: manifest.device_name,
-      createdAt: manifest.created_at,
-      noteCount: liveNotes.length,
-      unseenNoteCount: liveNotes.filter(note =>
-        hasUnseenChange(note, snapshots),
-      ).length,
+      deviceName: manifestFile.header.device_name,
+      createdAt: manifestFile.header.created_at,
+      ...(await countNotes(context, manifestFile)),
     };
   } catch (error) {
     if (!isRefusal(error)) {

@@ -6,7 +6,8 @@ export function getFieldVector(row, field) {
   return row.field_vectors[field] ?? {};
 }
 
-// The value breaks a tie between conflict copies that two devices made independently.
+// The value breaks a tie, such as between conflict copies that two devices made independently. It
+// also lets a lock that a merge kept win over the unlock whose vector it took.
 function getFieldSortKey(row, field) {
   return getVectorSortKey(getFieldVector(row, field)) + row[field];
 }

@@ -14,8 +14,8 @@ export const MANIFEST_PATH_PATTERN = /^manifests\/\d{10}-[0-9a-f]{64}\.bin$/;
 export const NOTE_PATH_PATTERN = /^notes\/[0-9a-f]{64}\.bin$/;
 export const IMAGE_PATH_PATTERN = /^images\/[0-9a-f]{64}\.(jpg|png)$/;
 
-// Ids become parts of local file names.
-export const ID_SCHEMA = z.string().regex(/^[\w-]{1,200}$/);
+// Ids become parts of local file names. Each conflict over a conflict copy makes its id longer.
+export const ID_SCHEMA = z.string().regex(/^[\w-]+$/);
 
 export function buildManifestPath(sequenceNumber, hash) {
   return `manifests/${String(sequenceNumber).padStart(SEQUENCE_DIGITS, '0')}-${hash}.bin`;

@@ -39,11 +39,13 @@ export async function restoreImages(context, directory, paths) {
   }
 }
 
-// Copies the snapshot's images that local notes show but the device lacks, as after a restore that
+// Copies the images among paths that local notes show but the device lacks, as after a restore that
 // could not read them. Resolves to the paths that are still missing.
-export async function repairImages(context, {directory, manifest}) {
-  const paths = new Set(manifest.notes.flatMap(note => note.file.image_paths));
-  const missingPaths = await filterMissingImages(context, [...paths]);
+export async function repairImages(context, directory, paths) {
+  const missingPaths = await filterMissingImages(context, paths);
+  if (missingPaths.length === 0) {
+    return [];
+  }
   const neededPaths = filterReferencedImages(context, missingPaths);
   await restoreImages(context, directory, neededPaths);
   return filterMissingImages(context, neededPaths);

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {AppError} from '../utils/app_error';
-import {compressLines, decompressLines} from './compressed_lines';
+import {compressLines, decompressLines, parseLine} from './compressed_lines';
 import {
   buildManifestPath,
   computeFileHash,
@@ -79,26 +79,23 @@ const COURSE = z.object({
   video_ids: z.array(z.string()),
 });
 
-function hasValidReferences({notebooks, notes, videos, courses}) {
-  const notebookIds = new Set(notebooks.map(notebook => notebook.id));
-  const videoIds = new Set(videos.map(video => video.provider_video_id));
-  return (
-    notes.every(note => notebookIds.has(note.notebook_id)) &&
-    courses.every(course => course.video_ids.every(id => videoIds.has(id)))
-  );
-}
+// In the order of the file, where a row follows the rows that it refers to.
+const ROW_SCHEMAS = {
+  tombstones: TOMBSTONE,
+  folders: FOLDER,
+  notebooks: NOTEBOOK,
+  notes: NOTE,
+  videos: VIDEO,
+  deleted_courses: z.object({id: z.string(), imported_at: TIME}),
+  courses: COURSE,
+};
+const TABLE_NAMES = Object.keys(ROW_SCHEMAS);
 
 const HEADER = z.object({
   format_version: z.literal(FORMAT_VERSION),
   created_at: TIME,
   device_name: z.string().nullable(),
   settings: z.record(z.string(), z.record(z.string(), z.unknown())),
-  folders: z.array(FOLDER),
-  notebooks: z.array(NOTEBOOK),
-  tombstones: z.array(TOMBSTONE),
-  videos: z.array(VIDEO),
-  courses: z.array(COURSE),
-  deleted_courses: z.array(z.object({id: z.string(), imported_at: TIME})),
   image_sizes: z.record(z.string().regex(IMAGE_PATH_PATTERN), z.int()),
 });
 
@@ -112,27 +109,86 @@ function parseHeader(header) {
   return HEADER.parse(header);
 }
 
-export async function readManifest(context, directory, path) {
-  const bytes = await readVerifiedFile(context, directory, path);
-  let manifest = null;
-  await decompressLines(context, bytes, line => {
-    if (manifest) {
-      manifest.notes.push(NOTE.parse(JSON.parse(line)));
-    } else {
-      manifest = {...parseHeader(JSON.parse(line)), notes: []};
-    }
-  });
-  if (!manifest || !hasValidReferences(manifest)) {
-    throw new AppError('backup_damaged', `${path} lacks a required record`);
-  }
-  return manifest;
+function parseRow([tableName, row]) {
+  return [tableName, ROW_SCHEMAS[tableName].parse(row)];
 }
 
-// Each note has its own line, so that neither a step nor a string grows with the number of notes.
-function* generateLines({notes, ...header}) {
-  yield JSON.stringify(header);
-  for (const note of notes) {
-    yield JSON.stringify(note);
+// Calls handleRow(tableName, row) for each row. Resolves to the header, if there is one.
+async function parseManifest(context, bytes, handleRow) {
+  let header;
+  await decompressLines(context, bytes, line => {
+    if (header) {
+      handleRow(...parseLine(line, parseRow));
+    } else {
+      header = parseLine(line, parseHeader);
+    }
+  });
+  return header;
+}
+
+// Returns a handleRow that throws for a reference to a row that it has not been given.
+function createReferenceCheck(path) {
+  const notebookIds = new Set();
+  const videoIds = new Set();
+  function assertKnownId(ids, id) {
+    if (!ids.has(id)) {
+      throw new AppError('backup_damaged', `${path} lacks the row ${id}`);
+    }
+  }
+  return function checkReferences(tableName, row) {
+    if (tableName === 'notebooks') {
+      notebookIds.add(row.id);
+    } else if (tableName === 'notes') {
+      assertKnownId(notebookIds, row.notebook_id);
+    } else if (tableName === 'videos') {
+      videoIds.add(row.provider_video_id);
+    } else if (tableName === 'courses') {
+      row.video_ids.forEach(id => assertKnownId(videoIds, id));
+    }
+  };
+}
+
+// Validates the whole file, and resolves to {header, forEachRow(handleRow)}. The rows stay compressed,
+// and each call of forEachRow parses them again.
+export async function openManifest(context, directory, path) {
+  const bytes = await readVerifiedFile(context, directory, path);
+  const forEachRow = handleRow => parseManifest(context, bytes, handleRow);
+  const header = await forEachRow(createReferenceCheck(path));
+  if (!header) {
+    throw new AppError('backup_damaged', `${path} has no header`);
+  }
+  return {header, forEachRow};
+}
+
+// Resolves to the manifest as writeManifest takes it: the header, and an array for each table.
+export async function loadManifest({header, forEachRow}) {
+  const tables = Object.fromEntries(TABLE_NAMES.map(name => [name, []]));
+  await forEachRow((tableName, row) => tables[tableName].push(row));
+  return {...header, ...tables};
+}
+
+// Rejects if a restore would refuse manifest for one of its values, so that it replaces no usable one.
+export async function assertValidValues({yieldControl}, manifest) {
+  HEADER.parse(manifest);
+  for (const tableName of TABLE_NAMES) {
+    for (const row of manifest[tableName]) {
+      await yieldControl();
+      parseRow([tableName, row]);
+    }
+  }
+}
+
+// Each row has its own line, so that neither a step nor a string grows with the library.
+function* generateLines(manifest) {
+  const headerEntries = Object.keys(HEADER.shape).map(key => [
+    key,
+    manifest[key],
+  ]);
+  yield JSON.stringify(Object.fromEntries(headerEntries));
+  for (const tableName of TABLE_NAMES) {
+    for (const row of manifest[tableName]) {
+      yield JSON.stringify([tableName, row]);
+    }
   }
 }
 

@@ -1,7 +1,7 @@
 import {comparer} from 'mobx';
 import {hasUnseenChange} from './conflict_copies';
 import {editRecord, mergeFields} from './fields';
-import {isLiveNote, listRecords} from './library';
+import {isLiveNote} from './library';
 import {addSurvivalCounts} from './notebook_survival';
 import {
   coversVector,
@@ -35,18 +35,18 @@ function mergeRecords(local, remote) {
   );
   return {
     ...mergeFields(winner, loser),
-    ...(loser.locked === 1 && {locked: 1}),
+    ...((local.locked === 1 || remote.locked === 1) && {locked: 1}),
     version_vector: joinVectors(local.version_vector, remote.version_vector),
   };
 }
 
 // For a note of the snapshot that survives although its notebook is a local tombstone.
-export function reviveNotebookIfPurged(context, snapshot, notebookId) {
-  const {snapshots} = context.repositories;
+export function reviveNotebookIfPurged(context, notebookId) {
+  const {snapshots, manifestRecords} = context.repositories;
   const local = snapshots.getRecord('notebooks', notebookId);
   if (isTombstone(local)) {
     const notebook = {
-      ...snapshot.library.getRecord('notebooks', notebookId),
+      ...manifestRecords.getRecord('notebooks', notebookId),
       version_vector: local.version_vector,
     };
     snapshots.saveRecord('notebooks', editRecord(context, notebook, {}));
@@ -81,16 +81,17 @@ function hasEditedNote(localLibrary, remoteLibrary, notebookId) {
 }
 
 // Returns [{tableName, local, remote, merged}] for the snapshot's containers.
-function planChanges(context, {manifest, library}) {
-  const {snapshots} = context.repositories;
+function planChanges(context) {
+  const {snapshots, manifestRecords} = context.repositories;
   return ['folders', 'notebooks'].flatMap(tableName =>
-    listRecords(manifest, tableName).map(remote => {
-      const local = snapshots.getRecord(tableName, remote.id);
+    manifestRecords.listIds(tableName).map(id => {
+      const local = snapshots.getRecord(tableName, id);
+      const remote = manifestRecords.getRecord(tableName, id);
       let merged = mergeRecords(local, remote);
       // An edit to a note wins over the concurrent deletion of its notebook.
       if (
         getDeletionLevel(merged) > 0 &&
-        hasEditedNote(snapshots, library, merged.id)
+        hasEditedNote(snapshots, manifestRecords, id)
       ) {
         const notebook = [merged, local, remote].find(
           record => !isTombstone(record),
@@ -174,27 +175,25 @@ function isDeletion({local, merged}) {
 }
 
 // Runs before the notes merge, so that each finds its notebook, already locked if it is to be.
-export function mergeContainerUpdates(context, snapshot) {
-  const {snapshots, runInTransaction} = context.repositories;
-  const updates = planChanges(context, snapshot).filter(
-    change => !isDeletion(change),
-  );
+export function mergeContainerUpdates(context) {
+  const {snapshots, manifestRecords, runInTransaction} = context.repositories;
+  const updates = planChanges(context).filter(change => !isDeletion(change));
   runInTransaction(() => {
     applyChanges(context, updates);
     updates
-      .flatMap(update => addSurvivalCounts(snapshots, snapshot.library, update))
+      .flatMap(update => addSurvivalCounts(snapshots, manifestRecords, update))
       .forEach(note => snapshots.saveRecord('notes', note));
   });
 }
 
 // Runs after the notes merge, which moves them out of deleted notebooks. A notebook stays while it
 // holds a note for which isProtected(noteId) is true, and is purged only once it is empty.
-export function mergeContainerDeletions(context, snapshot, isProtected) {
+export function mergeContainerDeletions(context, isProtected) {
   const {snapshots} = context.repositories;
   const isAllowed = ({merged}) =>
     !snapshots
       .listNoteIds(merged.id)
       .some(noteId => isTombstone(merged) || isProtected(noteId));
-  const changes = planChanges(context, snapshot);
+  const changes = planChanges(context);
   applyChanges(context, changes.filter(isDeletion).filter(isAllowed));
 }

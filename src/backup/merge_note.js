@@ -40,7 +40,7 @@ function getOutcome(plan) {
 }
 
 // Resolves to the result of writeDetachedPages.
-async function downloadPages(context, {directory}, {file}) {
+async function downloadPages(context, directory, {file}) {
   const pages = await readNoteFile(context, directory, file.path);
   await restoreImages(context, directory, file.image_paths);
   return writeDetachedPages(context, pages);
@@ -48,14 +48,14 @@ async function downloadPages(context, {directory}, {file}) {
 
 // pageIds maps the id that each page has in record's library to its id in the local database.
 // Without it, the note keeps its pages.
-function saveVersion(context, snapshot, {file, ...record}, pageIds) {
+function saveVersion(context, {file, ...record}, pageIds) {
   const {snapshots} = context.repositories;
   if (isTombstone(record)) {
     snapshots.setNotePages(record.id, []);
     snapshots.saveTombstone(record);
     return;
   }
-  reviveNotebookIfPurged(context, snapshot, record.notebook_id);
+  reviveNotebookIfPurged(context, record.notebook_id);
   if (pageIds) {
     const last_page_id = pageIds.get(record.last_page_id) ?? null;
     snapshots.saveRecord('notes', {...record, last_page_id});
@@ -65,24 +65,19 @@ function saveVersion(context, snapshot, {file, ...record}, pageIds) {
   }
 }
 
-function applyPlan(context, snapshot, plan, remotePageIds) {
+function applyPlan(context, plan, remotePageIds) {
   const {local, winner, record, copy, needsLiveNotebook} = plan;
   if (winner === local) {
-    saveVersion(context, snapshot, record);
+    saveVersion(context, record);
     if (copy) {
-      saveVersion(context, snapshot, copy, remotePageIds);
+      saveVersion(context, copy, remotePageIds);
     }
   } else {
     if (copy) {
       const localPages = context.repositories.pages.listPageSummaries(local.id);
-      saveVersion(
-        context,
-        snapshot,
-        copy,
-        new Map(localPages.map(({id}) => [id, id])),
-      );
+      saveVersion(context, copy, new Map(localPages.map(({id}) => [id, id])));
     }
-    saveVersion(context, snapshot, record, remotePageIds);
+    saveVersion(context, record, remotePageIds);
   }
   if (needsLiveNotebook) {
     reviveNotebookIfDeleted(context, record.notebook_id);
@@ -92,25 +87,25 @@ function applyPlan(context, snapshot, plan, remotePageIds) {
 // Merges remote, a note or a tombstone of the snapshot. Resolves to 'unchanged', 'updated',
 // 'conflict' (both versions were kept) or 'protected' (isProtected() forbade a change to the local
 // note). It can leave detached pages.
-export async function mergeNote(context, snapshot, remote, isProtected) {
+export async function mergeNote(context, directory, remote, isProtected) {
   const {snapshots, runInTransaction} = context.repositories;
   if (isCopySuperseded(remote, snapshots)) {
     return 'unchanged';
   }
-  let plan = planNoteMerge(context, snapshot, remote);
+  let plan = planNoteMerge(context, remote);
   let remotePageIds;
   if (needsRemotePages(plan)) {
-    remotePageIds = await downloadPages(context, snapshot, remote);
+    remotePageIds = await downloadPages(context, directory, remote);
     await context.yieldControl();
     // The user may have changed the note meanwhile. Nothing from here on is asynchronous, so no edit
     // can come between this plan and its transaction.
-    plan = planNoteMerge(context, snapshot, remote);
+    plan = planNoteMerge(context, remote);
   }
   if (replacesOrMovesLocalNote(plan) && isProtected()) {
     return 'protected';
   }
   if (plan.copy || !comparer.structural(plan.record, plan.local)) {
-    runInTransaction(() => applyPlan(context, snapshot, plan, remotePageIds));
+    runInTransaction(() => applyPlan(context, plan, remotePageIds));
   }
   return getOutcome(plan);
 }

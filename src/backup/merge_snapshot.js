@@ -8,15 +8,13 @@ import {
 } from './conflict_copies';
 import {isUnreadableFileError} from './file_format';
 import {repairImages} from './images';
-import {createManifestLibrary, isLiveNote, listRecords} from './library';
+import {isLiveNote} from './library';
 import {
   mergeContainerDeletions,
   mergeContainerUpdates,
 } from './merge_containers';
 import {mergeNote} from './merge_note';
 import {deleteDetachedPages} from './stored_pages';
-
-const VIDEOS_PER_STEP = 25;
 
 // A note and its conflict copies share this id.
 function getOriginalId(noteId) {
@@ -29,10 +27,10 @@ function hasSkippedVersion(skippedNotes, noteId) {
   );
 }
 
-async function mergeNoteIfReadable(context, snapshot, remote, isProtected) {
+async function mergeNoteIfReadable(context, directory, remote, isProtected) {
   const {snapshots} = context.repositories;
   try {
-    return await mergeNote(context, snapshot, remote, isProtected);
+    return await mergeNote(context, directory, remote, isProtected);
   } catch (error) {
     if (!isUnreadableFileError(error)) {
       throw error;
@@ -46,21 +44,21 @@ async function mergeNoteIfReadable(context, snapshot, remote, isProtected) {
   }
 }
 
-async function mergeNotes(context, snapshot) {
-  const {snapshots} = context.repositories;
+async function mergeNotes(context, directory) {
+  const {snapshots, manifestRecords} = context.repositories;
   const result = {updatedNoteIds: [], conflictNoteIds: [], skippedNotes: []};
   // Conflict copies, whose ids are longer, go first: one may preserve the local version that its
   // source then replaces.
-  const records = listRecords(snapshot.manifest, 'notes').sort(
-    (first, second) => second.id.length - first.id.length,
-  );
-  for (const [index, remote] of records.entries()) {
-    const {id} = remote;
-    context.onProgress(index / records.length);
+  const ids = manifestRecords
+    .listIds('notes')
+    .sort((first, second) => second.length - first.length);
+  for (const [index, id] of ids.entries()) {
+    context.onProgress(index / ids.length);
     await context.yieldControl();
+    const remote = manifestRecords.getRecord('notes', id);
     const outcome = await mergeNoteIfReadable(
       context,
-      snapshot,
+      directory,
       remote,
       () =>
         context.isNoteInUse(id) || hasSkippedVersion(result.skippedNotes, id),
@@ -88,12 +86,13 @@ async function mergeNotes(context, snapshot) {
 }
 
 // Without this, a note that one device keeps editing would leave another copy at every restore.
-function deleteObsoleteCopies(context, {library}, isProtected) {
-  const {snapshots, runInTransaction} = context.repositories;
+function deleteObsoleteCopies(context, isProtected) {
+  const {snapshots, manifestRecords, runInTransaction} = context.repositories;
   for (const id of snapshots.listNoteIdsContaining(COPY_ID_INFIX)) {
     const copy = snapshots.getRecord('notes', id);
     const isObsolete =
-      isCopyRedundant(copy, snapshots) || isCopySuperseded(copy, library);
+      isCopyRedundant(copy, snapshots) ||
+      isCopySuperseded(copy, manifestRecords);
     if (isObsolete && !isProtected(id)) {
       runInTransaction(() => {
         snapshots.setNotePages(id, []);
@@ -120,66 +119,67 @@ function lockCopiesOfLockedNotes({repositories}, isProtected) {
   }
 }
 
-async function mergeCourses(
-  {repositories, yieldControl},
-  {videos, deleted_courses, courses},
-) {
-  const {snapshots} = repositories;
-  for (let start = 0; start < videos.length; start += VIDEOS_PER_STEP) {
-    await yieldControl();
-    snapshots.mergeVideos(videos.slice(start, start + VIDEOS_PER_STEP));
-  }
-  for (const deletedCourse of deleted_courses) {
-    await yieldControl();
-    snapshots.mergeDeletedCourse(deletedCourse);
-  }
-  for (const course of courses) {
-    await yieldControl();
-    snapshots.mergeCourse(course);
-  }
-}
-
-function listNotesWithMissingImages(manifest, missingPaths) {
-  return manifest.notes.flatMap(note => {
-    const paths = note.file.image_paths.filter(path =>
-      missingPaths.includes(path),
+// Resolves to the entries of skippedNotes for the notes that still lack an image.
+async function repairNoteImages(context, directory) {
+  const {manifestRecords} = context.repositories;
+  const skippedNotes = [];
+  for (const id of manifestRecords.listIds('notes')) {
+    await context.yieldControl();
+    const note = manifestRecords.getRecord('notes', id);
+    const paths = await repairImages(
+      context,
+      directory,
+      note.file?.image_paths ?? [],
     );
-    return paths.length > 0 ? [{note, reason: 'image_unreadable', paths}] : [];
-  });
+    if (paths.length > 0) {
+      skippedNotes.push({note, reason: 'image_unreadable', paths});
+    }
+  }
+  return skippedNotes;
 }
 
-// Merges snapshot, {directory, manifest}, into the local library. Each step is a transaction that
-// leaves a valid library, so an interrupted merge loses nothing and can run again. Resolves to
-// {updatedNoteIds, conflictNoteIds, skippedNotes: [{note, reason, paths}], settings, createdAt},
-// where paths lists the note's unreadable files, if any.
-export async function mergeSnapshot(context, {directory, manifest}) {
-  const snapshot = {
-    directory,
-    manifest,
-    library: createManifestLibrary(manifest),
-  };
-
+async function mergeManifestRecords(context, directory) {
   await context.yieldControl();
-  mergeContainerUpdates(context, snapshot);
-  await mergeCourses(context, manifest);
-  const result = await mergeNotes(context, snapshot);
+  mergeContainerUpdates(context);
+  const result = await mergeNotes(context, directory);
 
   await context.yieldControl();
   const isProtected = noteId =>
     context.isNoteInUse(noteId) ||
     hasSkippedVersion(result.skippedNotes, noteId);
-  deleteObsoleteCopies(context, snapshot, isProtected);
-  mergeContainerDeletions(context, snapshot, isProtected);
+  deleteObsoleteCopies(context, isProtected);
+  mergeContainerDeletions(context, isProtected);
   lockCopiesOfLockedNotes(context, isProtected);
-  await deleteDetachedPages(context);
 
-  const missingPaths = await repairImages(context, snapshot);
-  result.skippedNotes.push(
-    ...listNotesWithMissingImages(manifest, missingPaths),
-  );
-  return {
-    ...result,
-    settings: manifest.settings,
-    createdAt: manifest.created_at,
-  };
+  result.skippedNotes.push(...(await repairNoteImages(context, directory)));
+  return result;
+}
+
+// Deletes what a merge keeps in the database while it runs.
+export async function deleteTemporaryRows(context) {
+  await deleteDetachedPages(context);
+  context.repositories.manifestRecords.deleteRecords();
+}
+
+// Merges snapshot, {directory, manifestFile}, into the local library. Each step is a transaction that
+// leaves a valid library, so an interrupted merge loses nothing and can run again. Resolves to
+// {updatedNoteIds, conflictNoteIds, skippedNotes: [{note, reason, paths}], settings, createdAt},
+// where paths lists the note's unreadable files, if any.
+export async function mergeSnapshot(context, {directory, manifestFile}) {
+  const {snapshots, manifestRecords} = context.repositories;
+  const {settings, created_at} = manifestFile.header;
+  await deleteTemporaryRows(context);
+  try {
+    await manifestFile.forEachRow((tableName, row) => {
+      if ('version_vector' in row) {
+        manifestRecords.saveRecord(row.table_name ?? tableName, row);
+      } else {
+        snapshots.mergeCourseRow(tableName, row);
+      }
+    });
+    const result = await mergeManifestRecords(context, directory);
+    return {...result, settings, createdAt: created_at};
+  } finally {
+    await deleteTemporaryRows(context);
+  }
 }

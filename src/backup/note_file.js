@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {AppError} from '../utils/app_error';
-import {compressLines, decompressLines} from './compressed_lines';
+import {compressLines, decompressLines, parseLine} from './compressed_lines';
 import {computeFileHash, ID_SCHEMA, readVerifiedFile} from './file_format';
 
 // A note file is the size of its page list, the page list as compressed JSON Lines, and the index
@@ -86,7 +86,7 @@ export async function readNoteFile(context, directory, path) {
   );
   const pages = [];
   await decompressLines(context, readBytes(pageListSize), line => {
-    const page = PAGE_SCHEMA.parse(JSON.parse(line));
+    const page = parseLine(line, PAGE_SCHEMA.parse);
     for (const batch of page.stroke_batches) {
       batch.index = readBytes(batch.index_size);
       batch.points = readBytes(batch.points_size);

@@ -51,22 +51,22 @@ function needsCopy({repositories: {snapshots}}, {loser, isConflict}) {
 }
 
 // The snapshot still has the lock of a notebook that is a local tombstone.
-function isInLockedNotebook({repositories}, {library}, {notebook_id}) {
+function isInLockedNotebook({repositories}, {notebook_id}) {
   const notebook =
     repositories.notebooks.getNotebook(notebook_id) ??
-    library.getRecord('notebooks', notebook_id);
+    repositories.manifestRecords.getRecord('notebooks', notebook_id);
   return Boolean(notebook.locked);
 }
 
 // Of two versions of a note in different notebooks, mergeFields chose the notebook of `chosen`.
 // Returns the id of a notebook if the merge has to move the note there, as a change of its own.
-function findForcedNotebookId(context, snapshot, chosen, other) {
+function findForcedNotebookId(context, chosen, other) {
   const moveVector = getFieldVector(chosen, 'notebook_id');
   const otherMoveVector = getFieldVector(other, 'notebook_id');
   // A move out of a locked notebook reveals only what the user saw there.
   const isUnseenUnlock =
-    isInLockedNotebook(context, snapshot, other) &&
-    !isInLockedNotebook(context, snapshot, chosen) &&
+    isInLockedNotebook(context, other) &&
+    !isInLockedNotebook(context, chosen) &&
     !coversVector(
       moveVector,
       joinVectors(other.content_vector, otherMoveVector),
@@ -82,14 +82,13 @@ function findForcedNotebookId(context, snapshot, chosen, other) {
 }
 
 // For two versions in different notebooks. Returns {record, needsLiveNotebook}.
-function planMove(context, snapshot, {local, remote, record}) {
-  const {snapshots} = context.repositories;
-  const {library} = snapshot;
+function planMove(context, {local, remote, record}) {
+  const {snapshots, manifestRecords} = context.repositories;
   const isLocalChosen = record.notebook_id === local.notebook_id;
   const [chosen, other] = isLocalChosen ? [local, remote] : [remote, local];
-  const notebook_id = findForcedNotebookId(context, snapshot, chosen, other);
+  const notebook_id = findForcedNotebookId(context, chosen, other);
   const isLocalLive = isLiveNote(snapshots, local);
-  const isRemoteLive = isLiveNote(library, remote);
+  const isRemoteLive = isLiveNote(manifestRecords, remote);
   return notebook_id
     ? {
         record: editRecord(context, record, {notebook_id}),
@@ -98,7 +97,7 @@ function planMove(context, snapshot, {local, remote, record}) {
     : {
         record,
         needsLiveNotebook:
-          (isLocalLive && hasUnseenChange(local, library)) ||
+          (isLocalLive && hasUnseenChange(local, manifestRecords)) ||
           (isRemoteLive && hasUnseenChange(remote, snapshots)),
       };
 }
@@ -109,7 +108,7 @@ function planMove(context, snapshot, {local, remote, record}) {
 // - record: the merged note or tombstone
 // - copy: the conflict copy to make of the other side's content, if any
 // - needsLiveNotebook: whether the notebook of record has to be outside Recently Deleted
-export function planNoteMerge(context, snapshot, remote) {
+export function planNoteMerge(context, remote) {
   const local = context.repositories.snapshots.getRecord('notes', remote.id);
   if (!local) {
     return {winner: remote, record: remote};
@@ -129,7 +128,7 @@ export function planNoteMerge(context, snapshot, remote) {
     return plan;
   }
   if (!isTombstone(winner) && winner.notebook_id !== loser.notebook_id) {
-    Object.assign(plan, planMove(context, snapshot, {...plan, remote}));
+    Object.assign(plan, planMove(context, {...plan, remote}));
   }
   if (needsCopy(context, comparison)) {
     const {notebook_id} = isConflict ? plan.record : loser;

@@ -1,5 +1,6 @@
 import {FORMAT_VERSION, IMAGE_PATH_PATTERN} from './file_format';
 import {getLocalImagePath} from './images';
+import {assertValidValues} from './manifest';
 import {encodeNoteFile} from './note_file';
 import {readStoredNote} from './stored_pages';
 import {areVectorsEqual, isTombstone} from './versions';
@@ -22,7 +23,8 @@ async function writeNote(context, directory, noteId) {
   const {path, bytes, imagePaths} = await encodeNoteFile(context, pages);
   await writeFileIfAbsent(directory, path, bytes);
   const image_paths = imagePaths.filter(name => IMAGE_PATH_PATTERN.test(name));
-  return {...note, file: {path, size: bytes.length, image_paths}};
+  note.file = {path, size: bytes.length, image_paths};
+  return note;
 }
 
 function isEntryCurrent(entry, note, directory) {
@@ -103,7 +105,7 @@ export async function writeSnapshotFiles(context, directory, previousManifest) {
     previousManifest?.image_sizes ?? {},
   );
   await context.yieldControl();
-  return {
+  const manifest = {
     format_version: FORMAT_VERSION,
     created_at: clock.getWallTimeMs(),
     device_name: deviceName,
@@ -112,4 +114,6 @@ export async function writeSnapshotFiles(context, directory, previousManifest) {
     ...repositories.snapshots.readCourseData(),
     image_sizes,
   };
+  await assertValidValues(context, manifest);
+  return manifest;
 }

@@ -2,6 +2,7 @@ import {createCourseRepository} from './repositories/courses';
 import {createDeletedItemRepository} from './repositories/deleted_items';
 import {createFolderRepository} from './repositories/folders';
 import {createItemRepository} from './repositories/items';
+import {createManifestRecordRepository} from './repositories/manifest_records';
 import {createNotebookRepository} from './repositories/notebooks';
 import {createNoteRepository} from './repositories/notes';
 import {createPageRepository} from './repositories/pages';
@@ -35,6 +36,7 @@ export function createRepositories({database, clock, crypto}, installationId) {
     progress: createProgressRepository(context),
     timestamps: createTimestampRepository(context),
     snapshots: createSnapshotRepository(context),
+    manifestRecords: createManifestRecordRepository(context),
     runInTransaction: task => runInTransaction(context.database, task),
   };
 }

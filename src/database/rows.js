@@ -22,6 +22,10 @@ export function upsertRow(database, tableName, row) {
   );
 }
 
+export function selectIds(database, sql, params) {
+  return database.getAllSync(sql, params).map(row => row.id);
+}
+
 export function parseElementRow(row) {
   return {...row, payload: JSON.parse(row.payload)};
 }

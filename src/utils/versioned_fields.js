@@ -6,6 +6,7 @@ const VERSIONED_FIELDS = [
   'title',
   'cover_color',
   'folder_id',
+  'locked',
   'notebook_id',
   'video_id',
 ];

@@ -134,6 +134,16 @@ CREATE TABLE pending_imports (
   created_at INTEGER NOT NULL
 );
 
+-- Empty except during a restore. record is the JSON of a row or a tombstone of table_name.
+CREATE TABLE manifest_records (
+  table_name TEXT NOT NULL,
+  id TEXT NOT NULL,
+  notebook_id TEXT,
+  record TEXT NOT NULL,
+  PRIMARY KEY (table_name, id)
+);
+CREATE INDEX manifest_records_by_notebook ON manifest_records (notebook_id);
+
 -- Keeps a restore from bringing a deleted course back. Importing it again gives a new imported_at.
 CREATE TABLE deleted_courses (
   id TEXT NOT NULL,

@@ -1,5 +1,5 @@
 import {insertRow, upsertRow} from '../rows';
-import {runInTransaction} from '../transactions';
+import {runInUnsyncedTransaction} from '../transactions';
 import {createCourseRepository} from './courses';
 
 export function createSnapshotCourseRepository(context) {
@@ -77,11 +77,14 @@ export function createSnapshotCourseRepository(context) {
       };
     },
 
-    mergeVideos: videos =>
-      runInTransaction(database, () => videos.forEach(mergeVideo)),
-    mergeDeletedCourse: row =>
-      runInTransaction(database, () => mergeDeletedCourse(row)),
-    mergeCourse: course =>
-      runInTransaction(database, () => mergeCourse(course)),
+    // tableName is a key of readCourseData's result.
+    mergeCourseRow(tableName, row) {
+      const mergeRow = {
+        videos: mergeVideo,
+        deleted_courses: mergeDeletedCourse,
+        courses: mergeCourse,
+      }[tableName];
+      runInUnsyncedTransaction(database, () => mergeRow(row));
+    },
   };
 }

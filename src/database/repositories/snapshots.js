@@ -1,4 +1,4 @@
-import {upsertRow} from '../rows';
+import {selectIds, upsertRow} from '../rows';
 import {createSnapshotCourseRepository} from './snapshot_courses';
 import {createSnapshotPageRepository} from './snapshot_pages';
 
@@ -21,10 +21,6 @@ export function createSnapshotRepository(context) {
     return database
       .getAllSync(sql, params)
       .map(row => convertVectors(row, JSON.parse));
-  }
-
-  function selectIds(sql, ...params) {
-    return database.getAllSync(sql, params).map(row => row.id);
   }
 
   function saveRecord(tableName, record) {
@@ -83,16 +79,16 @@ export function createSnapshotRepository(context) {
 
     // Includes Recently Deleted.
     listNoteIds(notebookId) {
-      return selectIds(
-        'SELECT id FROM notes WHERE notebook_id = ?',
+      return selectIds(database, 'SELECT id FROM notes WHERE notebook_id = ?', [
         notebookId,
-      );
+      ]);
     },
 
     listNoteIdsContaining(text) {
       return selectIds(
+        database,
         'SELECT id FROM notes WHERE instr(id, ?) ORDER BY id',
-        text,
+        [text],
       );
     },
 
