@@ -23,7 +23,7 @@ function NoteViewport({editor, renderPageOverlay}) {
       testID="page-viewport"
       style={styles.viewport}
       onLayout={handleLayout}>
-      <LeftToRight style={StyleSheet.absoluteFill}>
+      <LeftToRight collapsable={false} style={StyleSheet.absoluteFill}>
         <AccessiblePages editor={editor} camera={camera}>
           <PageCanvas camera={camera} painter={painter} />
         </AccessiblePages>
