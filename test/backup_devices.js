@@ -1,4 +1,7 @@
-import {createFakeCloudStorage} from '../dev/fakes/cloud_storage';
+import {
+  createFakeCloud,
+  createFakeCloudStorage,
+} from '../dev/fakes/cloud_storage';
 import {createFakeDatabase} from '../dev/fakes/database';
 import {backUpToCloud} from '../src/backup/cloud_backup';
 import {restoreFromCloud} from '../src/backup/cloud_restore';
@@ -51,6 +54,14 @@ export async function createRestoredDevice(cloud) {
   const device = await createDevice(cloud);
   await restoreFromCloud(device);
   return device;
+}
+
+export async function createDevicesWithSharedNote() {
+  const cloud = createFakeCloud();
+  const deviceA = await createDevice(cloud);
+  const ids = addNote(deviceA);
+  await backUpToCloud(deviceA);
+  return {cloud, deviceA, deviceB: await createRestoredDevice(cloud), ...ids};
 }
 
 // Resolves once the store's queued backups and lookups have ended.

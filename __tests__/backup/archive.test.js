@@ -3,7 +3,6 @@ import {mkdirSync, mkdtempSync, rmSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {strToU8, zipSync} from 'fflate';
 import {exportArchive, importArchive} from '../../src/backup/archive';
-import {buildManifestPath} from '../../src/backup/file_format';
 import {compressLines} from '../../src/backup/compressed_lines';
 import {buildManifestPath, computeFileHash} from '../../src/backup/file_format';
 import {

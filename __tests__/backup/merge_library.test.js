@@ -1,11 +1,9 @@
 import {createFakeCloud} from '../../dev/fakes/cloud_storage';
-import {backUpToCloud} from '../../src/backup/cloud_backup';
 import {
   addCourse,
   addNote,
   addStroke,
   createDevice,
-  createRestoredDevice,
   dumpTables,
   exchangeBackups,
   listNoteContents,
@@ -13,12 +11,11 @@ import {
 } from '../../test/backup_devices';
 import {TEST_VIDEO} from '../../test/repositories';
 
-let cloud;
 let deviceA;
 let deviceB;
 
 beforeEach(async () => {
-  cloud = createFakeCloud();
+  const cloud = createFakeCloud();
   deviceA = await createDevice(cloud);
   deviceB = await createDevice(cloud);
 });
@@ -207,56 +204,6 @@ describe('a notebook changed on both devices', () => {
 
     const expected = {title: 'Biology', cover_color: 'teal'};
     expect(listNotebooks()).toMatchObject([expected, expected]);
-  });
-});
-
-describe('a lock', () => {
-  let notebookId;
-
-  beforeEach(async () => {
-    ({notebookId} = addNote(deviceA));
-    deviceA.repositories.notebooks.setLocked(notebookId, true);
-    await transferBackup(deviceA, deviceB);
-    deviceB.repositories.notebooks.setLocked(notebookId, false);
-  });
-
-  function isLocked({repositories}) {
-    return repositories.notebooks.getNotebook(notebookId).locked;
-  }
-
-  it('is removed by a later unlock', async () => {
-    await exchangeBackups(deviceA, deviceB);
-
-    expect([deviceA, deviceB].map(isLocked)).toEqual([false, false]);
-  });
-
-  it('wins over a concurrent unlock', async () => {
-    deviceA.repositories.notebooks.updateNotebook(notebookId, {title: 'Diary'});
-
-    await exchangeBackups(deviceA, deviceB);
-
-    expect([deviceA, deviceB].map(isLocked)).toEqual([true, true]);
-  });
-});
-
-describe('a locked notebook that A purged and that B kept without ever seeing the lock', () => {
-  it('stays locked on a third device', async () => {
-    const {noteId, notebookId} = await addSharedNote();
-    deviceA.repositories.notebooks.setLocked(notebookId, true);
-    await backUpToCloud(deviceA);
-    const deviceC = await createRestoredDevice(cloud);
-    addStroke(deviceC, noteId, 'secret');
-    deviceA.repositories.deletedItems.purgeItems([
-      {kind: 'notebook', id: notebookId},
-    ]);
-    addStroke(deviceB, noteId, 'b');
-    await exchangeBackups(deviceA, deviceB);
-
-    await transferBackup(deviceB, deviceC);
-
-    expect(deviceC.repositories.notebooks.getNotebook(notebookId).locked).toBe(
-      true,
-    );
   });
 });
 

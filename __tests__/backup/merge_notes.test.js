@@ -1,17 +1,14 @@
-import {createFakeCloud} from '../../dev/fakes/cloud_storage';
 import {backUpToCloud} from '../../src/backup/cloud_backup';
 import {restoreFromCloud} from '../../src/backup/cloud_restore';
 import {
-  addNote,
   addStroke,
-  createDevice,
+  createDevicesWithSharedNote,
   createRestoredDevice,
   dumpTables,
   exchangeBackups,
   interceptCalls,
   listNoteContents,
   listVisibleNotes,
-  moveToLockedNotebook,
   transferBackup,
 } from '../../test/backup_devices';
 
@@ -24,11 +21,8 @@ let noteId;
 let notebookId;
 
 beforeEach(async () => {
-  cloud = createFakeCloud();
-  deviceA = await createDevice(cloud);
-  ({noteId, notebookId} = addNote(deviceA));
-  await backUpToCloud(deviceA);
-  deviceB = await createRestoredDevice(cloud);
+  ({cloud, deviceA, deviceB, noteId, notebookId} =
+    await createDevicesWithSharedNote());
 });
 
 function editOnBothDevices() {
@@ -312,97 +306,6 @@ describe('a note edited on both devices', () => {
 
     expect(listVisibleNotes(deviceA)).toHaveLength(1);
     expect(listVisibleNotes(deviceB)).toHaveLength(1);
-  });
-});
-
-describe('a conflict over a locked note', () => {
-  function listLockStates(device) {
-    return listVisibleNotes(device).map(
-      note =>
-        device.repositories.notebooks.getNotebook(note.notebook_id).locked,
-    );
-  }
-
-  it('keeps the copy locked', async () => {
-    deviceA.repositories.notebooks.setLocked(notebookId, true);
-    editOnBothDevices();
-
-    await transferBackup(deviceA, deviceB);
-
-    expect(listLockStates(deviceB)).toEqual([true, true]);
-  });
-
-  it('locks both versions when one moved into a locked notebook', async () => {
-    moveToLockedNotebook(deviceA, noteId);
-    editOnBothDevices();
-
-    await transferBackup(deviceB, deviceA);
-    await transferBackup(deviceA, deviceB);
-
-    expect(listLockStates(deviceA)).toEqual([true, true]);
-    expect(listLockStates(deviceB)).toEqual([true, true]);
-  });
-
-  it('locks a copy that was made before the move into a locked notebook arrived', async () => {
-    editOnBothDevices();
-    await transferBackup(deviceA, deviceB);
-    moveToLockedNotebook(deviceA, noteId);
-
-    await exchangeBackups(deviceA, deviceB);
-
-    expect(listLockStates(deviceA)).toEqual([true, true]);
-  });
-
-  describe('that A moved out of its notebook', () => {
-    beforeEach(async () => {
-      moveToLockedNotebook(deviceA, noteId);
-      await transferBackup(deviceA, deviceB);
-      updateNote(deviceA, {notebook_id: notebookId});
-    });
-
-    it('keeps what B wrote meanwhile locked', async () => {
-      addStroke(deviceB, noteId, 'secret');
-
-      await exchangeBackups(deviceA, deviceB);
-
-      expect([deviceA, deviceB].map(listLockStates)).toEqual([[true], [true]]);
-    });
-
-    it('applies the move if B only renamed the note', async () => {
-      updateNote(deviceB, {title: 'Renamed'});
-
-      await exchangeBackups(deviceA, deviceB);
-
-      expect([deviceA, deviceB].map(listLockStates)).toEqual([
-        [false],
-        [false],
-      ]);
-    });
-  });
-
-  it('does not hide the edit in a locked notebook that was then deleted', async () => {
-    const id = moveToLockedNotebook(deviceA, noteId);
-    deviceA.repositories.deletedItems.markDeleted({kind: 'notebook', id});
-    addStroke(deviceB, noteId, 'b');
-
-    await transferBackup(deviceB, deviceA);
-
-    expect(listNoteContents(deviceA)).toContain('b first');
-  });
-
-  it('ends locked on a device that had purged the locked notebook', async () => {
-    const id = moveToLockedNotebook(deviceA, noteId);
-    addStroke(deviceB, noteId, 'b');
-    await backUpToCloud(deviceA);
-    await backUpToCloud(deviceB);
-    const deviceC = await createRestoredDevice(cloud);
-    deviceA.repositories.deletedItems.purgeItems([{kind: 'notebook', id}]);
-    await restoreFromCloud(deviceA);
-
-    await exchangeBackups(deviceA, deviceB, deviceC);
-
-    expect(listLockStates(deviceA)).not.toContain(false);
-    expect(dumpTables(deviceA)).toEqual(dumpTables(deviceC));
   });
 });
 

@@ -80,6 +80,16 @@ describe('a restore of a long note', () => {
     ]);
   });
 
+  it('keeps the reading position on a page whose id changes', async () => {
+    const {notes} = deviceA.repositories;
+    notes.saveReadingPosition(noteId, notes.getFirstPage(noteId).id);
+
+    await transferBackup(deviceA, deviceB);
+
+    const {getNote, getFirstPage} = deviceB.repositories.notes;
+    expect(getNote(noteId).last_page_id).toBe(getFirstPage(noteId).id);
+  });
+
   it('frees the space that it took when the disk fills', async () => {
     await backUpToCloud(deviceA);
     const expectedTables = dumpTables(deviceB);

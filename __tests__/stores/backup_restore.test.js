@@ -19,12 +19,13 @@ let oldDevice;
 let newDevice;
 let noteId;
 let notebookId;
+let pageId;
 
 beforeEach(async () => {
   cloud = createFakeCloud();
   oldDevice = await createDevice(cloud);
   oldDevice.settings = {settings: {player_side: 'right'}};
-  ({noteId, notebookId} = addNote(oldDevice));
+  ({noteId, notebookId, pageId} = addNote(oldDevice));
   await backUpToCloud(oldDevice);
   newDevice = await createDevice(cloud);
 });
@@ -34,10 +35,6 @@ async function launchAndRestore() {
   await store.backup.restoreFromCloud();
   await waitForBackupTasks(store);
   return store;
-}
-
-function getRestoredPageId() {
-  return newDevice.repositories.notes.getFirstPage(noteId).id;
 }
 
 describe('settings', () => {
@@ -92,7 +89,7 @@ describe('a restore with a newer version of a note', () => {
         }
       });
     const stroke = createStroke([[1, 1]], {id: 'unsaved'});
-    editor.applyEdit(getRestoredPageId(), {
+    editor.applyEdit(pageId, {
       op: 'add',
       before: [],
       after: [stroke],
@@ -111,6 +108,7 @@ describe('a restore with a newer version of a note', () => {
 describe('a page that a terminated restore left detached', () => {
   it('is deleted at the next launch', async () => {
     newDevice.repositories.snapshots.insertDetachedPage({
+      id: 'page',
       position: 0,
       background: 'lined',
       elements: [],
@@ -127,7 +125,7 @@ describe('an image that the launch cleanup deleted', () => {
 
   beforeEach(async () => {
     image = await createImageElement(oldDevice, Uint8Array.of(1, 2, 3));
-    ({noteId} = addNote(oldDevice, {items: [image]}));
+    ({noteId, pageId} = addNote(oldDevice, {items: [image]}));
     await backUpToCloud(oldDevice);
   });
 
@@ -151,7 +149,7 @@ describe('an image that the launch cleanup deleted', () => {
 
   it('is not downloaded for an older version of its note', async () => {
     terminateStore(await launchAndRestore());
-    newDevice.repositories.items.deleteItem(getRestoredPageId(), image);
+    newDevice.repositories.items.deleteItem(pageId, image);
     newDevice.repositories.notes.markNoteChanged(noteId);
 
     await launchAndRestore();

@@ -49,8 +49,7 @@ export async function readStoredNote(context, noteId) {
   };
 }
 
-// Stores pages under new ids, since the pages that they replace still have theirs. No note shows them
-// yet. Resolves to a Map from each page's id to its new id.
+// No note shows the pages yet. Resolves to a Map from each page's id to its id in the database.
 export async function writeDetachedPages({repositories, yieldControl}, pages) {
   const {snapshots} = repositories;
   const pageIds = new Map();

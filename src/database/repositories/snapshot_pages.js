@@ -46,9 +46,13 @@ export function createSnapshotPageRepository({database, createUuid}) {
       };
     },
 
-    // Returns the new page's id.
-    insertDetachedPage({position, background, elements}) {
-      const id = createUuid();
+    // Returns the stored page's id, which is a new one if the page's older version has preferredId.
+    insertDetachedPage({id: preferredId, position, background, elements}) {
+      const isIdTaken = database.getFirstSync(
+        'SELECT 1 FROM pages WHERE id = ?',
+        [preferredId],
+      );
+      const id = isIdTaken ? createUuid() : preferredId;
       runInUnsyncedTransaction(database, () => {
         insertRow(database, 'pages', {id, note_id: null, position, background});
         elements.forEach(element =>
