@@ -76,10 +76,10 @@ describe('notes', () => {
     seedNote(app.repositories, {notebookId, title: 'Week 2'});
     app.services.clock.advanceTime(1000);
 
-    library.renameNote(noteId, 'Vectors');
+    app.repositories.notes.markNoteChanged(noteId);
 
     expect(library.listNotes(notebookId).map(({title}) => title)).toEqual([
-      'Vectors',
+      'Week 1',
       'Week 2',
     ]);
   });
