@@ -1,18 +1,15 @@
 import {PLAYER_STATES} from 'react-native-youtube-iframe';
 
+const STOPPED_STATES = [PLAYER_STATES.PAUSED, PLAYER_STATES.ENDED];
 // Buffering, cued and unstarted occur on the way to playing, and the time can then be 0.
-export const SETTLED_STATES = [
-  PLAYER_STATES.PLAYING,
-  PLAYER_STATES.PAUSED,
-  PLAYER_STATES.ENDED,
-];
+export const SETTLED_STATES = [PLAYER_STATES.PLAYING, ...STOPPED_STATES];
 // For this long after a seek, the player can still report the positions that it left.
 const SEEK_SETTLING_MS = 2000;
 // Two times that are further apart are not one continuous playback.
 const MAX_STEP_SECONDS = 5;
 const MAX_ADVERT_START_SECONDS = 1.5;
 // Unless the duration changes, a jump to 0:00 on the player's own bar looks like an advert. This
-// bounds how long that mistake holds the position.
+// bounds how long that mistake holds the position. A position below it is never held.
 const MAX_UNCONFIRMED_ADVERT_SECONDS = 35;
 
 // Decides which of the player's reports, {state, seconds, durationSec}, are positions in the video.
@@ -20,6 +17,8 @@ const MAX_UNCONFIRMED_ADVERT_SECONDS = 35;
 // durationSec is either the advert's or the video's.
 export function createPositionFilter(startSeconds) {
   let videoSeconds = startSeconds;
+  // No advert interrupts a paused or ended video.
+  let isVideoStopped = false;
   // The latest time of the current advert, or null.
   let advertSeconds = null;
   // {seconds, requestedAtMs} of the latest seek.
@@ -33,9 +32,12 @@ export function createPositionFilter(startSeconds) {
     if (durationSec > 0 && durationSec < videoDurationSec / 2) {
       return isAtStart || continuesAdvert;
     }
+    const interruptsPlayback =
+      isAtStart && !isVideoStopped && !STOPPED_STATES.includes(state);
     return (
-      (continuesAdvert || (isAtStart && state !== PLAYER_STATES.PAUSED)) &&
-      seconds < Math.min(videoSeconds, MAX_UNCONFIRMED_ADVERT_SECONDS)
+      (interruptsPlayback || continuesAdvert) &&
+      seconds < MAX_UNCONFIRMED_ADVERT_SECONDS &&
+      videoSeconds >= MAX_UNCONFIRMED_ADVERT_SECONDS
     );
   }
 
@@ -51,6 +53,7 @@ export function createPositionFilter(startSeconds) {
     recordSeek(seconds) {
       seek = {seconds, requestedAtMs: performance.now()};
       videoSeconds = seconds;
+      isVideoStopped = false;
     },
 
     // Returns whether report is a position in the video. videoDurationSec is 0 if unknown.
@@ -62,8 +65,8 @@ export function createPositionFilter(startSeconds) {
         SETTLED_STATES.includes(state) &&
         !precedesSeek(report);
       if (isPosition) {
-        // An ended video replays from its start.
-        videoSeconds = state === PLAYER_STATES.ENDED ? 0 : seconds;
+        videoSeconds = seconds;
+        isVideoStopped = STOPPED_STATES.includes(state);
       }
       return isPosition;
     },
