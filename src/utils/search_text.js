@@ -1,7 +1,12 @@
 import {removeInvisibleCharacters} from '@scrawlback/common/invisible_characters.js';
-import {normalizeDigits} from './digits';
+import {convertToAsciiDigits} from './digits';
 
-const DASH_PATTERN = /[‐–—−-]/g;
+const DASH_PATTERN = /[‐–—−-]/;
+// Ignoring this dash would turn 1-2 into 12.
+const NUMBER_DASH_PATTERN = new RegExp(
+  `(\\d)${DASH_PATTERN.source}(?=\\d)`,
+  'g',
+);
 // Thai and Indic marks are vowels and tones that distinguish words, so they are not ignored.
 const IGNORED_PATTERN = new RegExp(
   [
@@ -45,6 +50,7 @@ const NON_ASCII_DIGITS_PATTERN =
 // Quotes, brackets and sentence punctuation at either end of a folded word.
 const WORD_PUNCTUATION_PATTERN =
   /^["«「《([¿¡#]+|["»」》)\].,;:!?。、،؟&|·]+$/g;
+const SINGLE_LETTER_PATTERN = /^\p{P}*\p{L}\p{P}*$/u;
 
 // A character with its combining marks, which must stay in one text span.
 const CLUSTER_PATTERN = /.\p{M}*/gu;
@@ -59,9 +65,10 @@ export function normalizeSearchText(text) {
   return removeInvisibleCharacters(text)
     .normalize('NFKD')
     .toLowerCase()
+    .replace(NON_ASCII_DIGITS_PATTERN, convertToAsciiDigits)
+    .replace(NUMBER_DASH_PATTERN, '$1 ')
     .replace(IGNORED_PATTERN, '')
     .replace(REPLACED_PATTERN, character => REPLACEMENTS[character])
-    .replace(NON_ASCII_DIGITS_PATTERN, normalizeDigits)
     .normalize('NFC');
 }
 
@@ -69,11 +76,16 @@ function collapseSpaces(text) {
   return text.replace(/\s+/g, ' ').trim();
 }
 
+// A word such as x-ray or p-value stays whole, because its single letter would match almost any text.
+function splitAtDashes(word) {
+  const parts = word.split(DASH_PATTERN);
+  return parts.some(part => SINGLE_LETTER_PATTERN.test(part)) ? [word] : parts;
+}
+
 // Returns the distinct normalized words of query.
 export function parseSearchWords(query) {
-  const words = normalizeSearchText(query.replace(DASH_PATTERN, ' ')).split(
-    /\s+/,
-  );
+  const parts = query.normalize('NFKC').split(/\s+/).flatMap(splitAtDashes);
+  const words = normalizeSearchText(parts.join(' ')).split(' ');
   const trimmedWords = words.map(word =>
     word.replace(WORD_PUNCTUATION_PATTERN, ''),
   );
