@@ -120,6 +120,16 @@ describe('a deleted note', () => {
 
     expect(recentlyDeleted.all_items).toHaveLength(1);
   });
+
+  it('gets another 30 days when it is restored and another device deletes it', async () => {
+    await relaunchAfterDays(20);
+    recentlyDeleted.restoreItem({kind: 'note', id: noteId});
+    app.repositories.deletedItems.markDeleted({kind: 'note', id: noteId});
+
+    await relaunchAfterDays(20);
+
+    expect(recentlyDeleted.all_items).toHaveLength(1);
+  });
 });
 
 describe('a note that was deleted on another device', () => {

@@ -41,9 +41,10 @@ export const RecentlyDeleted = types
     },
   }))
   .actions(self => {
-    // The monotonic clock restarts at zero with the device, so elapsedMs is a lower bound.
+    // Also drops the ages of items that are no longer deleted.
     function measureAges() {
       const nowMs = getEnv(self).clock.getMonotonicTimeMs();
+      // The monotonic clock restarts at zero with the device, so this is a lower bound.
       const elapsedMs =
         nowMs >= self.measured_at_ms ? nowMs - self.measured_at_ms : 0;
       self.measured_at_ms = nowMs;
@@ -74,6 +75,7 @@ export const RecentlyDeleted = types
             deletedItems.markRestored({kind: 'notebook', id: notebookId});
           }
         });
+        measureAges();
       },
 
       // items are entries of all_items. Resolves to whether they were purged.
