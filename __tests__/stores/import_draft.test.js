@@ -114,6 +114,26 @@ describe('a notebook that is chosen after the import finished', () => {
     expect(getNotebookTitle(store)).toBe('Algebra');
   });
 
+  it('leaves a default notebook that has a note', async () => {
+    const {store, draft} = await finishImport();
+    store.library.createNote({notebookId: store.library.notebooks[0].id});
+
+    draft.selectNotebook(store.library.createNotebook({title: 'Maths'}));
+
+    expect(listNotebookTitles(store)).toContain('Algebra');
+  });
+
+  it('leaves an empty notebook that the student chose earlier', async () => {
+    const {store} = await launchWithPlaylist();
+    const draft = await submitLink(store, PLAYLIST_URL);
+    draft.selectNotebook(store.library.createNotebook({title: 'Physics'}));
+    await draft.queueImport();
+
+    draft.selectNotebook(store.library.createNotebook({title: 'Maths'}));
+
+    expect(listNotebookTitles(store)).toContain('Physics');
+  });
+
   it('leaves the notebook of an earlier import', async () => {
     const {store} = await finishImport();
     const draft = await submitLink(store, PLAYLIST_URL);
