@@ -119,7 +119,7 @@ export class PageInputHandler {
     for (const sample of samples) {
       const point = toPagePoint(view, pageIndex, sample);
       this.gesture.addPoint(point, sample.pressure);
-      this.straightener?.addSample(sample, point);
+      this.straightener?.addSample(sample);
     }
   }
 

@@ -46,10 +46,25 @@ export class PenGesture {
     );
   }
 
+  // A shape is a second edit, so that undo restores the freehand stroke.
   commitGesture(editor) {
-    const stroke = {...this.strokeFields, points: this.recorder.getPoints()};
-    if (intersectsBounds(getItemBounds(stroke), PAGE_BOUNDS)) {
-      editor.addStroke(this.page.id, stroke);
+    const {page, strokeFields} = this;
+    const points = this.recorder.getPoints();
+    if (
+      !intersectsBounds(getItemBounds({...strokeFields, points}), PAGE_BOUNDS)
+    ) {
+      return;
+    }
+    const stroke = editor.addStroke(page.id, {
+      ...strokeFields,
+      points: this.shape ? this.freehandRecorder.getPoints() : points,
+    });
+    if (this.shape) {
+      editor.applyEdit(page.id, {
+        op: 'edit',
+        before: [stroke],
+        after: [{...stroke, points}],
+      });
     }
   }
 }

@@ -7,7 +7,6 @@ import {
   hasChanges,
   recordEdit,
 } from '../../../ink/edit_history';
-import {intersectsBounds} from '../../../ink/item_bounds';
 import {findItemsByIds, getNextZ} from '../../../ink/item_list';
 import {getItemsBounds} from '../../../ink/item_transforms';
 import {POINT_STRIDE} from '../../../ink/stroke_points';
@@ -55,24 +54,31 @@ export const EditorHistory = types
         .filter(({edit}) => edit?.transferId === transferId);
     }
 
-    // getStep is getUndoStep or getRedoStep. Scrolls to a change that is off screen, so that undo
-    // never removes or moves ink unseen.
+    // Scrolls to a change that is off screen, so that undo never removes or moves ink unseen.
+    function revealStep({pageId, edit: {before, after}}) {
+      const bounds = getItemsBounds(after.length > 0 ? after : before);
+      self.setCurrentPage(pageId);
+      if (!self.isAreaVisible(pageId, bounds)) {
+        self.scrollToPage(pageId, bounds.y, bounds.x);
+      }
+    }
+
+    // getStep is getUndoStep or getRedoStep.
     function commitHistoryStep(getStep) {
       const pageId = self.current_page_id;
       const step = getStep(self.getHistory(pageId));
       if (!step) {
         return;
       }
-      const {before, after, transferId} = step.edit;
-      commitSteps(
-        transferId ? listLinkedSteps(getStep, transferId) : [{pageId, ...step}],
-      );
+      const {transferId} = step.edit;
+      const steps = transferId
+        ? listLinkedSteps(getStep, transferId)
+        : [{pageId, ...step}];
+      commitSteps(steps);
       self.clearSelection();
       self.endElementEditing();
-      const bounds = getItemsBounds(after.length > 0 ? after : before);
-      if (!intersectsBounds(bounds, self.getVisibleBounds(pageId))) {
-        self.scrollToPage(pageId, bounds.y, bounds.x);
-      }
+      // Of a transfer's two steps, this is the one that receives the items.
+      revealStep(steps.find(({edit}) => edit.after.length > 0) ?? steps[0]);
     }
 
     // The copies have new ids, and are above all items of the page.
@@ -127,11 +133,11 @@ export const EditorHistory = types
         return after;
       },
 
-      // stroke is a stroke record without id and z.
+      // stroke is a stroke record without id and z. Returns the added item.
       addStroke(pageId, stroke) {
         const [x, y] = stroke.points.subarray(-POINT_STRIDE);
-        self.addItems(pageId, [stroke]);
         self.last_pen_position = {page_id: pageId, x, y};
+        return self.addItems(pageId, [stroke])[0];
       },
 
       removeItems(pageId, ids, {coalesce = false} = {}) {

@@ -58,10 +58,12 @@ export const EditorSelection = types
       return self.selection && getSelectionFrame(self.selection.items);
     },
     get is_selection_visible() {
-      return self.visible_areas.some(
-        ({pageId, bounds}) =>
-          pageId === self.selection?.page_id &&
-          intersectsBounds(bounds, getItemBounds(self.selection_frame)),
+      return (
+        self.selection !== null &&
+        self.isAreaVisible(
+          self.selection.page_id,
+          getItemBounds(self.selection_frame),
+        )
       );
     },
     get can_edit_selection() {
