@@ -26,7 +26,12 @@ export const ClassroomsStack = observer(function ClassroomsStack() {
       {account.is_signed_in && (
         <Stack.Group screenOptions={{title: ''}}>
           <Stack.Screen name="Classroom" component={Classroom} />
-          <Stack.Screen name="Attachment" component={Attachment} />
+          {/* iOS 26 swipes back from anywhere, which competes with panning a zoomed image. */}
+          <Stack.Screen
+            name="Attachment"
+            component={Attachment}
+            options={{fullScreenGestureEnabled: false}}
+          />
         </Stack.Group>
       )}
     </Stack.Navigator>
