@@ -53,7 +53,7 @@ describe('simplifyPoints', () => {
     expect(simplifyCoordinates(tap)).toEqual([tap[0], tap[2], tap[4]]);
   });
 
-  it('leaves every input point within 0.15 points of the stored stroke', () => {
+  it('leaves every input point within 0.1 points of the stored stroke', () => {
     checkStrokeProperty(({points, width}) => {
       const polyline = listCoordinates(
         createStoredStroke({points, width}).points,
@@ -61,7 +61,7 @@ describe('simplifyPoints', () => {
 
       expect(
         measureMaxDistance(listCoordinates(points), polyline),
-      ).toBeLessThan(0.15);
+      ).toBeLessThan(0.1);
     });
   });
 

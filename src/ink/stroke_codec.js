@@ -1,19 +1,9 @@
-import {clampValue} from '../utils/numbers';
 import {POINT_STRIDE} from './stroke_points';
 
 // docs/ink.md describes the format.
-const POSITION_STEPS = 8;
-// The largest even number of 5 bits, so that 0, 0.5 and 1 are exact.
-const PRESSURE_STEPS = 30;
-
-// The leading bits of a point's first byte. A small step's tag is a single 0 bit.
-const SAME_PRESSURE_TAG = 0b10000000;
-const SAME_POSITION_TAG = 0b11000000;
-const LARGE_STEP_TAG = 0b11100000;
-
-function getPressureLevel(pressure) {
-  return Math.round(clampValue(pressure, 0, 1) * PRESSURE_STEPS);
-}
+const POSITION_STEPS = 16;
+const PRESSURE_STEPS = 64;
+const CHANNEL_STEPS = [POSITION_STEPS, POSITION_STEPS, PRESSURE_STEPS];
 
 // The value that a coordinate has after encoding and decoding. Adding 0 turns -0 into 0.
 export function quantizePosition(coordinate) {
@@ -22,12 +12,11 @@ export function quantizePosition(coordinate) {
 
 // The value that a pressure has after encoding and decoding.
 export function quantizePressure(pressure) {
-  return Math.fround(getPressureLevel(pressure) / PRESSURE_STEPS);
+  return Math.round(pressure * PRESSURE_STEPS) / PRESSURE_STEPS;
 }
 
-// Zigzag encoding, then unsigned LEB128.
 function writeVarint(bytes, value) {
-  let remainder = (value << 1) ^ (value >> 31);
+  let remainder = value;
   while (remainder > 0x7f) {
     bytes.push((remainder & 0x7f) | 0x80);
     remainder >>>= 7;
@@ -35,65 +24,73 @@ function writeVarint(bytes, value) {
   bytes.push(remainder);
 }
 
-// The signed integer width that holds both values.
-function countSignedBits(first, second) {
-  return 33 - Math.clz32((first ^ (first >> 31)) | (second ^ (second >> 31)));
-}
-
-// Writes the shortest record that holds a prediction error and a pressure level.
-function writeStep(bytes, errorX, errorY, level, previousLevel) {
-  const bitCount = countSignedBits(errorX, errorY);
-  if (bitCount <= 7 && level === previousLevel) {
-    const word = ((errorX + 64) << 7) | (errorY + 64);
-    bytes.push(SAME_PRESSURE_TAG | (word >> 8), word & 0xff);
-  } else if (bitCount <= 5) {
-    const word = (level << 10) | ((errorX + 16) << 5) | (errorY + 16);
-    bytes.push(word >> 8, word & 0xff);
-  } else {
-    bytes.push(LARGE_STEP_TAG | level);
-    writeVarint(bytes, errorX);
-    writeVarint(bytes, errorY);
+function computeZigzagDeltas(points, channel) {
+  const deltas = [];
+  let previousValue = 0;
+  for (let index = channel; index < points.length; index += POINT_STRIDE) {
+    if (!Number.isFinite(points[index])) {
+      throw new RangeError(`points[${index}] is ${points[index]}`);
+    }
+    const value = Math.round(points[index] * CHANNEL_STEPS[channel]);
+    const delta = value - previousValue;
+    deltas.push((delta << 1) ^ (delta >> 31));
+    previousValue = value;
   }
+  return deltas;
 }
 
 // Returns a Uint8Array. Encoding decoded points again loses nothing more.
 export function encodePoints(points) {
-  const invalidIndex = points.findIndex(value => !Number.isFinite(value));
-  if (invalidIndex >= 0) {
-    throw new RangeError(`points[${invalidIndex}] is ${points[invalidIndex]}`);
-  }
-  const {length} = points;
+  const [xDeltas, yDeltas, pressureDeltas] = CHANNEL_STEPS.map((_, channel) =>
+    computeZigzagDeltas(points, channel),
+  );
+  const hasVaryingPressure = pressureDeltas.slice(1).some(delta => delta !== 0);
+  const header = xDeltas.length * 2 + Number(hasVaryingPressure);
+  const values = [header].concat(
+    xDeltas,
+    yDeltas,
+    hasVaryingPressure ? pressureDeltas : pressureDeltas.slice(0, 1),
+  );
   const bytes = [];
-  writeVarint(bytes, length / POINT_STRIDE);
-  let x = 0;
-  let y = 0;
-  let predictedDx = 0;
-  let predictedDy = 0;
-  let previousLevel = 0;
-  for (let index = 0; index < length; index += POINT_STRIDE) {
-    const dx = Math.round(points[index] * POSITION_STEPS) - x;
-    const dy = Math.round(points[index + 1] * POSITION_STEPS) - y;
-    const level = getPressureLevel(points[index + 2]);
-    if (dx === 0 && dy === 0) {
-      bytes.push(SAME_POSITION_TAG | level);
-    } else {
-      writeStep(
-        bytes,
-        dx - predictedDx,
-        dy - predictedDy,
-        level,
-        previousLevel,
-      );
-    }
-    x += dx;
-    y += dy;
-    previousLevel = level;
-    if (index > 0) {
-      predictedDx = dx >> 1;
-      predictedDy = dy >> 1;
-    }
-  }
+  values.forEach(value => writeVarint(bytes, value));
   return new Uint8Array(bytes);
+}
+
+function readHeader(bytes) {
+  let header = 0;
+  let headerLength = 0;
+  do {
+    header |= (bytes[headerLength] & 0x7f) << (7 * headerLength);
+  } while (bytes[headerLength++] > 0x7f);
+  return {header, headerLength};
+}
+
+// Fills one channel of the first deltaCount points from the varints at startOffset. Returns the
+// offset after them.
+function readChannel(bytes, startOffset, deltaCount, points, channel) {
+  const steps = CHANNEL_STEPS[channel];
+  const endIndex = deltaCount * POINT_STRIDE;
+  let offset = startOffset;
+  let value = 0;
+  for (let index = channel; index < endIndex; index += POINT_STRIDE) {
+    let byte = bytes[offset++];
+    let zigzagDelta = byte & 0x7f;
+    for (let shift = 7; byte > 0x7f; shift += 7) {
+      byte = bytes[offset++];
+      zigzagDelta |= (byte & 0x7f) << shift;
+    }
+    value += (zigzagDelta >>> 1) ^ -(zigzagDelta & 1);
+    points[index] = value / steps;
+  }
+  return offset;
+}
+
+function repeatFirstPressure(points) {
+  const {length} = points;
+  const pressure = points[2];
+  for (let index = 2; index < length; index += POINT_STRIDE) {
+    points[index] = pressure;
+  }
 }
 
 function createLengthError(byteCount, pointCount) {
@@ -105,60 +102,27 @@ function createLengthError(byteCount, pointCount) {
 // Returns a Float32Array. Throws a RangeError if bytes is truncated or too long.
 export function decodePoints(bytes) {
   const byteCount = bytes.length;
-  let offset = 0;
-
-  function readVarint() {
-    let byte = bytes[offset++];
-    let zigzag = byte & 0x7f;
-    for (let shift = 7; byte > 0x7f; shift += 7) {
-      byte = bytes[offset++];
-      zigzag |= (byte & 0x7f) << shift;
-    }
-    return (zigzag >>> 1) ^ -(zigzag & 1);
-  }
-
-  const pointCount = readVarint();
-  if (pointCount < 0 || pointCount > byteCount) {
+  const {header, headerLength} = readHeader(bytes);
+  const pointCount = header >>> 1;
+  if (2 * pointCount > byteCount) {
     throw createLengthError(byteCount, pointCount);
   }
-  const length = pointCount * POINT_STRIDE;
-  const points = new Float32Array(length);
-  let x = 0;
-  let y = 0;
-  let dx = 0;
-  let dy = 0;
-  let level = 0;
-  for (let index = 0; index < length; index += POINT_STRIDE) {
-    const firstByte = bytes[offset++];
-    if (firstByte < SAME_PRESSURE_TAG) {
-      const word = (firstByte << 8) | bytes[offset++];
-      level = word >> 10;
-      dx = (dx >> 1) + ((word >> 5) & 0x1f) - 16;
-      dy = (dy >> 1) + (word & 0x1f) - 16;
-    } else if (firstByte < SAME_POSITION_TAG) {
-      const word = (firstByte << 8) | bytes[offset++];
-      dx = (dx >> 1) + ((word >> 7) & 0x7f) - 64;
-      dy = (dy >> 1) + (word & 0x7f) - 64;
-    } else if (firstByte < LARGE_STEP_TAG) {
-      level = firstByte & 0x1f;
-      dx = dy = 0;
-    } else {
-      level = firstByte & 0x1f;
-      dx = (dx >> 1) + readVarint();
-      dy = (dy >> 1) + readVarint();
-    }
-    x += dx;
-    y += dy;
-    points[index] = x / POSITION_STEPS;
-    points[index + 1] = y / POSITION_STEPS;
-    points[index + 2] = level / PRESSURE_STEPS;
-    // The step from the page's origin predicts nothing.
-    if (index === 0) {
-      dx = dy = 0;
-    }
-  }
-  if (offset !== byteCount) {
+  const pressureCount = header & 1 ? pointCount : Math.min(pointCount, 1);
+  const points = new Float32Array(pointCount * POINT_STRIDE);
+  const yOffset = readChannel(bytes, headerLength, pointCount, points, 0);
+  const pressureOffset = readChannel(bytes, yOffset, pointCount, points, 1);
+  const endOffset = readChannel(
+    bytes,
+    pressureOffset,
+    pressureCount,
+    points,
+    2,
+  );
+  if (endOffset !== byteCount) {
     throw createLengthError(byteCount, pointCount);
+  }
+  if (pressureCount < pointCount) {
+    repeatFirstPressure(points);
   }
   return points;
 }

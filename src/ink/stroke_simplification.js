@@ -2,11 +2,11 @@ import {quantizePosition, quantizePressure} from './stroke_codec';
 import {getPointRadius, POINT_STRIDE} from './stroke_points';
 
 // How far an input point may lie beside its segment, in page points.
-const POSITION_TOLERANCE = 0.12;
+const POSITION_TOLERANCE = 0.089;
 const RADIUS_TOLERANCE = 0.08;
 // How far it may lie beyond the segment's end: as far as quantization can move that end. Together
-// with POSITION_TOLERANCE, this is a distance just under 0.15.
-const OVERSHOOT_TOLERANCE = 0.089;
+// with POSITION_TOLERANCE, this is a distance just under 0.1.
+const OVERSHOOT_TOLERANCE = 0.045;
 
 // The ends that a segment from the origin may have, to pass within tolerance of every added point.
 class Sleeve {
@@ -122,7 +122,7 @@ export class StrokeSimplifier {
   }
 }
 
-// Returns a Float32Array of quantized points that stays within 0.15 points of every input point.
+// Returns a Float32Array of quantized points that stays within 0.1 points of every input point.
 export function simplifyPoints(points, strokeWidth) {
   const simplifier = new StrokeSimplifier(strokeWidth);
   for (let index = 0; index < points.length; index += POINT_STRIDE) {
