@@ -56,6 +56,25 @@ describe('placeChip', () => {
   });
 
   it.each([
+    [
+      'in the corner of the page',
+      {x: 760, y: 1078},
+      {x: 500, y: 1000, w: 260, h: 78},
+    ],
+    ['without a pen position', null, {x: 0, y: 300, w: PAGE_WIDTH, h: 500}],
+  ])('keeps a second chip off an image %s', (_title, penPosition, bounds) => {
+    const image = createElement('image', bounds);
+    const firstChip = createElement(
+      'timestamp',
+      placeChip(SIZE, penPosition, [image]),
+    );
+
+    const box = placeChip(SIZE, penPosition, [image, firstChip]);
+
+    expect(intersectsBounds(box, bounds)).toBe(false);
+  });
+
+  it.each([
     ['right to left', 500, 400],
     ['up to the right edge', 600, 760],
   ])('does not cover a word written %s', (_title, startX, endX) => {

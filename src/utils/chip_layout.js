@@ -12,8 +12,8 @@ const PAGE_MARGIN = 8;
 const PEN_GAP = 12;
 // Keeps one chip's touch target off the next chip when the page is fitted to a phone.
 const CHIP_GAP = 30;
-// A chip that another chip displaces tries this many positions before it may cover ink.
-const NEARBY_BOX_COUNT = 12;
+// A chip that another chip displaces from the pen moves at most this far to avoid ink.
+const MAX_INK_AVOIDANCE_DISTANCE = 160;
 
 function clampToPage({x, y, w, h}) {
   return {
@@ -71,12 +71,14 @@ export function placeChip(size, penPosition, items) {
     .filter(item => item.kind === 'timestamp')
     .map(chip => inflateBounds(getItemBounds(chip), CHIP_GAP));
   const boxes = listBoxesAround(preferredBox);
+  const nearbyBoxes = penPosition
+    ? boxes.filter(
+        box => getDistance(preferredBox, box) <= MAX_INK_AVOIDANCE_DISTANCE,
+      )
+    : boxes;
   return (
     findFreeBox([preferredBox], chipAreas) ??
-    findFreeBox(boxes.slice(0, NEARBY_BOX_COUNT), [
-      ...chipAreas,
-      ...itemAreas,
-    ]) ??
+    findFreeBox(nearbyBoxes, [...chipAreas, ...itemAreas]) ??
     findFreeBox(boxes, chipAreas) ??
     preferredBox
   );
