@@ -27,7 +27,7 @@ function toUnitText(text) {
   return text
     .replace(/['’′]{2}$/, 's')
     .replace(/ ?(?:h(?:ours?|rs?)?|時間|小时|小時|시간)[., ]*/, 'h')
-    .replace(/ ?(?:m(?:in(?:ute)?s?)?|['’′分분])[., ]*/, 'm')
+    .replace(/ ?(?:m(?:in(?:ute)?s?)?|分[钟鐘]?|['’′분])[., ]*/, 'm')
     .replace(/ ?(?:s(?:ec(?:ond)?s?)?|["”秒초])$/, 's')
     .replace(/h\d+$/, '$&m')
     .replace(/m\d+$/, '$&s');
