@@ -17,7 +17,7 @@ export const CourseTimestamps = observer(function CourseTimestamps({route}) {
   const notebook = library.getNotebook(
     courses.getCourse(courseId)?.notebook_id,
   );
-  const isNotebookClosed = Boolean(notebook) && !lock.canAccess(notebook.id);
+  const isNotebookClosed = Boolean(notebook) && lock.isClosed(notebook.id);
   const openNote = useOpenNote();
 
   function openChip({note_id, page_id, y, payload: {videoId, seconds}}) {
