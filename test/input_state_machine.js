@@ -15,6 +15,7 @@ export function createInput({canFingerDraw = false, ...overrides} = {}) {
     finishDrawing: () =>
       strokes.push(samples.map(({x, y, pressure}) => [x, y, pressure])),
     cancelDrawing: jest.fn(),
+    beginDrag: () => false,
     handleTap: jest.fn(() => false),
     handleLongPress: jest.fn(() => false),
     handleTwoFingerDoubleTap: jest.fn(),

@@ -1,20 +1,17 @@
-import {DeviceEventEmitter} from 'react-native';
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {State} from 'react-native-gesture-handler';
-import {getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
-import {toScreenPoint} from '../src/ink/viewport_geometry';
+import {getSelectionLayout} from '../src/components/editor/selection_layout';
+import {getCenter} from '../src/ink/item_transforms';
+import {toPagePoint, toScreenPoint} from '../src/ink/viewport_geometry';
 
 // These act on the mounted PageViewport. A point is [x, y, pressure?] in page points.
 
 const SAMPLE_INTERVAL_MS = 8;
 const GESTURE_INTERVAL_MS = 1000;
-// Relative to the dragged view: the centre of a handle.
-const PAN_DOWN_POINT = {x: 22, y: 22};
 
 let pointerCount = 0;
 let timeMs = 0;
 
-// Returns {camera, painter, input, transformer}.
+// Returns {camera, painter, input, transformer, taps}.
 export function getViewport() {
   return screen.UNSAFE_root.findAll(node => node.props.viewport?.camera)[0]
     .props.viewport;
@@ -25,7 +22,12 @@ export function getViewport() {
 // pointer event. The path is fixed to the screen as view shows it, even if the page scrolls.
 export function pressPointer(
   point,
-  {pointerType = 'pen', pageIndex = 0, view = getViewport().camera.view} = {},
+  {
+    pointerType = 'pen',
+    contactRadius = 0,
+    pageIndex = 0,
+    view = getViewport().camera.view,
+  } = {},
 ) {
   const pointerId = ++pointerCount;
   let lastPoint = point;
@@ -44,6 +46,7 @@ export function pressPointer(
       pointerId,
       pointerType,
       phase,
+      contactRadius,
       samples,
     });
   }
@@ -106,46 +109,22 @@ export function pinchPage({center: [x, y], zoomFactor, dy = 0}) {
   fingers.forEach(finger => finger.liftPointer());
 }
 
-function createPanPosition(x, y) {
+// Puts a pointer on the selection or its handle and returns {moveDrag(offset), endDrag(phase?)}. mode
+// is 'move', 'resize' or 'rotate', offset is {dx, dy} in page points from the start, and options are
+// pressPointer's.
+export function beginSelectionDrag(mode, options) {
+  const {editor, view} = getViewport().camera;
+  const bounds = getSelectionLayout(editor, view)[mode];
+  const {x, y} = toPagePoint(view, 0, getCenter(bounds));
+  const pointer = pressPointer([x, y], options);
   return {
-    ...PAN_DOWN_POINT,
-    absoluteX: x,
-    absoluteY: y,
-    translationX: x,
-    translationY: y,
+    moveDrag: ({dx, dy}) => pointer.movePointer([x + dx, y + dy]),
+    endDrag: pointer.liftPointer,
   };
 }
 
-// Starts dragging the selection and returns {moveDrag(offset, overrides?), endDrag(state?)}. mode is
-// 'move', 'resize' or 'rotate', and offset is {dx, dy} in page points from the start.
-export function beginSelectionDrag(mode) {
-  const {scale} = getViewport().camera.view;
-  const {handlerTag} = getByGestureTestId(`selection-${mode}`);
-  let position = createPanPosition(0, 0);
-
-  function emitEvent(eventName, states) {
-    act(() =>
-      DeviceEventEmitter.emit(eventName, {handlerTag, ...position, ...states}),
-    );
-  }
-
-  function changeState(oldState, state) {
-    emitEvent('onGestureHandlerStateChange', {oldState, state});
-  }
-
-  changeState(State.UNDETERMINED, State.BEGAN);
-  changeState(State.BEGAN, State.ACTIVE);
-  return {
-    moveDrag({dx, dy}, overrides) {
-      position = {...createPanPosition(dx * scale, dy * scale), ...overrides};
-      emitEvent('onGestureHandlerEvent', {state: State.ACTIVE});
-    },
-    endDrag: (state = State.END) => changeState(State.ACTIVE, state),
-  };
-}
-
-export async function dragSelection(mode, offset) {
-  const drag = beginSelectionDrag(mode);
+export async function dragSelection(mode, offset, options) {
+  const drag = beginSelectionDrag(mode, options);
   drag.moveDrag(offset);
   drag.endDrag();
   await act(async () => {});

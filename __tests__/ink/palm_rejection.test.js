@@ -205,6 +205,33 @@ describe('a finger', () => {
     expect(handler.moveViewport).toHaveBeenCalledTimes(1);
   });
 
+  it('keeps its stroke when the palm slides to where the stroke began', () => {
+    const {pressPointer, strokes} = createInput({canFingerDraw: true});
+    const palm = pressPointer('touch', 300, 700, PALM_RADIUS);
+    const finger = pressPointer('touch', 300, 400);
+
+    finger.moveTo(300, 200);
+    palm.moveTo(300, 500);
+    finger.liftPointer();
+
+    expect(strokes).toHaveLength(1);
+  });
+
+  it.each([
+    ['it flattens', ({finger}) => finger.moveTo(380, 400, PALM_RADIUS)],
+    ['a stylus hovers above it', ({hoverStylus}) => hoverStylus(300, 150)],
+  ])('keeps a long stroke when %s', (_, sendEvent) => {
+    const input = createInput({canFingerDraw: true});
+    const finger = input.pressPointer('touch', 300, 400);
+    finger.moveTo(340, 400);
+    input.advanceTime(1000);
+
+    sendEvent({...input, finger});
+    finger.liftPointer();
+
+    expect(input.strokes).toHaveLength(1);
+  });
+
   it('keeps its stroke when the palm lands', () => {
     const {pressPointer, strokes} = createInput({canFingerDraw: true});
     const finger = pressPointer('touch', 10, 10);

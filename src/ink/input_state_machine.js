@@ -1,35 +1,29 @@
 import {PalmDetector} from './palm_detector';
-import {getDistance, parseSamples, PointerTrack} from './pointer_track';
+import {measureTracks, parseSamples, PointerTrack} from './pointer_track';
+import {TwoFingerTapDetector} from './two_finger_tap_detector';
 
 export const LONG_PRESS_DURATION_MS = 500;
-// Scrolling by a palm is reverted within this time. Later, the user aims at the scrolled page.
+// A palm's ink and scrolling are reverted within this time of its first movement. Later, the ink is
+// deliberate, and the user aims at the scrolled page.
 const REVERT_TIMEOUT_MS = 500;
 const RESTING_DURATION_MS = 1000;
-const DOUBLE_TAP_INTERVAL_MS = 400;
 const NO_VELOCITY = {x: 0, y: 0};
 
-// The midpoint of one or two tracks, and the distance between them.
-function measureTracks(tracks) {
-  const first = tracks[0].lastSample;
-  const last = tracks.at(-1).lastSample;
-  return {
-    center: {x: (first.x + last.x) / 2, y: (first.y + last.y) / 2},
-    span: getDistance(first, last),
-  };
-}
-
-// Decides between drawing, tapping, scrolling and zooming for every pointer on the page.
+// Decides between drawing, tapping, dragging, scrolling and zooming for every pointer on the page.
 //
 //   idle        no active pointer
 //   drawing     one pointer drives the current tool
 //   pressing    one or two pointers are down and have not moved yet
+//   dragging    one pointer moves, resizes or rotates the selection
 //   navigating  one or two pointers scroll and zoom
 //
 // A pointer that is not active, such as a palm, is ignored until it lifts. All points are in screen
 // points. The handler has these methods:
 //
-//   canDraw(pointerType)
+//   canDraw(pointerType, point)
 //   beginDrawing(pointerType, sample), continueDrawing(samples, hasMoved), finishDrawing(), cancelDrawing()
+//   beginDrag(startPoint): returns whether the selection is there
+//   continueDrag(point), finishDrag(), cancelDrag()
 //   handleTap(point, pointerType), handleLongPress(point, pointerType): return whether they used it
 //   handleTwoFingerDoubleTap()
 //   moveViewport({from, to, zoomFactor}), releaseViewport(velocity)
@@ -39,13 +33,15 @@ export class InputStateMachine {
   constructor(handler) {
     this.handler = handler;
     this.palmDetector = new PalmDetector();
+    this.twoFingerTapDetector = new TwoFingerTapDetector(
+      LONG_PRESS_DURATION_MS,
+    );
     this.state = 'idle';
     // The active pointers by id.
     this.tracks = new Map();
     this.canTap = false;
     this.lastMeasurement = null;
     this.navigationStartTimeMs = -Infinity;
-    this.twoFingerTapTimeMs = -Infinity;
   }
 
   handlePointerInput(event) {
@@ -111,17 +107,20 @@ export class InputStateMachine {
   rejectPalms(event, sample) {
     this.palmDetector.recordPointer(event, sample);
     for (const [pointerId, track] of this.tracks) {
-      const isCancelledTouch =
-        track.isTouch &&
-        pointerId === event.pointerId &&
-        event.phase === 'cancel';
-      if (isCancelledTouch || this.palmDetector.isPalm(pointerId)) {
-        this.rejectTouch(pointerId, (sample ?? track.lastSample).timeMs);
+      const isCancelled =
+        pointerId === event.pointerId && event.phase === 'cancel';
+      const {timeMs} = sample ?? track.lastSample;
+      const isDeliberateStroke =
+        this.state === 'drawing' &&
+        timeMs - track.dragStartTimeMs >= REVERT_TIMEOUT_MS;
+      const isPalm = this.palmDetector.isPalm(pointerId) && !isDeliberateStroke;
+      if (track.isTouch && (isCancelled || isPalm)) {
+        this.rejectTouch(pointerId, timeMs);
       }
     }
   }
 
-  // Discards the ink and the scrolling of an active touch.
+  // Discards the ink, the drag or the scrolling of an active touch.
   rejectTouch(pointerId, timeMs) {
     if (
       this.state === 'navigating' &&
@@ -162,7 +161,7 @@ export class InputStateMachine {
     if (hasOnlyRestingTouches) {
       this.endGesture({keepsDrawing: false});
       this.beginGesture(pointerId, track);
-    } else if (this.tracks.size === 1) {
+    } else if (this.tracks.size === 1 && this.state !== 'dragging') {
       this.addSecondFinger(pointerId, track);
     }
   }
@@ -171,7 +170,7 @@ export class InputStateMachine {
     this.canTap = !this.handler.stopViewport();
     this.tracks.set(pointerId, track);
     this.lastMeasurement = measureTracks([track]);
-    if (this.handler.canDraw(track.pointerType)) {
+    if (this.handler.canDraw(track.pointerType, track.firstSample)) {
       this.state = 'drawing';
       this.handler.beginDrawing(track.pointerType, track.firstSample);
     } else {
@@ -204,10 +203,14 @@ export class InputStateMachine {
     const current = measureTracks(this.listTracks());
     this.lastMeasurement = current;
     if (track.isDragging && this.state === 'pressing') {
-      this.state = 'navigating';
+      const isSelectionDrag =
+        this.canTap && this.handler.beginDrag(track.firstSample);
+      this.state = isSelectionDrag ? 'dragging' : 'navigating';
       this.navigationStartTimeMs = track.lastSample.timeMs;
     }
-    if (this.state === 'navigating') {
+    if (this.state === 'dragging') {
+      this.handler.continueDrag(track.lastSample);
+    } else if (this.state === 'navigating') {
       this.handler.moveViewport({
         from: previous.center,
         to: current.center,
@@ -219,24 +222,16 @@ export class InputStateMachine {
     }
   }
 
-  // timeMs is when the first of the two fingers lifted.
-  detectTwoFingerTap(timeMs) {
-    const isTap = this.listTracks().every(
-      ({hasMoved, firstSample}) =>
-        !hasMoved && timeMs - firstSample.timeMs < LONG_PRESS_DURATION_MS,
-    );
-    const isSecondTap =
-      isTap && timeMs - this.twoFingerTapTimeMs < DOUBLE_TAP_INTERVAL_MS;
-    this.twoFingerTapTimeMs = isTap && !isSecondTap ? timeMs : -Infinity;
-    if (isSecondTap) {
-      this.handler.handleTwoFingerDoubleTap();
-    }
-  }
-
   handleUp(pointerId, track) {
     if (this.tracks.size > 1) {
-      this.detectTwoFingerTap(track.lastSample.timeMs);
+      const isDoubleTap = this.twoFingerTapDetector.recordLift(
+        this.listTracks(),
+        track.lastSample.timeMs,
+      );
       this.removeSecondFinger(pointerId);
+      if (isDoubleTap) {
+        this.handler.handleTwoFingerDoubleTap();
+      }
       return;
     }
     const isTap =
@@ -248,11 +243,12 @@ export class InputStateMachine {
     const isRestingTouch = track.isTouch && !track.hasMoved && !isTap;
     this.endGesture({
       keepsDrawing: !isTapUsed && !isRestingTouch,
+      keepsDrag: true,
       velocity: track.getVelocity(),
     });
   }
 
-  endGesture({keepsDrawing, velocity = NO_VELOCITY}) {
+  endGesture({keepsDrawing, keepsDrag = false, velocity = NO_VELOCITY}) {
     const {state, handler} = this;
     this.state = 'idle';
     this.tracks.clear();
@@ -262,6 +258,10 @@ export class InputStateMachine {
       handler.finishDrawing();
     } else if (state === 'drawing') {
       handler.cancelDrawing();
+    } else if (state === 'dragging' && keepsDrag) {
+      handler.finishDrag();
+    } else if (state === 'dragging') {
+      handler.cancelDrag();
     }
   }
 }

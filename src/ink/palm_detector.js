@@ -16,7 +16,7 @@ const HOVER_TIMEOUT_MS = 150;
 // and to other palms. A palm stays one until it lifts.
 export class PalmDetector {
   constructor() {
-    // {firstSample, lastSample, isPalm} by pointer id, for every touch that is down.
+    // {firstSample, lastSample, contactRadius, isPalm} by pointer id, for every touch that is down.
     this.touches = new Map();
     this.stylusTimeMs = -Infinity;
     this.hoverSample = null;
@@ -60,10 +60,10 @@ export class PalmDetector {
     const touch = this.touches.get(pointerId);
     if (touch) {
       touch.lastSample = sample;
+      touch.contactRadius = contactRadius;
       this.firstRadius ??= contactRadius;
       this.isRadiusMeasured ||= contactRadius !== this.firstRadius;
-      touch.isPalm ||=
-        this.isRadiusMeasured && contactRadius > MAX_FINGER_RADIUS;
+      this.classifyBySize();
       this.classifyByPosition(sample.timeMs);
     }
   }
@@ -78,6 +78,13 @@ export class PalmDetector {
       if (isNear && phase === 'up') {
         this.palmOffset = {x: x - sample.x, y: y - sample.y};
       }
+    }
+  }
+
+  classifyBySize() {
+    for (const touch of this.touches.values()) {
+      touch.isPalm ||=
+        this.isRadiusMeasured && touch.contactRadius > MAX_FINGER_RADIUS;
     }
   }
 
@@ -96,12 +103,15 @@ export class PalmDetector {
     return points;
   }
 
-  // Uses where a touch landed, so that a finger can scroll past the palm.
+  // A touch is part of the hand if it landed beside the palm and is still there. So a finger can
+  // scroll past the palm, and the palm can slide over the start of a finger's stroke.
   classifyByPosition(timeMs) {
     const palmPoints = this.listPalmPoints(timeMs);
     for (const touch of this.touches.values()) {
       touch.isPalm ||= palmPoints.some(
-        point => getDistance(point, touch.firstSample) < HAND_RADIUS,
+        point =>
+          getDistance(point, touch.firstSample) < HAND_RADIUS &&
+          getDistance(point, touch.lastSample) < HAND_RADIUS,
       );
     }
   }

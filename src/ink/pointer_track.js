@@ -3,7 +3,7 @@ const SAMPLE_STRIDE = 4;
 // How far, in screen points, a pointer may move and still be a tap.
 const TOUCH_SLOP = 10;
 const STYLUS_SLOP = 5;
-// A contact that needs longer than this to cover its slop is resting.
+// A touch that needs longer than this to cover its slop is resting.
 const DRIFT_INTERVAL_MS = 400;
 const VELOCITY_WINDOW_MS = 100;
 
@@ -25,6 +25,16 @@ export function getDistance(first, second) {
   return Math.hypot(second.x - first.x, second.y - first.y);
 }
 
+// The midpoint of one or two tracks, and the distance between them.
+export function measureTracks(tracks) {
+  const first = tracks[0].lastSample;
+  const last = tracks.at(-1).lastSample;
+  return {
+    center: {x: (first.x + last.x) / 2, y: (first.y + last.y) / 2},
+    span: getDistance(first, last),
+  };
+}
+
 // The movement of one pointer since it went down.
 export class PointerTrack {
   constructor(pointerType, sample) {
@@ -38,12 +48,22 @@ export class PointerTrack {
     // Whether it has left its slop at any speed, and whether faster than a resting palm drifts.
     this.hasMoved = false;
     this.isDragging = false;
+    this.dragStartTimeMs = Infinity;
   }
 
   addSample(sample) {
     this.hasMoved ||= getDistance(this.firstSample, sample) > this.slop;
-    this.isDragging ||= getDistance(this.restingSample, sample) > this.slop;
-    if (sample.timeMs - this.restingSample.timeMs > DRIFT_INTERVAL_MS) {
+    if (
+      !this.isDragging &&
+      getDistance(this.restingSample, sample) > this.slop
+    ) {
+      this.isDragging = true;
+      this.dragStartTimeMs = sample.timeMs;
+    }
+    if (
+      this.isTouch &&
+      sample.timeMs - this.restingSample.timeMs > DRIFT_INTERVAL_MS
+    ) {
       this.restingSample = sample;
     }
     this.lastSample = sample;

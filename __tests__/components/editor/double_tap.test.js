@@ -1,7 +1,12 @@
 import {act} from '@testing-library/react-native';
-import {DOUBLE_TAP_GUARD_MS} from '../../../src/components/editor/page_input_handler';
+import {DOUBLE_TAP_GUARD_MS} from '../../../src/components/editor/tap_handler';
 import {createStroke} from '../../../test/item_factories';
-import {drawStroke, getViewport, tapPage} from '../../../test/pointer_input';
+import {
+  drawStroke,
+  getViewport,
+  pinchPage,
+  tapPage,
+} from '../../../test/pointer_input';
 import {pressButton} from '../../../test/screens';
 import {
   advanceTimers,
@@ -63,6 +68,42 @@ describe('a tap with the pen leaves a dot', () => {
     await tapPage([200, 200]);
 
     expect(hasInkAt(200, 200)).toBe(true);
+  });
+
+  it.each([
+    [
+      'choosing the highlighter ends a selection',
+      () => pressButton('Highlighter'),
+    ],
+    ['a tap ends a selection', () => tapPage([50, 50])],
+  ])('right after %s', async (_, endSelection) => {
+    const {editor, store} = await renderViewport();
+    act(() => store.elements.insertSticker('star'));
+    advanceTimers(DOUBLE_TAP_GUARD_MS);
+
+    await endSelection();
+    await tapPage([200, 200]);
+
+    expect(listStrokes(editor)).toHaveLength(1);
+  });
+
+  it('right after a pinch', async () => {
+    const {editor} = await renderViewport();
+    advanceTimers(DOUBLE_TAP_GUARD_MS);
+
+    pinchPage({center: [300, 300], zoomFactor: 2});
+    await tapPage([300, 300]);
+
+    expect(listStrokes(editor)).toHaveLength(1);
+  });
+
+  it('right after the second tap of a double tap', async () => {
+    const {editor} = await renderViewport();
+
+    await tapPage([100, 100]);
+    await tapPage([200, 200]);
+
+    expect(listStrokes(editor)).toHaveLength(1);
   });
 
   it('right after the first stroke', async () => {

@@ -1,5 +1,4 @@
 import {act, screen} from '@testing-library/react-native';
-import {State} from 'react-native-gesture-handler';
 import {toScreenPoint} from '../../../src/ink/viewport_geometry';
 import {createElement} from '../../../test/item_factories';
 import {beginSelectionDrag, getViewport} from '../../../test/pointer_input';
@@ -50,7 +49,7 @@ describe('a selection that is held at the bottom edge', () => {
   it.each([
     ['it leaves the edge', drag => drag.moveDrag({dx: 0, dy: 200})],
     ['it is dropped', drag => drag.endDrag()],
-    ['the system cancels the drag', drag => drag.endDrag(State.CANCELLED)],
+    ['the system cancels the drag', drag => drag.endDrag('cancel')],
   ])('stops scrolling when %s', async (_, changeDrag) => {
     const {camera} = await renderSelection();
     changeDrag(dragAndHold(TO_BOTTOM_EDGE, 200));

@@ -10,7 +10,11 @@ import {useStore} from '../hooks/store_context';
 // A long press replaces the press, so the hand that rests here to write the last line adds no page.
 function ignoreLongPress() {}
 
-export const AddPageFooter = observer(function AddPageFooter({editor, camera}) {
+export const AddPageFooter = observer(function AddPageFooter({
+  editor,
+  camera,
+  taps,
+}) {
   const {t} = useTranslation();
   const {elements, feedback} = useStore();
   const {top, scale} = camera.sharedView;
@@ -20,6 +24,11 @@ export const AddPageFooter = observer(function AddPageFooter({editor, camera}) {
     transform: [{translateY: (noteHeight - top.get()) * scale.get()}],
   }));
 
+  function handlePress() {
+    feedback.runReportingErrors(() => editor.addPage());
+    taps.startDoubleTapGuard();
+  }
+
   return (
     <Animated.View style={[styles.footer, positionStyle]}>
       {camera.lastPageIndex === lastIndex && !elements.is_editing && (
@@ -27,7 +36,7 @@ export const AddPageFooter = observer(function AddPageFooter({editor, camera}) {
           variant="secondary"
           icon="addPage"
           label={t('viewport.addPage')}
-          onPress={() => feedback.runReportingErrors(() => editor.addPage())}
+          onPress={handlePress}
           onLongPress={ignoreLongPress}
         />
       )}

@@ -2,31 +2,31 @@ import {
   InputStateMachine,
   LONG_PRESS_DURATION_MS,
 } from '../../ink/input_state_machine';
-import {findItemAtPoint} from '../../ink/intersections';
 import {StrokeStraightener} from '../../ink/shapes/stroke_straightener';
 import {EraserGesture} from '../../ink/tools/eraser_gesture';
 import {LassoGesture} from '../../ink/tools/lasso_gesture';
 import {PenGesture} from '../../ink/tools/pen_gesture';
 import {toPagePoint} from '../../ink/viewport_geometry';
 import {GestureLayer} from './gesture_layer';
-
-// How far a tap may miss an item, in screen points. Ink tools get less, because a dot or a comma
-// is often written right beside a chip.
-const TAP_TOLERANCE = 14;
-const INK_TAP_TOLERANCE = 1;
-// From the first tap's end to the second tap's end, in a slow double tap.
-export const DOUBLE_TAP_GUARD_MS = 600;
-
-function isChip(item) {
-  return item.kind === 'timestamp';
-}
+import {findDragMode} from './selection_layout';
 
 // Carries out the decisions of InputStateMachine.
 export class PageInputHandler {
-  constructor({editor, camera, painter, tools, playback, settings}) {
+  constructor({
+    editor,
+    camera,
+    painter,
+    transformer,
+    taps,
+    tools,
+    playback,
+    settings,
+  }) {
     this.editor = editor;
     this.camera = camera;
     this.painter = painter;
+    this.transformer = transformer;
+    this.taps = taps;
     this.tools = tools;
     this.playback = playback;
     this.settings = settings;
@@ -34,14 +34,9 @@ export class PageInputHandler {
     this.gesture = null;
     this.straightener = null;
     this.longPressTimer = null;
-    this.doubleTapTimer = null;
   }
 
   handlePointerInput(event) {
-    // The hand that drags a selection with the stylus slides over the page.
-    if (this.editor.is_selection_lifted) {
-      return;
-    }
     if (event.phase === 'down') {
       if (event.pointerType === 'pen' || event.pointerType === 'eraser') {
         this.tools.recordStylusUse();
@@ -53,6 +48,9 @@ export class PageInputHandler {
       );
     }
     this.stateMachine.handlePointerInput(event);
+    if (event.phase === 'up') {
+      this.taps.stopDoubleTapGuard();
+    }
   }
 
   interruptGesture() {
@@ -60,25 +58,11 @@ export class PageInputHandler {
     this.stateMachine.interruptGesture();
   }
 
-  // Call it when a tap on a control has put the page under the pointer. If that was half of a double
-  // tap, the other half then neither draws nor erases.
-  startDoubleTapGuard() {
-    this.stopDoubleTapGuard();
-    this.doubleTapTimer = setTimeout(
-      () => this.stopDoubleTapGuard(),
-      DOUBLE_TAP_GUARD_MS,
-    );
-  }
-
-  stopDoubleTapGuard() {
-    clearTimeout(this.doubleTapTimer);
-    this.doubleTapTimer = null;
-  }
-
-  canDraw(pointerType) {
+  canDraw(pointerType, point) {
     return (
       !this.playback.is_review_mode &&
-      (pointerType !== 'touch' || this.tools.can_finger_draw)
+      (pointerType !== 'touch' || this.tools.can_finger_draw) &&
+      !findDragMode(this.editor, this.camera.view, point)
     );
   }
 
@@ -117,8 +101,10 @@ export class PageInputHandler {
     const pageIndex = this.editor.pages.indexOf(this.gesture.page);
     const {view} = this.camera;
     for (const sample of samples) {
-      const point = toPagePoint(view, pageIndex, sample);
-      this.gesture.addPoint(point, sample.pressure);
+      this.gesture.addPoint(
+        toPagePoint(view, pageIndex, sample),
+        sample.pressure,
+      );
       this.straightener?.addSample(sample);
     }
   }
@@ -152,8 +138,7 @@ export class PageInputHandler {
   }
 
   finishDrawing() {
-    this.dismissFocus();
-    this.stopDoubleTapGuard();
+    this.taps.dismissFocus();
     if (this.editor.pages.includes(this.gesture.page)) {
       this.gesture.commitGesture(this.editor);
     }
@@ -172,71 +157,40 @@ export class PageInputHandler {
     this.editor.setWriting(false);
   }
 
-  // Ends the selection and element editing. Returns whether there was either.
-  dismissFocus() {
-    const {editor} = this;
-    const hasFocus = Boolean(editor.selection || editor.editing_target);
-    if (hasFocus) {
-      editor.clearSelection();
-      editor.endElementEditing();
+  beginDrag(startPoint) {
+    const mode = findDragMode(this.editor, this.camera.view, startPoint);
+    if (mode) {
+      this.transformer.beginDrag(mode, startPoint);
     }
-    return hasFocus;
+    return mode !== null;
   }
 
-  // Returns the page at screenPoint and its topmost item there that satisfies isCandidate, or null.
-  findTarget(screenPoint, tolerance, isCandidate = () => true) {
-    const {view} = this.camera;
-    const pageIndex = this.camera.findPageIndex(screenPoint.y);
-    const page = this.editor.pages[pageIndex];
-    const point = toPagePoint(view, pageIndex, screenPoint);
-    const items = page.items.filter(isCandidate);
-    // A direct hit wins over a higher item that is only nearby.
-    const item =
-      findItemAtPoint(items, point, tolerance / 4 / view.scale) ??
-      findItemAtPoint(items, point, tolerance / view.scale);
-    return {page, item};
+  continueDrag(point) {
+    this.transformer.continueDrag(point);
   }
 
-  findChip(point, pointerType) {
-    const isStylusInk =
-      this.gesture instanceof PenGesture && pointerType !== 'touch';
-    return this.findTarget(
-      point,
-      isStylusInk ? INK_TAP_TOLERANCE : TAP_TOLERANCE,
-      isChip,
-    );
+  finishDrag() {
+    this.transformer.finishDrag();
   }
 
-  selectTarget({page, item}) {
-    this.editor.endElementEditing();
-    this.editor.selectItems(page.id, item ? [item.id] : []);
+  cancelDrag() {
+    this.transformer.removeDrag();
+  }
+
+  isStylusInk(pointerType) {
+    return this.gesture instanceof PenGesture && pointerType !== 'touch';
   }
 
   handleTap(point, pointerType) {
-    const {playback} = this;
-    const chip = this.findChip(point, pointerType).item;
-    if (chip) {
-      playback.playFromItem(chip);
-    } else if (playback.is_review_mode) {
-      const {item} = this.findTarget(point, TAP_TOLERANCE);
-      if (item) {
-        playback.playFromItem(item);
-      }
-    } else if (this.tools.active_tool === 'lasso' && pointerType !== 'eraser') {
-      this.selectTarget(this.findTarget(point, TAP_TOLERANCE));
-    } else {
-      return this.dismissFocus() || this.doubleTapTimer !== null;
-    }
-    return true;
+    return this.taps.handleTap(
+      point,
+      pointerType,
+      this.isStylusInk(pointerType),
+    );
   }
 
   handleLongPress(point, pointerType) {
-    const target = this.findChip(point, pointerType);
-    const isUsed = Boolean(target.item) && !this.playback.is_review_mode;
-    if (isUsed) {
-      this.selectTarget(target);
-    }
-    return isUsed;
+    return this.taps.handleLongPress(point, this.isStylusInk(pointerType));
   }
 
   handleTwoFingerDoubleTap() {

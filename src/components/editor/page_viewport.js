@@ -16,7 +16,7 @@ function NoteViewport({editor, renderPageOverlay}) {
   const styles = useStyles();
   const [size, handleLayout] = useLayoutSize();
   const viewport = useViewport(editor, size);
-  const {camera, painter, input} = viewport;
+  const {camera, painter, input, taps} = viewport;
 
   return (
     <View
@@ -36,9 +36,9 @@ function NoteViewport({editor, renderPageOverlay}) {
           style={StyleSheet.absoluteFill}
           onPointerInput={event => input.handlePointerInput(event)}
         />
-        <AddPageFooter editor={editor} camera={camera} />
+        <AddPageFooter editor={editor} camera={camera} taps={taps} />
       </LeftToRight>
-      <ViewportStatus editor={editor} camera={camera} />
+      <ViewportStatus editor={editor} camera={camera} taps={taps} />
       <SelectionControls editor={editor} viewport={viewport} />
     </View>
   );

@@ -35,6 +35,7 @@ function getBarPosition({x, y, w, h}, view, buttonCount) {
 // selectionBounds is in screen points.
 export const SelectionActionBar = observer(function SelectionActionBar({
   editor,
+  taps,
   selectionBounds,
   view,
 }) {
@@ -49,6 +50,11 @@ export const SelectionActionBar = observer(function SelectionActionBar({
   function handleCut() {
     editor.cutSelection();
     tools.selectTool('lasso');
+  }
+
+  function handleDelete() {
+    editor.deleteSelection();
+    taps.startDoubleTapGuard();
   }
 
   function renderActionButtons() {
@@ -83,7 +89,7 @@ export const SelectionActionBar = observer(function SelectionActionBar({
         icon: 'delete',
         label: t('common.delete'),
         color: 'danger',
-        onPress: () => editor.deleteSelection(),
+        onPress: handleDelete,
       },
     ];
     return actions

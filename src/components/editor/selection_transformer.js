@@ -41,10 +41,10 @@ export class SelectionTransformer {
     return {start: this.dragStart, end: this.getPagePoint(this.pointer)};
   }
 
-  beginDrag(mode, startPointer, pointer) {
+  beginDrag(mode, startPointer) {
     this.mode = mode;
     this.dragStart = this.getPagePoint(startPointer);
-    this.pointer = pointer;
+    this.pointer = startPointer;
     this.layer = this.createLayer(mode, this.getDrag());
     this.scroller = new EdgeScroller(this.camera, startPointer, () =>
       this.updateLayer(),
@@ -58,7 +58,11 @@ export class SelectionTransformer {
     this.painter.drawLiveLayer();
   }
 
+  // A change of the selection removes the drag while its pointer is still down.
   continueDrag(pointer) {
+    if (!this.layer) {
+      return;
+    }
     this.pointer = pointer;
     this.updateLayer();
     if (this.mode === 'move') {
@@ -66,11 +70,11 @@ export class SelectionTransformer {
     }
   }
 
-  finishDrag(pointer) {
-    this.pointer = pointer;
-    this.layer.updateDrag(this.getDrag());
-    this.commitLayer(this.layer);
-    this.removeDrag();
+  finishDrag() {
+    if (this.layer) {
+      this.commitLayer(this.layer);
+      this.removeDrag();
+    }
   }
 
   // Ends the drag in progress, if any, without an edit.

@@ -8,6 +8,7 @@ import {connectCamera} from './camera_reactions';
 import {PageInputHandler} from './page_input_handler';
 import {PagePainter} from './page_painter';
 import {SelectionTransformer} from './selection_transformer';
+import {TapHandler} from './tap_handler';
 import {ViewportCamera} from './viewport_camera';
 
 function createEmptyPicture() {
@@ -15,19 +16,18 @@ function createEmptyPicture() {
 }
 
 // Ends a stroke or a drag that cannot continue. Returns disposers, the first of which ends it too.
-function connectGestures({camera, input, transformer}, editor, store) {
-  const {device, feedback, playback} = store;
+function connectGestures({camera, input, transformer, taps}, editor, store) {
+  const {device, playback} = store;
 
-  function interruptGestures() {
+  function interruptGesture() {
     input.interruptGesture();
-    transformer.removeDrag();
   }
 
   return [
-    interruptGestures,
+    interruptGesture,
     reaction(
       () => [device.app_state, editor.scroll_request, editor.pages],
-      interruptGestures,
+      interruptGesture,
     ),
     // When the page moves under a pointer, as in a rotation, the next sample would draw a stray line.
     // The camera is moving only when a drag itself scrolls it.
@@ -36,7 +36,7 @@ function connectGestures({camera, input, transformer}, editor, store) {
       () =>
         (input.gesture || transformer.mode) &&
         !camera.isMoving &&
-        interruptGestures(),
+        interruptGesture(),
       {equals: comparer.shallow},
     ),
     reaction(
@@ -45,25 +45,13 @@ function connectGestures({camera, input, transformer}, editor, store) {
     ),
     reaction(
       () => playback.is_review_mode,
-      () => input.dismissFocus(),
+      () => taps.dismissFocus(),
     ),
-    // Opening the note, "Add page", the zoom button, deleting a selection and closing a sheet each
-    // leave the page where their control was.
-    reaction(
-      () => [
-        editor.scroll_request,
-        camera.zoomPercent > 100,
-        editor.selection !== null,
-        feedback.open_sheet_count,
-      ],
-      () => input.startDoubleTapGuard(),
-      {equals: comparer.shallow, fireImmediately: true},
-    ),
-    () => input.stopDoubleTapGuard(),
   ];
 }
 
-// Returns the {camera, painter, input, transformer} of one editor, which must not change while mounted.
+// Returns the {camera, painter, input, transformer, taps} of one editor, which must not change while
+// mounted.
 export function useViewport(editor, {width, height}) {
   const store = useStore();
   const services = useServices();
@@ -92,29 +80,35 @@ export function useViewport(editor, {width, height}) {
       sharedFrame,
       emptyPicture,
     });
-    const input = new PageInputHandler({
-      editor,
-      camera,
-      painter,
-      tools,
-      playback,
-      settings,
-    });
     const transformer = new SelectionTransformer({
       editor,
       camera,
       painter,
       services,
     });
-    return {camera, painter, input, transformer};
+    const taps = new TapHandler({editor, camera, tools, playback});
+    const input = new PageInputHandler({
+      editor,
+      camera,
+      painter,
+      transformer,
+      taps,
+      tools,
+      playback,
+      settings,
+    });
+    return {camera, painter, input, transformer, taps};
   });
 
   useLayoutEffect(() => {
-    const {camera, painter} = viewport;
+    const {camera, painter, taps} = viewport;
+    // The note opens under the pointer that tapped its row.
+    taps.startDoubleTapGuard();
     const disposers = [
       ...connectCamera(editor, camera),
       ...connectGestures(viewport, editor, store),
       () => camera.stopMomentum(),
+      () => taps.stopDoubleTapGuard(),
       painter.startPainting(),
     ];
     return () => disposers.forEach(dispose => dispose());

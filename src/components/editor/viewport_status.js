@@ -57,9 +57,15 @@ const PasteButton = observer(function PasteButton({editor}) {
   );
 });
 
-const ZoomButton = observer(function ZoomButton({camera}) {
+const ZoomButton = observer(function ZoomButton({camera, taps}) {
   const {t} = useTranslation();
   const zoom = camera.zoomPercent / 100;
+
+  function handlePress() {
+    camera.zoomAtCenter(1 / camera.zoom);
+    taps.startDoubleTapGuard();
+  }
+
   return (
     zoom > 1 && (
       <FloatingBar>
@@ -67,7 +73,7 @@ const ZoomButton = observer(function ZoomButton({camera}) {
           variant="plain"
           label={t('viewport.zoom', {zoom})}
           accessibilityHint={t('viewport.fitWidth')}
-          onPress={() => camera.zoomAtCenter(1 / camera.zoom)}
+          onPress={handlePress}
         />
       </FloatingBar>
     )
@@ -101,6 +107,7 @@ const PageCounter = observer(function PageCounter({editor}) {
 export const ViewportStatus = observer(function ViewportStatus({
   editor,
   camera,
+  taps,
 }) {
   return (
     <View style={styles.layer}>
@@ -109,7 +116,7 @@ export const ViewportStatus = observer(function ViewportStatus({
         <>
           <View style={styles.buttons}>
             <PasteButton editor={editor} />
-            <ZoomButton camera={camera} />
+            <ZoomButton camera={camera} taps={taps} />
           </View>
           <PageCounter editor={editor} />
         </>
