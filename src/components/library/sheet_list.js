@@ -13,6 +13,7 @@ export function SheetList({data, rowHeight, ...listProps}) {
     <View
       style={[styles.frame, {height: Math.min(contentHeight, windowHeight)}]}>
       <FlashList
+        keyboardShouldPersistTaps="handled"
         data={data}
         keyExtractor={item => String(item.id)}
         maintainVisibleContentPosition={{disabled: true}}

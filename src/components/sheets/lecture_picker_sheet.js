@@ -63,6 +63,7 @@ export const LecturePickerSheet = observer(function LecturePickerSheet() {
       ) : (
         <View style={styles.list}>
           <FlashList
+            keyboardShouldPersistTaps="handled"
             data={rows}
             renderItem={renderRow}
             getItemType={row => (row.lecture ? 'lecture' : 'course')}

@@ -64,6 +64,7 @@ export function TimestampList({
   return (
     <View style={styles.list}>
       <ScrollView
+        keyboardShouldPersistTaps="handled"
         horizontal
         showsHorizontalScrollIndicator={false}
         style={styles.filter}
@@ -75,6 +76,7 @@ export function TimestampList({
         />
       </ScrollView>
       <FlashList
+        keyboardShouldPersistTaps="handled"
         {...listProps}
         data={rows}
         keyExtractor={row => row.key}
