@@ -34,6 +34,10 @@
       #root :is(input, textarea):focus {
         outline: none;
       }
+      /* A phone's multiline TextInput grows with its text. */
+      #root textarea {
+        field-sizing: content;
+      }
       /* A phone mirrors the alignment of Text in a right-to-left layout. */
       #root [dir='rtl'] [style*='text-align: left']:not(input, textarea) {
         text-align: right !important;
