@@ -63,6 +63,8 @@ describe('undo in a TileCache', () => {
     const items = [105, 110, 115].map(y => createLine(y));
     const {cache, setContent, drawContents} = createDrawnCache([]);
     drawContents(...listWritingSteps(items));
+    // The first call searches a tile's items, and the second begins to draw them.
+    cache.updateTiles(TILED_AREAS, 2, 0);
     cache.updateTiles(TILED_AREAS, 2, 0);
     setContent({items, background: 'yellowGrid'});
     cache.updateTiles(TILED_AREAS, 2);

@@ -116,9 +116,9 @@ export class PageTile extends Tile {
   updateContent(deadline) {
     if (!this.draft && !this.items) {
       this.searchItems();
-    }
-    if (this.isCurrent()) {
-      return false;
+      if (this.isCurrent() || performance.now() >= deadline) {
+        return false;
+      }
     }
     if (!this.draft) {
       this.beginUpdate();

@@ -164,17 +164,18 @@ export class PagePainter {
     const deadline = performance.now() + budgetMs;
     const areas = [...this.listAreas(0), ...this.listAreas(OVERSCAN)];
     areas.forEach(({page}) => page.loadItems(deadline));
-    const loadedAreas = areas.filter(({page}) => page.is_loaded);
+    // Time is left only if every page is loaded.
+    const hasTime = performance.now() < deadline;
     this.updateContents();
     const {drawnTileCount, isComplete} = this.tiles.updateTiles(
-      loadedAreas,
+      hasTime ? areas : [],
       this.tileScale,
       deadline - performance.now(),
     );
     if (drawnTileCount > 0 || camera.view !== this.drawnView) {
       this.recordPages();
     }
-    if (!isComplete || loadedAreas.length < areas.length) {
+    if (!hasTime || !isComplete) {
       this.requestFrame();
     }
   }
