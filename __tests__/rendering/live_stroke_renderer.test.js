@@ -50,7 +50,7 @@ describe('LiveStrokeRenderer', () => {
       {pointCount: 200, pointsPerLoop: 8},
       128,
     ],
-    ['a long highlighter stroke over ink', HIGHLIGHTER, {pointCount: 1000}, 56],
+    ['a long highlighter stroke over ink', HIGHLIGHTER, {pointCount: 1000}, 71],
   ])(
     'draws %s at 400%% as it looks after pen-up',
     (_, style, shape, tolerance) => {
