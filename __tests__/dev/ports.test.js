@@ -1,26 +1,33 @@
 import {once} from 'node:events';
-import {createServer} from 'node:net';
-import {setTimeout} from 'node:timers/promises';
+import net from 'node:net';
 import {
   assertPortFree,
   readPorts,
   waitUntilListening,
 } from '../../dev/server/ports.js';
 
-describe('a port that is in use', () => {
-  const host = '127.0.0.1';
-  const server = createServer();
+const HOST = '127.0.0.1';
 
-  beforeAll(() => once(server.listen({host, port: 0}), 'listening'));
-  afterAll(() => once(server.close(), 'close'));
+const server = net.createServer();
+let address;
 
-  it('is reported with the name of its setting', async () => {
-    const {port} = server.address();
+beforeAll(async () => {
+  await once(server.listen({host: HOST, port: 0}), 'listening');
+  address = {host: HOST, port: server.address().port};
+});
 
-    await expect(assertPortFree('API_PORT', {host, port})).rejects.toThrow(
-      `Port ${port} is in use; set API_PORT to another port`,
-    );
-  });
+afterEach(() => jest.restoreAllMocks());
+
+afterAll(() => once(server.close(), 'close'));
+
+function createRefusedSocket() {
+  return new net.Socket().destroy(new Error('connect ECONNREFUSED'));
+}
+
+it('names the setting whose port is in use', async () => {
+  await expect(assertPortFree('API_PORT', address)).rejects.toThrow(
+    `Port ${address.port} is in use; set API_PORT to another port`,
+  );
 });
 
 it('names the setting whose value is not a port number', () => {
@@ -29,19 +36,13 @@ it('names the setting whose value is not a port number', () => {
   );
 });
 
-it('waits for a server that starts listening later', async () => {
-  const host = '127.0.0.1';
-  const server = createServer();
-  await once(server.listen({host, port: 0}), 'listening');
-  const address = {host, port: server.address().port};
-  await once(server.close(), 'close');
+it('waits for a server that refuses the first two connections', async () => {
+  const connectSpy = jest
+    .spyOn(net, 'connect')
+    .mockImplementationOnce(createRefusedSocket)
+    .mockImplementationOnce(createRefusedSocket);
 
-  const listeningAfterWait = waitUntilListening(address).then(
-    () => server.listening,
-  );
-  await setTimeout(50);
-  await once(server.listen(address).unref(), 'listening');
+  await waitUntilListening(address);
 
-  await expect(listeningAfterWait).resolves.toBe(true);
-  server.close();
+  expect(connectSpy).toHaveBeenCalledTimes(3);
 });

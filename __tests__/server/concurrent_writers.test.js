@@ -3,6 +3,7 @@ import {describeWithPostgres} from '../../test/server/api_suite.js';
 import {prepareDeployment} from '../../test/server/deployment.js';
 
 const WRITER_COUNT = 20;
+const OUTAGE_COUNT = 3;
 
 function createWriters(servers, classroom) {
   return Promise.all(
@@ -93,18 +94,24 @@ describeWithPostgres('20 concurrent writers', () => {
       return body;
     }
 
-    const acknowledgedIds = await runWriters(
-      writers,
-      20,
-      async (writer, index) => {
-        if (writer === writers[0] && index < 3) {
-          await deployment.database.terminateConnections();
-        }
-        return createPostWithRetry(writer, index);
-      },
+    // The lock keeps a query pending, so each call fails at least one request.
+    async function createPostDuringOutage(writer, index) {
+      const {database} = deployment;
+      const releaseLock = await database.lockClassrooms();
+      const postPromise = createPostWithRetry(writer, index);
+      await database.waitForBlockedQueries(1);
+      await database.terminateServerConnections();
+      await releaseLock();
+      return postPromise;
+    }
+
+    const acknowledgedIds = await runWriters(writers, 20, (writer, index) =>
+      writer === writers[0] && index < OUTAGE_COUNT
+        ? createPostDuringOutage(writer, index)
+        : createPostWithRetry(writer, index),
     );
 
-    expect(failureCount).toBeGreaterThan(0);
+    expect(failureCount).toBeGreaterThanOrEqual(OUTAGE_COUNT);
     expect((await pollPostIds([reader], classroom)).sort()).toEqual(
       acknowledgedIds.sort(),
     );

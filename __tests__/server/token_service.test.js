@@ -28,7 +28,7 @@ describe('the production token service', () => {
   });
 
   it('rejects an expired token that it accepted earlier', () => {
-    jest.useFakeTimers();
+    jest.useFakeTimers({now: new Date('2026-01-01T00:00:00Z')});
     const accessToken = createAccessToken(SESSION);
     jest.advanceTimersByTime(ACCESS_TOKEN_LIFETIME_MS - 2000);
     expect(verifyAccessToken(accessToken)).not.toBeNull();
