@@ -17,6 +17,8 @@ DECLARE
   new_version integer;
   new_post_id uuid;
 BEGIN
+  -- Account deletion locks the account before its classrooms. The opposite order could deadlock.
+  PERFORM FROM accounts WHERE id = draft_author_id FOR KEY SHARE;
   PERFORM FROM classrooms WHERE id = draft_classroom_id FOR NO KEY UPDATE;
 
   PERFORM FROM memberships

@@ -1,10 +1,20 @@
 import {lockClassroom} from './classrooms.js';
 
+// A foreign key check would take this lock after the classroom's. Account deletion takes the two in
+// the opposite order, so call this before locking the classroom to avoid a deadlock.
+async function lockAccountKey(transaction, accountId) {
+  await transaction.queryRows(
+    'SELECT FROM accounts WHERE id = $1 FOR KEY SHARE',
+    [accountId],
+  );
+}
+
 export function createMembershipRepository(database) {
   return {
     // Returns {classroom_id, was_removed}, or null for an unknown code. A removed member is not added.
     joinByInviteCode(inviteCode, accountId) {
       return database.runTransaction(async transaction => {
+        await lockAccountKey(transaction, accountId);
         const classroom = await transaction.queryFirstRow(
           'SELECT id FROM classrooms WHERE invite_code = $1 FOR NO KEY UPDATE',
           [inviteCode],
@@ -40,6 +50,7 @@ export function createMembershipRepository(database) {
     // Also records the removal of an account that has already left, which could otherwise rejoin.
     removeMember(classroomId, accountId) {
       return database.runTransaction(async transaction => {
+        await lockAccountKey(transaction, accountId);
         await lockClassroom(transaction, classroomId);
         await transaction.queryRows(
           `WITH ended_membership AS (

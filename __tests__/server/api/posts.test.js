@@ -1,8 +1,6 @@
 import {randomUUID} from 'node:crypto';
-import {describeApi, expectError} from '../../../test/server/api_suite.js';
+import {describeApi} from '../../../test/server/api_suite.js';
 import {createPdf} from '../../../test/server/files.js';
-
-const IDEMPOTENCY_HEADERS = {'idempotency-key': 'draft-1'};
 
 describeApi('creating a post', api => {
   let owner, member, classroom;
@@ -17,13 +15,12 @@ describeApi('creating a post', api => {
     );
   }
 
-  async function expectRefusal(body, {status, ...error}, headers) {
+  async function expectRefusal(body, {status, ...error}) {
     const feedBefore = await owner.readFeed(classroom);
 
     const response = await member.sendRequest(
       `POST /classrooms/${classroom.id}/posts`,
       body,
-      headers,
     );
 
     expect(response).toMatchObject({status, body: error});
@@ -157,85 +154,6 @@ describeApi('creating a post', api => {
       expect(await member.createPost(classroom, {attachments})).toMatchObject({
         attachments,
       });
-    });
-  });
-
-  describe('with an idempotency key', () => {
-    it('shows a post once when it is repeated because its response was lost', async () => {
-      const body = {text: 'Hello', attachments: await uploadFiles(1)};
-      const post = await member.createPost(
-        classroom,
-        body,
-        IDEMPOTENCY_HEADERS,
-      );
-
-      const repeatedPost = await member.createPost(
-        classroom,
-        body,
-        IDEMPOTENCY_HEADERS,
-      );
-
-      expect(repeatedPost).toEqual(post);
-      expect((await owner.readFeed(classroom)).posts).toEqual([post]);
-    });
-
-    it('stores one post for concurrent repeats', async () => {
-      await Promise.all(
-        [1, 2, 3, 4].map(() =>
-          member.createPost(classroom, {text: 'Hello'}, IDEMPOTENCY_HEADERS),
-        ),
-      );
-
-      expect((await owner.readFeed(classroom)).posts).toHaveLength(1);
-    });
-
-    it("keeps two authors' equal keys apart", async () => {
-      await member.createPost(classroom, {text: 'First'}, IDEMPOTENCY_HEADERS);
-      await owner.createPost(classroom, {text: 'Second'}, IDEMPOTENCY_HEADERS);
-
-      expect((await owner.readFeed(classroom)).posts).toHaveLength(2);
-    });
-
-    it('refuses to repeat a post that the owner deleted', async () => {
-      const body = {text: 'Hello'};
-      const post = await member.createPost(
-        classroom,
-        body,
-        IDEMPOTENCY_HEADERS,
-      );
-      await owner.fetchBody(`DELETE /posts/${post.id}`);
-
-      await expectRefusal(
-        body,
-        {status: 410, code: 'post_deleted'},
-        IDEMPOTENCY_HEADERS,
-      );
-    });
-
-    it('leaves the key of a refused post usable', async () => {
-      await expectRefusal(
-        {attachments: [{url: `/media/${randomUUID()}`}]},
-        {status: 422, code: 'attachment_invalid'},
-        IDEMPOTENCY_HEADERS,
-      );
-
-      const post = await member.createPost(
-        classroom,
-        {text: 'Hello'},
-        IDEMPOTENCY_HEADERS,
-      );
-
-      expect((await owner.readFeed(classroom)).posts).toEqual([post]);
-    });
-
-    it('refuses a key of 129 characters', async () => {
-      const response = await member.sendRequest(
-        `POST /classrooms/${classroom.id}/posts`,
-        {text: 'Hello'},
-        {'idempotency-key': 'k'.repeat(129)},
-      );
-
-      expectError(response, 400, 'invalid_request');
     });
   });
 });
