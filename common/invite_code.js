@@ -10,8 +10,9 @@ const INVITE_CODE_PATTERN = new RegExp(
 const INVITE_CODE_WORD_PATTERN = new RegExp(
   `\\b[${INVITE_CODE_ALPHABET}]{${INVITE_CODE_LENGTH}}\\b`,
 );
-// An invitation quotes the classroom's name, which can resemble a code.
-const QUOTATION_PATTERN = /[“„”‘«「].*[”“’»」]/;
+const APP_NAME = 'Scrawlback';
+// ’ closes only ‘, because it is also an apostrophe.
+const QUOTATION_PATTERN = /["“„”«»「」].*["“„”«»「」]|‘[^‘]*’/;
 // Whitespace, hyphens and dashes. A Japanese keyboard's hyphen key types U+2212 or U+30FC.
 const SEPARATOR_PATTERN = /[\s\u2010-\u2015\u2212\u30FC-]/g;
 
@@ -24,11 +25,15 @@ export function normalizeCode(text) {
     .toUpperCase();
 }
 
-// text is a typed code, or a whole invitation, because messaging apps copy only whole messages.
+// text is a typed code, or a whole message, because messaging apps copy only whole messages. In every
+// language, an invitation has its code after APP_NAME and quotes the classroom's name, which can
+// resemble a code.
 export function extractInviteCode(text) {
-  const match = INVITE_CODE_WORD_PATTERN.exec(
-    text.replace(QUOTATION_PATTERN, ' '),
-  );
+  const unquotedText = text.replace(QUOTATION_PATTERN, ' ');
+  const textAfterAppName = unquotedText.split(APP_NAME)[1] ?? '';
+  const match =
+    INVITE_CODE_WORD_PATTERN.exec(textAfterAppName) ??
+    INVITE_CODE_WORD_PATTERN.exec(text);
   return match ? match[0] : normalizeCode(text);
 }
 

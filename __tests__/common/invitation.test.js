@@ -16,3 +16,14 @@ it.each(LANGUAGE_CODES)(
     expect(inviteCodeSchema.parse(invitation)).toBe('5KM63L');
   },
 );
+
+it.each([
+  'Join “Physics” in Scrawlback with the code 5KM63L, it’s for Monday',
+  'Join "CHEM23" in Scrawlback with the code 5KM63L',
+  'URGENT: Join “Physics” in Scrawlback with the code 5KM63L THANKS',
+  'Join “Scrawlback CHEM23” in Scrawlback with the code 5KM63L',
+  'Scrawlback’te "CHEM23" adlı sınıfa şu kodla katılın: 5KM63L',
+  'The code is “5KM63L”',
+])('reads the code from the message: %s', message => {
+  expect(inviteCodeSchema.parse(message)).toBe('5KM63L');
+});
