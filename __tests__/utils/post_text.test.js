@@ -28,6 +28,10 @@ it.each([
     'https://example.com/wiki/Matrix_(mathematics)',
   ],
   ['at youtu.be/Lec01_abc-9!', 'https://youtu.be/Lec01_abc-9'],
+  ["www.example.com's index", 'https://www.example.com'],
+  ["https://example.com'da", 'https://example.com'],
+  ['Is it https://example.com?', 'https://example.com'],
+  ['https://example.com:8080?a=1', 'https://example.com:8080?a=1'],
 ])('finds the link in "%s"', (text, expectedUrl) => {
   expect(listUrls(text)).toEqual([expectedUrl]);
 });
@@ -37,6 +41,7 @@ it.each([
   'Матрица_(математика)',
   'مصفوفة',
   "Euler's_formula",
+  'C++',
   'Matrix_(mathematics)#History',
 ])('keeps the whole path %s in a link', path => {
   const url = `https://example.com/wiki/${path}`;

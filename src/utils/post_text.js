@@ -1,19 +1,20 @@
 import {parseLectureLink} from '@scrawlback/common/lecture_link.js';
 
 const MAX_LECTURE_CARDS = 3;
-const LINK_PREFIX =
-  /\b(?:https?:\/\/|www\.|(?:m\.)?youtube\.com\/|youtu\.be\/)/;
 // Accented Latin, Greek, Cyrillic, Arabic, Devanagari and Bengali. Chinese, Japanese, Korean and
 // Thai end a link, because they can follow it without a space.
 const LETTERS =
   '\u00C0-\u052F\u1E00-\u1EFF\u0621-\u0669\u0900-\u0963\u0980-\u09EF';
+const ORIGIN = `(?:https?://|www\\.)[\\w${LETTERS}.:@-]*[\\w${LETTERS}]`;
+const YOUTUBE_HOST = '(?:(?:m\\.)?youtube\\.com|youtu\\.be)(?=/)';
 const INNER_CHARACTER = `[\\w${LETTERS}.~:/?#@!$&'*+,;=%-]`;
 // A sentence's closing punctuation stays out of the link, and parentheses count only in pairs.
-const LAST_CHARACTER = `[\\w${LETTERS}/=-]`;
+const LAST_CHARACTER = `[\\w${LETTERS}/+=-]`;
 const PARENTHESES = `\\(${INNER_CHARACTER}*\\)`;
-const LINK_REMAINDER = `(?:${INNER_CHARACTER}|${PARENTHESES})*(?:${LAST_CHARACTER}|${PARENTHESES})`;
+// Includes the query and the fragment.
+const PATH = `(?=[/?#])(?:${INNER_CHARACTER}|${PARENTHESES})*(?:${LAST_CHARACTER}|${PARENTHESES})`;
 const LINK_PATTERN = new RegExp(
-  `(${LINK_PREFIX.source}${LINK_REMAINDER})`,
+  `\\b((?:${ORIGIN}|${YOUTUBE_HOST})(?:${PATH})?)`,
   'i',
 );
 
