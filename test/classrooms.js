@@ -100,10 +100,14 @@ export async function countRequests(server, method, pathSuffix) {
   ).length;
 }
 
-// All values in the device's key-value storage, as one string.
-export async function readStoredText({services: {keyValueStorage}}) {
+export async function listStoredValues({services: {keyValueStorage}}) {
   const keys = await keyValueStorage.getAllKeys();
-  return (await Promise.all(keys.map(keyValueStorage.getItem))).join('\n');
+  return Promise.all(keys.map(keyValueStorage.getItem));
+}
+
+// All values in the device's key-value storage, as one string.
+export async function readStoredText(device) {
+  return (await listStoredValues(device)).join('\n');
 }
 
 export function listFilePaths({services}) {

@@ -12,6 +12,7 @@ import {
   restoreQueries,
 } from '../../api/query_persistence';
 import {persistStore} from '../persistence';
+import {persistDrafts, restoreDrafts} from './draft_persistence';
 import {MEDIA_DIRECTORY, MediaCache} from './MediaCache';
 import {MediaUsage} from './MediaUsage';
 import {PostDrafts} from './PostDrafts';
@@ -87,9 +88,10 @@ export const ClassroomData = types
           queryClient.clear();
         });
         await Promise.all([
-          persistStore(self.drafts, 'classroom_drafts'),
+          restoreDrafts(self.drafts).catch(console.error),
           persistStore(self.media_usage, 'classroom_media_usage'),
         ]);
+        persistDrafts(self.drafts);
 
         const {session} = getRoot(self).account;
         if (session) {

@@ -14,7 +14,7 @@ import {copyDraftFile, getDraftDirectory} from './draft_files';
 import {createPostFromDraft} from './post_publishing';
 
 // In UTF-16 code units. It exceeds a post's limit, so that a long paste can be shortened in the
-// composer. All drafts share one AsyncStorage row, and Android cannot read a row above 2 MB.
+// composer, and it bounds the size of the draft's AsyncStorage row.
 export const MAX_DRAFT_TEXT_LENGTH = 5 * MAX_POST_TEXT_LENGTH;
 
 const CANCELLATION_CODES = ['export_cancelled', 'transfer_cancelled'];
@@ -22,6 +22,7 @@ const CANCELLATION_CODES = ['export_cancelled', 'transfer_cancelled'];
 export const PostDraft = types
   .model('PostDraft', {
     classroom_id: types.identifier,
+    author_uid: types.string,
     text: '',
     // Each is {path, file_name, mime_type, notebook_id}. notebook_id is null for a photo.
     attachments: types.array(types.frozen()),

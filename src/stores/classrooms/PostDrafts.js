@@ -25,26 +25,31 @@ export const PostDrafts = types
         .catch(console.error);
     }
 
+    function discardDrafts(isObsolete) {
+      const drafts = [...self.drafts_by_classroom_id.values()];
+      return Promise.all(drafts.filter(isObsolete).map(discardDraft));
+    }
+
     return {
-      async setOwner(uid) {
-        if (uid !== self.owner_uid) {
-          self.owner_uid = uid;
-          await self.setClassrooms([]);
-        }
+      addDraft(snapshot) {
+        self.drafts_by_classroom_id.put(snapshot);
+      },
+      setOwner(uid) {
+        self.owner_uid = uid;
+        return discardDrafts(draft => draft.author_uid !== uid);
       },
       setClassrooms(classroomIds) {
         for (const classroomId of classroomIds) {
           if (!self.getDraft(classroomId)) {
-            self.drafts_by_classroom_id.put({
+            self.addDraft({
               classroom_id: classroomId,
+              author_uid: self.owner_uid,
               nonce: crypto.createUuid(),
             });
           }
         }
-        return Promise.all(
-          [...self.drafts_by_classroom_id.values()]
-            .filter(draft => !classroomIds.includes(draft.classroom_id))
-            .map(discardDraft),
+        return discardDrafts(
+          draft => !classroomIds.includes(draft.classroom_id),
         );
       },
     };
