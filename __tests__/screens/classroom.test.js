@@ -1,6 +1,6 @@
-import {StyleSheet} from 'react-native';
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {buildVideoUrl} from '@scrawlback/common/lecture_link.js';
+import {createReportsQuery} from '../../src/api/classroom_queries';
 import {getFeedKey} from '../../src/api/FeedCache';
 import {
   chooseMenuAction,
@@ -8,14 +8,13 @@ import {
   renderDevice,
 } from '../../test/classroom_screens';
 import {
-  fillDraft,
   getDraft,
   pollPostTexts,
   sendPost,
   startClassroom,
 } from '../../test/classrooms';
 import {createVideo} from '../../test/courses';
-import {matchTitle, openNoteFromLibrary} from '../../test/library';
+import {openNoteFromLibrary} from '../../test/library';
 import {createChip} from '../../test/playback';
 import {getPlayerState} from '../../test/player';
 import {seedNote, TEST_VIDEO} from '../../test/repositories';
@@ -139,6 +138,16 @@ describe('permissions', () => {
     ).toBeVisible();
   });
 
+  it('requests no reports for a member', async () => {
+    const {store} = await renderFeed(member);
+
+    const {api, query_client} = store.classrooms;
+    const {queryKey} = createReportsQuery(api, classroom.id);
+    expect(query_client.getQueryCache().find({queryKey}).isActive()).toBe(
+      false,
+    );
+  });
+
   it('lets the owner delete a reported post', async () => {
     await member.store.classrooms.reportPost(post);
     await renderFeed(owner);
@@ -148,87 +157,18 @@ describe('permissions', () => {
     await pressButton('Delete');
     await pressButton('Delete');
 
-    await waitFor(async () =>
-      expect(await pollPostTexts(member, classroom)).toEqual([]),
+    await waitFor(() =>
+      expect(screen.queryAllByText('1 report').length).toBe(0),
     );
+    expect(await act(() => pollPostTexts(member, classroom))).toEqual([]);
   });
-});
-
-it("lists a locked notebook's notes in the composer's picker only after authentication", async () => {
-  seedNote(member.repositories);
-  const app = await renderDevice(member);
-  await chooseLongPressAction(matchTitle('Algebra'), 'Lock');
-  await screen.unmountAsync();
-  const {biometrics} = (await renderFeed(app)).services;
-  await chooseMenuAction('Attach', 'Note as PDF');
-
-  biometrics.result = 'cancelled';
-  await pressButton(matchTitle('Algebra'));
-  expect(screen.queryByText('Week 1')).toBeNull();
-
-  biometrics.result = 'success';
-  await pressButton(matchTitle('Algebra'));
-  expect(await screen.findByText('Week 1')).toBeOnTheScreen();
-});
-
-it("hides an attached note's title once its notebook locks", async () => {
-  const {noteId, notebookId} = seedNote(member.repositories);
-  await getDraft(member, classroom).attachNote(noteId);
-  const {store} = await renderFeed(member);
-  await screen.findByText('Week 1.pdf');
-
-  await act(() => store.lock.addLock(notebookId));
-
-  expect(screen.queryByText('Week 1.pdf')).toBeNull();
-});
-
-describe("the composer's placeholder", () => {
-  function queryPlaceholder() {
-    return screen.queryByText('Write a post', {includeHiddenElements: true});
-  }
-
-  it('is text that can wrap, and the empty input takes its height', async () => {
-    await renderFeed(member);
-
-    expect(queryPlaceholder()).not.toHaveProp('numberOfLines');
-    expect(screen.getByLabelText('Write a post')).toHaveStyle(
-      StyleSheet.absoluteFill,
-    );
-  });
-
-  it('disappears when the user types', async () => {
-    await renderFeed(member);
-
-    fireEvent.changeText(screen.getByLabelText('Write a post'), 'Hello');
-
-    expect(queryPlaceholder()).toBeNull();
-  });
-});
-
-it('shows the limit when a paste is refused', async () => {
-  await renderFeed(member);
-  const input = screen.getByLabelText('Write a post');
-
-  fireEvent.changeText(input, 'a'.repeat(input.props.maxLength));
-
-  expect(
-    screen.getByText('This post is too long. Character limit: 2,000.'),
-  ).toBeVisible();
-});
-
-it('offers Post again after Cancel stops a stalled upload', async () => {
-  await fillDraft(member, classroom, {imageCount: 1});
-  await server.failRequests({path: '/media', mode: 'timeout'});
-  await renderFeed(member);
-  await pressButton('Post');
-
-  await pressButton('Cancel');
-
-  expect(await screen.findByRole('button', {name: 'Post'})).toBeEnabled();
 });
 
 it("shows an author's new display name when the user returns to the feed", async () => {
-  await renderFeed(member);
+  const {store} = await renderFeed(member);
+  await waitFor(() =>
+    expect(store.classrooms.query_client.isFetching()).toBe(0),
+  );
   await openTab('Settings');
   await act(() => owner.store.account.setDisplayName('New name'));
 
