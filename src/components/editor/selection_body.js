@@ -9,7 +9,7 @@ const ACCESSIBILITY_STEPS = {
   moveRight: {dx: 20},
 };
 
-// The selection as a screen reader sees it. bounds is in screen points.
+// The selection for screen readers. bounds is in screen points.
 export function SelectionBody({label, bounds, transformer}) {
   const {t} = useTranslation();
   const {x: left, y: top, w: width, h: height} = bounds;
@@ -33,5 +33,6 @@ export function SelectionBody({label, bounds, transformer}) {
 }
 
 const styles = StyleSheet.create({
-  body: {position: 'absolute', pointerEvents: 'none'},
+  // 'none' would also block the hover events with which TalkBack explores the screen.
+  body: {position: 'absolute', pointerEvents: 'box-none'},
 });

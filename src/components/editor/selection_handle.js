@@ -33,7 +33,7 @@ export function SelectionHandle({mode, label, valueText, bounds, transformer}) {
 const styles = StyleSheet.create({
   target: {
     position: 'absolute',
-    pointerEvents: 'none',
+    pointerEvents: 'box-none',
     alignItems: 'center',
     justifyContent: 'center',
   },
@@ -42,5 +42,6 @@ const styles = StyleSheet.create({
     height: HANDLE_SIZE,
     borderRadius: HANDLE_SIZE / 2,
     justifyContent: 'center',
+    pointerEvents: 'none',
   },
 });
