@@ -50,7 +50,7 @@ describe('the pen', () => {
       {x: 10, y: 10},
       {x: 200, y: 10},
     ];
-    points.forEach(point => gesture.addPoint(point, 0.8));
+    points.forEach(point => gesture.addPoint(point, 0.75));
 
     gesture.setShape({type: 'line', points});
     gesture.commitGesture(editor);
@@ -59,7 +59,7 @@ describe('the pen', () => {
       {
         kind: 'stroke',
         ...videoTime,
-        points: Float32Array.of(10, 10, 0.8, 200, 10, 0.8),
+        points: Float32Array.of(10, 10, 0.75, 200, 10, 0.75),
       },
     ]);
   });

@@ -1,6 +1,7 @@
 import {act} from '@testing-library/react-native';
 import {HOLD_DURATION_MS} from '../../../src/ink/shapes/stroke_straightener';
 import {pressPointer} from '../../../test/pointer_input';
+import {pressButton} from '../../../test/screens';
 import {listCoordinates} from '../../../test/stroke_geometry';
 import {
   advanceTimers,
@@ -177,6 +178,17 @@ describe('a stroke stays as it was drawn', () => {
     pen.liftPointer();
 
     expect(listPositions(editor)).toEqual([...points, ...laterPoints]);
+  });
+
+  it('when the note closes during the hold', async () => {
+    const {repositories, pageId} = await renderViewport();
+    const pen = beginStroke(BOWED_LINE);
+
+    await pressButton('Back');
+    pen.holdPointer(HOLD_DURATION_MS);
+
+    const [stroke] = repositories.items.listItems(pageId);
+    expect(listCoordinates(stroke.points)).toHaveLength(BOWED_LINE.length);
   });
 
   it('when its samples are only delivered late', async () => {
