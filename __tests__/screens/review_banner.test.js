@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {openLectureScreen, waitForTimeline} from '../../test/lecture_screen';
 import {openNoteFromLibrary} from '../../test/library';
 import {createTimedStroke} from '../../test/playback';
-import {tapPage} from '../../test/pointer_input';
+import {drawStroke} from '../../test/pointer_input';
 import {PHONE_SIZE, pressButton, restartApp} from '../../test/screens';
 
 const TIP = 'Your handwriting can replay the lecture. Try it';
@@ -11,7 +11,10 @@ it('offers review mode after the first stroke beside a lecture', async () => {
   await openLectureScreen();
   expect(screen.queryByText(TIP)).toBeNull();
 
-  await tapPage([100, 100]);
+  await drawStroke([
+    [100, 100],
+    [300, 100],
+  ]);
 
   expect(await screen.findByText(TIP)).toBeOnTheScreen();
 });
