@@ -78,7 +78,11 @@ export function PostList({classroom, feed, isReadOnly, sentPostId}) {
   const latestSequence = feed.posts.at(-1)?.sequence ?? 0;
   // The latest post's sequence when the user scrolled away from the end, or null while at the end.
   const [seenSequence, setSeenSequence] = useState(null);
-  const [isNearStart, setNearStart] = useState(false);
+  // The first post's id at the latest scroll near the start, or null. FlashList does not report the
+  // scroll that follows a prepended page, so a boolean would stay true and load every page.
+  const [reachedPostId, setReachedPostId] = useState(null);
+  const firstPostId = feed.posts[0]?.id;
+  const isNearStart = reachedPostId === firstPostId;
   const olderRequest = useMutation({
     mutationFn: () => classrooms.feeds.loadOlderPosts(classroom.id),
   });
@@ -109,7 +113,7 @@ export function PostList({classroom, feed, isReadOnly, sentPostId}) {
     setSeenSequence(sequence =>
       isAtEnd ? null : (sequence ?? latestSequence),
     );
-    setNearStart(contentOffset.y < viewport.height);
+    setReachedPostId(contentOffset.y < viewport.height ? firstPostId : null);
   }
 
   return (
