@@ -119,7 +119,10 @@ describe('a restore of a long note', () => {
   it.each([
     ['is not JSON', '[['],
     ['has an entry of another type', '["text"]'],
-    ['repeats an id', '[["s",1,null,0,1],["s",2,null,0,1]]'],
+    ['repeats an id', '[["s",1,null,0,1],["s",2,null,1,1]]'],
+    ['points past the batch', '[["s",1,null,0,1],["t",2,null,1,9]]'],
+    ['uses the same points twice', '[["s",1,null,0,2],["t",2,null,0,2]]'],
+    ['has a negative size', '[["s",1,null,0,3],["t",2,null,3,-1]]'],
   ])('keeps the local version if a stroke index %s', async (_title, json) => {
     const expectedTables = dumpTables(deviceB);
     const batch = {
@@ -129,7 +132,7 @@ describe('a restore of a long note', () => {
       video_id: null,
       stroke_count: 2,
       index: new TextEncoder().encode(json),
-      points: Uint8Array.of(0),
+      points: Uint8Array.of(0, 0),
     };
     jest
       .spyOn(deviceA.repositories.snapshots, 'readStrokeBatches')

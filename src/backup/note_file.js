@@ -2,11 +2,13 @@ import {z} from 'zod';
 import {AppError} from '../utils/app_error';
 import {compressLines, decompressLines, parseLine} from './compressed_lines';
 import {computeFileHash, ID_SCHEMA, readVerifiedFile} from './file_format';
+import {assertValidIndex} from './stroke_index';
 
 // A note file is the size of its page list, the page list as compressed JSON Lines, and the index
 // and the points of each stroke batch. The points are compressed already, and the ids in an index are
 // random, so gzip would spend most of a backup's time on them for little gain.
 const SIZE_FIELD_BYTES = 4;
+const MAX_INDEX_BYTES = 65536;
 const FILE_NAME_PATTERN = /^\w+\.\w+$/;
 
 function getImageFileName(element) {
@@ -36,6 +38,7 @@ const ELEMENT_SCHEMA = z
     video_id: z.string().nullable(),
     video_time_ms: z.number().nullable(),
   })
+  // Also throws for any other kind whose payload is not JSON.
   .refine(element => {
     const fileName = getImageFileName(element);
     return element.kind !== 'image' || FILE_NAME_PATTERN.test(fileName);
@@ -47,7 +50,7 @@ const STROKE_BATCH_SCHEMA = z.object({
   width: z.number(),
   video_id: z.string().nullable(),
   stroke_count: z.int(),
-  index_size: z.int().nonnegative(),
+  index_size: z.int().nonnegative().max(MAX_INDEX_BYTES),
   points_size: z.int().nonnegative(),
 });
 
@@ -74,6 +77,20 @@ function createByteReader(path, bytes) {
   };
 }
 
+async function assertValidPages({yieldControl}, path, pages) {
+  const idCount = new Set(pages.map(page => page.id)).size;
+  if (idCount === 0 || idCount !== pages.length) {
+    throw new AppError(
+      'backup_damaged',
+      `${path} has ${pages.length} pages with ${idCount} ids`,
+    );
+  }
+  for (const batch of pages.flatMap(page => page.stroke_batches)) {
+    await yieldControl();
+    assertValidIndex(batch);
+  }
+}
+
 // Resolves to the note's pages, in the form of stored_pages.js.
 export async function readNoteFile(context, directory, path) {
   const readBytes = createByteReader(
@@ -93,9 +110,7 @@ export async function readNoteFile(context, directory, path) {
     }
     pages.push(page);
   });
-  if (pages.length === 0) {
-    throw new AppError('backup_damaged', `${path} has no pages`);
-  }
+  await assertValidPages(context, path, pages);
   return pages;
 }
 

@@ -62,7 +62,7 @@ export async function writeDetachedPages({repositories, yieldControl}, pages) {
       if (snapshots.insertStrokeBatch(pageId, batch) !== batch.stroke_count) {
         throw new AppError(
           'backup_damaged',
-          `Page ${page.id} has an invalid stroke`,
+          `Page ${page.id} has a duplicate stroke id`,
         );
       }
     }

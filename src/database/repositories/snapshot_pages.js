@@ -62,15 +62,14 @@ export function createSnapshotPageRepository({database, createUuid}) {
       return id;
     },
 
-    // Returns the number of strokes inserted, which leaves out the invalid and duplicate ones.
+    // Returns the number of strokes inserted, which leaves out those with a duplicate id.
     insertStrokeBatch(pageId, {tool, color, width, video_id, index, points}) {
       return runInUnsyncedTransaction(database, () =>
         database.runSync(
           `INSERT OR IGNORE INTO strokes (page_id, tool, color, width, video_id, id, z, video_time_ms, points)
-           SELECT ?1, ?2, ?3, ?4, ?5, value ->> 0, CAST(value ->> 1 AS NUMERIC),
-             CAST(value ->> 2 AS NUMERIC), substr(?6, (value ->> 3) + 1, value ->> 4)
-           FROM json_each(iif(json_valid(CAST(?7 AS TEXT)), CAST(?7 AS TEXT), '[]'))
-           WHERE type = 'array'`,
+           SELECT ?1, ?2, ?3, ?4, ?5, value ->> 0, value ->> 1, value ->> 2,
+             substr(?6, (value ->> 3) + 1, value ->> 4)
+           FROM json_each(CAST(?7 AS TEXT))`,
           // expo-sqlite takes a BLOB as an ArrayBuffer, so each view gets its own.
           [pageId, tool, color, width, video_id, points.slice(), index.slice()],
         ),
