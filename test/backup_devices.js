@@ -44,6 +44,7 @@ export async function createDevice(cloud, deviceName = 'Tablet') {
     settings: {},
     maxFolderLevel: 5,
     onProgress() {},
+    onLibraryChange() {},
     async yieldControl() {},
     formatCopyTitle: title => `${title} (other version)`,
     isNoteInUse: () => false,

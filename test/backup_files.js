@@ -1,10 +1,12 @@
 import {openCloudDirectory} from '../src/backup/cloud_directory';
+import {restoreFromCloud} from '../src/backup/cloud_restore';
 import {listManifestPaths} from '../src/backup/file_format';
 import {
   loadManifest,
   openManifest,
   writeManifest,
 } from '../src/backup/manifest';
+import {interceptCalls} from './backup_devices';
 
 async function readCloudManifest(device) {
   const directory = await openCloudDirectory(device, device.installationId);
@@ -29,4 +31,14 @@ export async function findNotePath(device, noteId) {
 // A second call repairs the file.
 export function flipCloudByte(cloud, path) {
   cloud.bytesByPath.get(path)[1] ^= 1;
+}
+
+// Awaits task() just before the restore's first read of a path that has pathPart.
+export function restoreWithTaskBeforeRead(device, pathPart, task) {
+  const runTaskOnce = jest.fn().mockImplementationOnce(task);
+  const cloudStorage = interceptCalls(
+    device.cloudStorage,
+    (_methodName, path) => path.includes(pathPart) && runTaskOnce(),
+  );
+  return restoreFromCloud({...device, cloudStorage});
 }

@@ -13,7 +13,7 @@ import {
   listNoteContents,
   transferBackup,
 } from '../../test/backup_devices';
-import {findNotePath} from '../../test/backup_files';
+import {findNotePath, restoreWithTaskBeforeRead} from '../../test/backup_files';
 
 let cloud;
 let deviceA;
@@ -42,16 +42,6 @@ async function failEachCallInTurn(runScenario) {
       return callCount;
     }
   }
-}
-
-// Restores deviceB, and awaits task() just before its first read of a path that has pathPart.
-function restoreWithTaskBeforeRead(pathPart, task) {
-  const runTaskOnce = jest.fn().mockImplementationOnce(task);
-  const cloudStorage = interceptCalls(
-    deviceB.cloudStorage,
-    (_methodName, path) => path.includes(pathPart) && runTaskOnce(),
-  );
-  return restoreFromCloud({...deviceB, cloudStorage});
 }
 
 describe('a failure at each call in turn', () => {
@@ -131,8 +121,10 @@ describe('a backup that changes during a restore', () => {
       await backUpToCloud(deviceA);
       addStroke(deviceA, noteId, 'new');
 
-      const {skippedNotes} = await restoreWithTaskBeforeRead(pathPart, () =>
-        backUpToCloud(deviceA),
+      const {skippedNotes} = await restoreWithTaskBeforeRead(
+        deviceB,
+        pathPart,
+        () => backUpToCloud(deviceA),
       );
 
       expect(skippedNotes).toEqual([]);

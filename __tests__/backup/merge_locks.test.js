@@ -28,6 +28,12 @@ function editOnBothDevices() {
   addStroke(deviceB, noteId, 'b');
 }
 
+function listLockStates(device) {
+  return listVisibleNotes(device).map(
+    note => device.repositories.notebooks.getNotebook(note.notebook_id).locked,
+  );
+}
+
 describe('a lock', () => {
   beforeEach(async () => {
     deviceA.repositories.notebooks.setLocked(notebookId, true);
@@ -54,6 +60,30 @@ describe('a lock', () => {
   });
 });
 
+describe('a notebook that A unlocked after moving its note to another locked one', () => {
+  beforeEach(async () => {
+    deviceA.repositories.notebooks.setLocked(notebookId, true);
+    await transferBackup(deviceA, deviceB);
+    moveToLockedNotebook(deviceA, noteId);
+    deviceA.repositories.notebooks.setLocked(notebookId, false);
+  });
+
+  it('keeps the note locked at every step of a restore', async () => {
+    const lockStates = new Set();
+    const yieldControl = () => lockStates.add(listLockStates(deviceB)[0]);
+
+    await transferBackup(deviceA, {...deviceB, yieldControl});
+
+    expect([...lockStates]).toEqual([true]);
+  });
+
+  it('stays locked while the note is in use and cannot move', async () => {
+    await transferBackup(deviceA, {...deviceB, isNoteInUse: () => true});
+
+    expect(listLockStates(deviceB)).toEqual([true]);
+  });
+});
+
 describe('a locked notebook that A purged and that B kept without ever seeing the lock', () => {
   it('stays locked on a third device', async () => {
     deviceA.repositories.notebooks.setLocked(notebookId, true);
@@ -75,13 +105,6 @@ describe('a locked notebook that A purged and that B kept without ever seeing th
 });
 
 describe('a conflict over a locked note', () => {
-  function listLockStates(device) {
-    return listVisibleNotes(device).map(
-      note =>
-        device.repositories.notebooks.getNotebook(note.notebook_id).locked,
-    );
-  }
-
   it('keeps the copy locked', async () => {
     deviceA.repositories.notebooks.setLocked(notebookId, true);
     editOnBothDevices();
@@ -125,6 +148,23 @@ describe('a conflict over a locked note', () => {
       await exchangeBackups(deviceA, deviceB);
 
       expect([deviceA, deviceB].map(listLockStates)).toEqual([[true], [true]]);
+    });
+
+    it("keeps B's writing locked although A purged the notebook and its folder", async () => {
+      const {deletedItems, folders} = deviceA.repositories;
+      const id = deviceB.repositories.notes.getNote(noteId).notebook_id;
+      const folder_id = deviceB.repositories.folders.createFolder({
+        name: 'Year 1',
+      });
+      deviceB.repositories.notebooks.updateNotebook(id, {folder_id});
+      await transferBackup(deviceB, deviceA);
+      deletedItems.purgeItems([{kind: 'notebook', id}]);
+      folders.purgeFolder(folder_id);
+      addStroke(deviceB, noteId, 'secret');
+
+      await transferBackup(deviceB, deviceA);
+
+      expect(listLockStates(deviceA)).toEqual([true]);
     });
 
     it('applies the move if B only renamed the note', async () => {

@@ -1,5 +1,10 @@
+import {autorun} from 'mobx';
+import {getEnv} from 'mobx-state-tree';
 import {createFakeCloud} from '../../dev/fakes/cloud_storage';
 import {backUpToCloud} from '../../src/backup/cloud_backup';
+import {restoreFromCloud} from '../../src/backup/cloud_restore';
+import {NoteChanges} from '../../src/database/note_changes';
+import {writeRecoveryCopy} from '../../src/database/recovery_copies';
 import {
   addNote,
   addStroke,
@@ -11,6 +16,7 @@ import {
   waitForBackupTasks,
 } from '../../test/backup_devices';
 import {findNotePath, flipCloudByte} from '../../test/backup_files';
+import {registerCleanup} from '../../test/cleanup';
 import {createStroke} from '../../test/item_factories';
 import {terminateStore} from '../../test/store';
 
@@ -103,20 +109,57 @@ describe('a restore with a newer version of a note', () => {
 
     expect(listNoteContents(newDevice)).toEqual(['first new', 'first unsaved']);
   });
+
+  it('loses no edit in a recovery copy that one launch could not read', async () => {
+    terminateStore(store);
+    const changes = new NoteChanges(noteId);
+    const stroke = createStroke([[1, 1]], {id: 'unsaved'});
+    changes.recordItems(pageId, {before: [], after: [stroke]});
+    await writeRecoveryCopy(newDevice.files, changes);
+    jest
+      .spyOn(newDevice.files, 'readBytes')
+      .mockRejectedValueOnce(new Error('EIO'));
+    jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+    terminateStore(await launchAndRestore());
+
+    await launchAndRestore();
+
+    expect(listNoteContents(newDevice)).toEqual(['first new', 'first unsaved']);
+  });
+
+  it('hides a newly locked notebook from search before the note arrives', async () => {
+    oldDevice.repositories.notebooks.setLocked(notebookId, true);
+    await backUpToCloud(oldDevice);
+    const {search} = store.library;
+    // An observer, such as the Library screen, keeps the computed value cached.
+    registerCleanup(autorun(() => search.accessible_notebook_ids));
+    const {snapshots} = getEnv(store).repositories;
+    const {setNotePages} = snapshots;
+    let searchedNotebookIds;
+    jest.spyOn(snapshots, 'setNotePages').mockImplementation((...args) => {
+      searchedNotebookIds = search.accessible_notebook_ids;
+      setNotePages(...args);
+    });
+
+    await store.backup.restoreFromCloud();
+
+    expect(searchedNotebookIds).toEqual([]);
+  });
 });
 
-describe('a page that a terminated restore left detached', () => {
-  it('is deleted at the next launch', async () => {
-    newDevice.repositories.snapshots.insertDetachedPage({
-      id: 'page',
-      position: 0,
-      background: 'lined',
-      elements: [],
-    });
+describe('a restore that the end of the app interrupts', () => {
+  it('has its temporary rows deleted at the next launch', async () => {
+    const {findDetachedPageId} = newDevice.repositories.snapshots;
+    const yieldControl = () =>
+      findDetachedPageId() && Promise.reject(new Error('Terminated'));
+    await expect(
+      restoreFromCloud({...newDevice, yieldControl}),
+    ).rejects.toThrow('Terminated');
 
     await launchDevice(newDevice);
 
-    expect(dumpTables(newDevice).pages).toEqual({});
+    const {pages, manifest_records} = dumpTables(newDevice);
+    expect([pages, manifest_records]).toEqual([{}, {}]);
   });
 });
 
@@ -175,46 +218,5 @@ describe('the report of a corrupt note', () => {
     const {feedback} = await launchAndRestore();
 
     expect(feedback.dialogs[0].message).toMatch(/\n• A note in Algebra$/);
-  });
-});
-
-describe('a backup file with a locked notebook', () => {
-  let oldStore;
-
-  beforeEach(async () => {
-    oldDevice.repositories.notebooks.setLocked(notebookId, true);
-    oldStore = await launchDevice(oldDevice);
-  });
-
-  it('is not written when authentication is cancelled', async () => {
-    oldDevice.biometrics.result = 'cancelled';
-
-    await oldStore.backup.exportToFile();
-
-    expect(oldDevice.shareOut.sharedFiles).toEqual([]);
-    expect(oldDevice.files.bytesByPath.size).toBe(0);
-  });
-
-  it('needs authentication when a queued restore brings the notebook in', async () => {
-    await oldStore.backup.requestBackup();
-    const {backup} = await launchDevice(newDevice);
-    newDevice.biometrics.result = 'cancelled';
-
-    await Promise.all([backup.restoreFromCloud(), backup.exportToFile()]);
-
-    expect(newDevice.shareOut.sharedFiles).toEqual([]);
-  });
-
-  it('moves the notebook, still locked, to a device with another cloud', async () => {
-    await oldStore.backup.exportToFile();
-    const device = await createDevice();
-    device.documentPicker.chooseFile = () =>
-      oldDevice.shareOut.sharedFiles[0].bytes;
-    const {backup, lock} = await launchDevice(device);
-
-    await backup.importFromFile();
-
-    expect(listNoteContents(device)).toEqual(['first']);
-    expect(lock.canAccess(notebookId)).toBe(false);
   });
 });

@@ -1,3 +1,4 @@
+import {hasUnseenChange} from './conflict_copies';
 import {getDeletionLevel} from './versions';
 
 // A merge compares two libraries, each {getRecord(tableName, id), listNoteIds(notebookId)}: the
@@ -10,4 +11,9 @@ export function isLiveNote(library, record) {
     getDeletionLevel(record) === 0 &&
     getDeletionLevel(library.getRecord('notebooks', record.notebook_id)) === 0
   );
+}
+
+// Whether record is a live note of library with a change that otherLibrary has never merged.
+export function isUnseenLiveNote(record, library, otherLibrary) {
+  return isLiveNote(library, record) && hasUnseenChange(record, otherLibrary);
 }

@@ -1,7 +1,6 @@
 import {comparer} from 'mobx';
-import {hasUnseenChange} from './conflict_copies';
 import {editRecord, mergeFields} from './fields';
-import {isLiveNote} from './library';
+import {isUnseenLiveNote} from './library';
 import {addSurvivalCounts} from './notebook_survival';
 import {
   coversVector,
@@ -50,10 +49,11 @@ export function reviveNotebookIfPurged(context, notebookId) {
       version_vector: local.version_vector,
     };
     snapshots.saveRecord('notebooks', editRecord(context, notebook, {}));
+    repairFolderTree(context);
   }
 }
 
-// For a note that a merge moves into the notebook, where it has to stay visible.
+// For a note that a merge puts into the notebook, where it has to stay visible.
 export function reviveNotebookIfDeleted({repositories}, notebookId) {
   if (repositories.notebooks.getNotebook(notebookId).deleted_at) {
     repositories.deletedItems.markRestored({kind: 'notebook', id: notebookId});
@@ -65,8 +65,7 @@ function hasEditedNote(localLibrary, remoteLibrary, notebookId) {
   function isEdited(noteId, library, otherLibrary) {
     const note = library.getRecord('notes', noteId);
     return (
-      isLiveNote(library, note) &&
-      hasUnseenChange(note, otherLibrary) &&
+      isUnseenLiveNote(note, library, otherLibrary) &&
       mergeFields(note, otherLibrary.getRecord('notes', noteId)).notebook_id ===
         notebookId
     );
@@ -174,10 +173,25 @@ function isDeletion({local, merged}) {
   );
 }
 
+function isUnlock({local, merged}) {
+  return local?.locked === 1 && merged.locked === 0;
+}
+
+// The notebook still holds the notes that the other device removed from it before the unlock. Until
+// they have merged, its only change is a return from Recently Deleted.
+function deferUnlock(change) {
+  const {local, merged} = change;
+  return isUnlock(change)
+    ? {...change, merged: {...local, deleted_at: merged.deleted_at}}
+    : change;
+}
+
 // Runs before the notes merge, so that each finds its notebook, already locked if it is to be.
 export function mergeContainerUpdates(context) {
   const {snapshots, manifestRecords, runInTransaction} = context.repositories;
-  const updates = planChanges(context).filter(change => !isDeletion(change));
+  const updates = planChanges(context)
+    .filter(change => !isDeletion(change))
+    .map(deferUnlock);
   runInTransaction(() => {
     applyChanges(context, updates);
     updates
@@ -186,14 +200,16 @@ export function mergeContainerUpdates(context) {
   });
 }
 
-// Runs after the notes merge, which moves them out of deleted notebooks. A notebook stays while it
-// holds a note for which isProtected(noteId) is true, and is purged only once it is empty.
-export function mergeContainerDeletions(context, isProtected) {
+// Runs after the notes merge, which moves them out of deleted and unlocked notebooks. A notebook is
+// unchanged while isProtected(noteId) is true for one of its notes, and is purged only once it is empty.
+export function mergeDeletionsAndUnlocks(context, isProtected) {
   const {snapshots} = context.repositories;
   const isAllowed = ({merged}) =>
     !snapshots
       .listNoteIds(merged.id)
       .some(noteId => isTombstone(merged) || isProtected(noteId));
-  const changes = planChanges(context);
-  applyChanges(context, changes.filter(isDeletion).filter(isAllowed));
+  const changes = planChanges(context).filter(
+    change => isDeletion(change) || isUnlock(change),
+  );
+  applyChanges(context, changes.filter(isAllowed));
 }

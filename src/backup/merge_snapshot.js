@@ -10,8 +10,8 @@ import {isUnreadableFileError} from './file_format';
 import {repairImages} from './images';
 import {isLiveNote} from './library';
 import {
-  mergeContainerDeletions,
   mergeContainerUpdates,
+  mergeDeletionsAndUnlocks,
 } from './merge_containers';
 import {mergeNote} from './merge_note';
 import {deleteDetachedPages} from './stored_pages';
@@ -141,6 +141,8 @@ async function repairNoteImages(context, directory) {
 async function mergeManifestRecords(context, directory) {
   await context.yieldControl();
   mergeContainerUpdates(context);
+  // Search and the covers must see a new lock before the notes behind it arrive.
+  context.onLibraryChange();
   const result = await mergeNotes(context, directory);
 
   await context.yieldControl();
@@ -148,7 +150,7 @@ async function mergeManifestRecords(context, directory) {
     context.isNoteInUse(noteId) ||
     hasSkippedVersion(result.skippedNotes, noteId);
   deleteObsoleteCopies(context, isProtected);
-  mergeContainerDeletions(context, isProtected);
+  mergeDeletionsAndUnlocks(context, isProtected);
   lockCopiesOfLockedNotes(context, isProtected);
 
   result.skippedNotes.push(...(await repairNoteImages(context, directory)));
@@ -156,9 +158,16 @@ async function mergeManifestRecords(context, directory) {
 }
 
 // Deletes what a merge keeps in the database while it runs.
-export async function deleteTemporaryRows(context) {
+async function deleteTemporaryRows(context) {
   await deleteDetachedPages(context);
   context.repositories.manifestRecords.deleteRecords();
+}
+
+// For a merge that the end of the app interrupted. Its manifest records are the last rows to go.
+export async function cleanUpInterruptedMerge(context) {
+  if (context.repositories.manifestRecords.hasRecords()) {
+    await deleteTemporaryRows(context);
+  }
 }
 
 // Merges snapshot, {directory, manifestFile}, into the local library. Each step is a transaction that

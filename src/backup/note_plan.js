@@ -1,11 +1,10 @@
 import {
   createConflictCopy,
   getCopyId,
-  hasUnseenChange,
   isCopyPlaceholder,
 } from './conflict_copies';
 import {editRecord, getFieldVector, mergeFields} from './fields';
-import {isLiveNote} from './library';
+import {isLiveNote, isUnseenLiveNote} from './library';
 import {coversSurvivalCount} from './notebook_survival';
 import {
   areVectorsEqual,
@@ -82,23 +81,22 @@ function findForcedNotebookId(context, chosen, other) {
 }
 
 // For two versions in different notebooks. Returns {record, needsLiveNotebook}.
-function planMove(context, {local, remote, record}) {
+function planMove(context, {local, remote, record, needsLiveNotebook}) {
   const {snapshots, manifestRecords} = context.repositories;
   const isLocalChosen = record.notebook_id === local.notebook_id;
   const [chosen, other] = isLocalChosen ? [local, remote] : [remote, local];
   const notebook_id = findForcedNotebookId(context, chosen, other);
-  const isLocalLive = isLiveNote(snapshots, local);
-  const isRemoteLive = isLiveNote(manifestRecords, remote);
   return notebook_id
     ? {
         record: editRecord(context, record, {notebook_id}),
-        needsLiveNotebook: isLocalLive || isRemoteLive,
+        needsLiveNotebook:
+          isLiveNote(snapshots, local) || isLiveNote(manifestRecords, remote),
       }
     : {
         record,
         needsLiveNotebook:
-          (isLocalLive && hasUnseenChange(local, manifestRecords)) ||
-          (isRemoteLive && hasUnseenChange(remote, snapshots)),
+          isUnseenLiveNote(local, snapshots, manifestRecords) ||
+          needsLiveNotebook,
       };
 }
 
@@ -109,9 +107,16 @@ function planMove(context, {local, remote, record}) {
 // - copy: the conflict copy to make of the other side's content, if any
 // - needsLiveNotebook: whether the notebook of record has to be outside Recently Deleted
 export function planNoteMerge(context, remote) {
-  const local = context.repositories.snapshots.getRecord('notes', remote.id);
+  const {snapshots, manifestRecords} = context.repositories;
+  const local = snapshots.getRecord('notes', remote.id);
+  // The user can delete a notebook during the restore, before this change has arrived in it.
+  const needsLiveNotebook = isUnseenLiveNote(
+    remote,
+    manifestRecords,
+    snapshots,
+  );
   if (!local) {
-    return {winner: remote, record: remote};
+    return {winner: remote, record: remote, needsLiveNotebook};
   }
   const comparison = compareContent(local, remote);
   const {winner, loser, isConflict} = comparison;
@@ -123,6 +128,7 @@ export function planNoteMerge(context, remote) {
     local,
     winner,
     record: {...mergeFields(winner, loser), version_vector},
+    needsLiveNotebook,
   };
   if (isTombstone(loser)) {
     return plan;

@@ -11,7 +11,11 @@ import {
 } from '../backup/cloud_restore';
 import {CloudBackup} from './backup/CloudBackup';
 import {reportRestoreResult} from './backup/restore_report';
-import {applySettings, createTaskContext} from './backup/task_context';
+import {
+  applySettings,
+  createRestoreContext,
+  createTaskContext,
+} from './backup/task_context';
 
 const EXPORT_DIRECTORY = 'cache/backup_export';
 
@@ -43,7 +47,9 @@ export const BackupStore = CloudBackup.named('BackupStore')
         self.offer_kind === 'restore' ||
         repositories.snapshots.getLibraryFlags().is_empty;
       const result = await self
-        .enqueueTask('restore', mergeBackup)
+        .enqueueTask('restore', async context =>
+          mergeBackup(await createRestoreContext(root, context)),
+        )
         .finally(() => isAlive(root) && root.notifyDataChanged());
       if (isAlive(root)) {
         if (isNewDevice && result.settings) {

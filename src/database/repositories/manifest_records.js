@@ -41,13 +41,14 @@ export function createManifestRecordRepository({database}) {
       );
     },
 
-    // Every launch calls this, so it writes only if it has to.
+    hasRecords() {
+      return Boolean(
+        database.getFirstSync('SELECT id FROM manifest_records LIMIT 1', []),
+      );
+    },
+
     deleteRecords() {
-      if (
-        database.getFirstSync('SELECT id FROM manifest_records LIMIT 1', [])
-      ) {
-        database.runSync('DELETE FROM manifest_records', []);
-      }
+      database.runSync('DELETE FROM manifest_records', []);
     },
   };
 }

@@ -2,7 +2,7 @@ import {reaction} from 'mobx';
 import {addDisposer, getEnv, getRoot, isAlive, types} from 'mobx-state-tree';
 import {backUpToCloud} from '../../backup/cloud_backup';
 import {listCloudBackups} from '../../backup/cloud_restore';
-import {deleteTemporaryRows} from '../../backup/merge_snapshot';
+import {cleanUpInterruptedMerge} from '../../backup/merge_snapshot';
 import {AppError} from '../../utils/app_error';
 import {createTaskQueue} from '../../utils/task_queue';
 import {persistStore} from '../persistence';
@@ -159,8 +159,7 @@ export const CloudBackup = types
           is_restore_pending: self.is_restore_pending ?? isLibraryEmpty(),
         });
         registerTriggers();
-        // The app may have ended during a restore.
-        self.enqueueTask(null, deleteTemporaryRows).catch(recordError);
+        self.enqueueTask(null, cleanUpInterruptedMerge).catch(recordError);
         refreshStatus();
       },
 

@@ -1,4 +1,5 @@
 import {getEnv, getSnapshot} from 'mobx-state-tree';
+import {listRecoveryCopyIds} from '../../database/recovery_copies';
 import {MAX_FOLDER_LEVEL} from '../models/FolderTree';
 import {applyValidProperties} from '../persistence';
 import {createYieldControl} from './pacing';
@@ -26,10 +27,21 @@ export function createTaskContext(root, onProgress = () => {}) {
     settings: Object.fromEntries(
       SETTINGS_STORE_NAMES.map(name => [name, getSnapshot(root[name])]),
     ),
-    maxFolderLevel: MAX_FOLDER_LEVEL,
     onProgress,
     yieldControl: createYieldControl(root),
-    formatCopyTitle: title => environment.i18n.t('backup.copyTitle', {title}),
-    isNoteInUse: noteId => isNoteInUse(root.workspace, noteId),
+  };
+}
+
+// Adds what only a restore needs. A recovery copy that the launch could not apply still refers to
+// its note's pages by id, so those must not be replaced.
+export async function createRestoreContext(root, context) {
+  const recoveryCopyIds = await listRecoveryCopyIds(context.files);
+  return {
+    ...context,
+    maxFolderLevel: MAX_FOLDER_LEVEL,
+    onLibraryChange: root.notifyDataChanged,
+    formatCopyTitle: title => context.i18n.t('backup.copyTitle', {title}),
+    isNoteInUse: noteId =>
+      recoveryCopyIds.includes(noteId) || isNoteInUse(root.workspace, noteId),
   };
 }
