@@ -37,6 +37,16 @@ describe('ContextMenu', () => {
     },
   );
 
+  it('checks an action that is switched on', () => {
+    render(
+      <ContextMenu
+        actions={[{id: 'pages', title: 'Pages', isChecked: true}]}
+      />,
+    );
+
+    expect(screen.root.props.actions).toMatchObject([{state: 'on'}]);
+  });
+
   it('reports the id of the selected action', () => {
     const onSelect = jest.fn();
     render(

@@ -74,6 +74,19 @@ describe('the header at 200% text on a phone', () => {
 
     expect(store.playback.is_review_mode).toBe(true);
   });
+
+  it('checks review mode in its menu while that mode is on', async () => {
+    await openWithLargeText();
+    await pressButton('More actions');
+    await pressControl('menuitem', 'Review mode');
+
+    await pressButton('More actions');
+
+    expect(screen.getByRole('menuitem', {name: 'Review mode'})).toHaveProp(
+      'aria-checked',
+      true,
+    );
+  });
 });
 
 describe('text that reaches the bottom of the page', () => {

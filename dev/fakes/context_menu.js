@@ -44,19 +44,22 @@ export function FakeContextMenu({actions, onSelect, trigger, style, children}) {
             onPress={() => setPosition(null)}
           />
           <View role="menu" style={[styles.menu, position]}>
-            {actions.map(({id, title, isDestructive, isDisabled}) => (
-              <Touchable
-                key={id}
-                role="menuitem"
-                aria-label={title}
-                disabled={isDisabled}
-                onPress={() => selectAction(id)}
-                style={styles.item}>
-                <AppText color={isDestructive ? 'danger' : 'text'}>
-                  {title}
-                </AppText>
-              </Touchable>
-            ))}
+            {actions.map(
+              ({id, title, isDestructive, isDisabled, isChecked}) => (
+                <Touchable
+                  key={id}
+                  role="menuitem"
+                  aria-label={title}
+                  aria-checked={isChecked}
+                  disabled={isDisabled}
+                  onPress={() => selectAction(id)}
+                  style={styles.item}>
+                  <AppText color={isDestructive ? 'danger' : 'text'}>
+                    {isChecked ? `✓ ${title}` : title}
+                  </AppText>
+                </Touchable>
+              ),
+            )}
           </View>
         </Portal>
       )}

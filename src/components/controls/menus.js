@@ -7,19 +7,20 @@ import {Touchable} from './touchable';
 // Shorter than the delay of the native menu, which does not cancel the press.
 const LONG_PRESS_DELAY_MS = 350;
 
-// An action is {id, title, icon, onSelect, isDestructive, isDisabled}. Falsy entries are skipped,
-// and an error from onSelect is shown to the user.
+// An action is {id, title, icon, onSelect, isDestructive, isDisabled}, and a toggle also has
+// isChecked. Falsy entries are skipped, and an error from onSelect is shown to the user.
 function useMenuActions(actions) {
   const {feedback} = useStore();
   const availableActions = actions.filter(Boolean);
   return {
     nativeActions: availableActions.map(
-      ({id, title, icon, isDestructive, isDisabled}) => ({
+      ({id, title, icon, isDestructive, isDisabled, isChecked}) => ({
         id,
         title,
         sfSymbol: ICON_SYMBOLS[icon]?.sf,
         isDestructive,
         isDisabled,
+        isChecked,
       }),
     ),
     selectAction(actionId) {

@@ -74,13 +74,15 @@ export const EditorHeader = observer(function EditorHeader({
     {
       id: 'reviewMode',
       title: t('playback.reviewMode'),
-      icon: playback.is_review_mode ? 'check' : 'review',
+      icon: 'review',
+      isChecked: playback.is_review_mode,
       onSelect: () => playback.toggleReviewMode(),
     },
     {
       id: 'pages',
       title: t('pagePanel.title'),
-      icon: isPagePanelOpen ? 'check' : 'pages',
+      icon: 'pages',
+      isChecked: isPagePanelOpen,
       onSelect: onTogglePagePanel,
     },
   ];

@@ -19,11 +19,19 @@ export function ContextMenu({
   );
 }
 
-function createMenuAction({id, title, sfSymbol, isDestructive, isDisabled}) {
+function createMenuAction({
+  id,
+  title,
+  sfSymbol,
+  isDestructive,
+  isDisabled,
+  isChecked,
+}) {
   return {
     id,
     title,
     image: Platform.OS === 'ios' ? sfSymbol : undefined,
+    state: isChecked ? 'on' : undefined,
     attributes: {
       destructive: Boolean(isDestructive),
       disabled: Boolean(isDisabled),
