@@ -29,7 +29,7 @@ describe('an archive of format version 1', () => {
 
   it('restores the points and the video time of a stroke', () => {
     expect(items.find(item => item.tool === 'highlighter')).toMatchObject({
-      points: Float32Array.of(5, 5, 0.3),
+      points: Float32Array.of(5, 5, 19 / 64),
       video_id: 'Lec01_abc-9',
       video_time_ms: 125000,
     });
