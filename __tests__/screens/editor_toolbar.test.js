@@ -82,10 +82,10 @@ describe('the header at 200% text on a phone', () => {
 
     await pressButton('More actions');
 
-    expect(screen.getByRole('menuitem', {name: 'Review mode'})).toHaveProp(
-      'aria-checked',
-      true,
-    );
+    expect(
+      screen.getByRole('menuitem', {name: 'Review mode'}).props
+        .accessibilityState,
+    ).toMatchObject({checked: true});
   });
 });
 

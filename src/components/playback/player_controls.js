@@ -67,7 +67,7 @@ const SpeedButton = observer(function SpeedButton() {
   const actions = PLAYBACK_RATES.map(rate => ({
     id: String(rate),
     title: t('playback.rate', {rate}),
-    icon: rate === player.playback_rate ? 'check' : undefined,
+    isChecked: rate === player.playback_rate,
     onSelect: () => player.setPlaybackRate(rate),
   }));
   return (
