@@ -18,6 +18,7 @@ import {
 import {findNotePath, flipCloudByte} from '../../test/backup_files';
 import {registerCleanup} from '../../test/cleanup';
 import {createStroke} from '../../test/item_factories';
+import {seedNote, TEST_VIDEO} from '../../test/repositories';
 import {terminateStore} from '../../test/store';
 
 let cloud;
@@ -219,4 +220,21 @@ describe('the report of a corrupt note', () => {
 
     expect(feedback.dialogs[0].message).toMatch(/\n• A note in Algebra$/);
   });
+});
+
+it('keeps the lecture of an arriving note when a course is deleted meanwhile', async () => {
+  seedNote(oldDevice.repositories, {video: TEST_VIDEO});
+  await backUpToCloud(oldDevice);
+  const store = await launchDevice(newDevice);
+  const {readFile} = newDevice.cloudStorage;
+  jest.spyOn(newDevice.cloudStorage, 'readFile').mockImplementation(path => {
+    store.courses.deleteCourse('playlist:PLother');
+    return readFile(path);
+  });
+
+  await store.backup.restoreFromCloud();
+
+  expect(
+    newDevice.repositories.videos.getVideo(TEST_VIDEO.provider_video_id),
+  ).toMatchObject(TEST_VIDEO);
 });

@@ -93,7 +93,10 @@ export const CourseStore = types
         writeData(self, ({courses, pendingImports, videos}) => {
           pendingImports.deleteImport(courseId);
           courses.deleteCourse(courseId);
-          videos.deleteUnreferencedVideos();
+          // A restore adds videos before the courses and notes that reference them.
+          if (root.backup.activity !== 'restore') {
+            videos.deleteUnreferencedVideos();
+          }
         });
       },
     };
