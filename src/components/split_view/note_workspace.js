@@ -11,6 +11,7 @@ import {TimestampChips} from '../timestamps/timestamp_chips';
 import {InsertButtons} from '../toolbar/insert_buttons';
 import {Toolbar} from '../toolbar/toolbar';
 import {ToolbarSeparator} from '../toolbar/toolbar_separator';
+import {HiddenUntilLayout} from './hidden_until_layout';
 import {SplitView} from './split_view';
 import {useEditorLayout} from './use_editor_layout';
 
@@ -67,12 +68,12 @@ export const NoteWorkspace = observer(function NoteWorkspace({editor}) {
         {toolbarPlacement === 'top' && toolbar}
         <EditingErrorBanner />
         <View style={styles.pageRow}>
-          <View style={styles.fill}>
+          <HiddenUntilLayout style={styles.fill}>
             <PageViewport
               editor={editor}
               renderPageOverlay={renderPageOverlay}
             />
-          </View>
+          </HiddenUntilLayout>
           {isPagePanelOpen && (
             <PagePanel editor={editor} isCompact={isCompact} />
           )}
