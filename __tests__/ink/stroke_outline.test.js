@@ -150,6 +150,27 @@ describe('computeStrokeOutline', () => {
     });
   });
 
+  it.each([0.01, 2000])('has finite vertices at a width of %d', width => {
+    checkStrokeProperty(({points}) => {
+      const outline = computeStrokeOutline(points, width);
+
+      expect(outline.every(Number.isFinite)).toBe(true);
+    });
+  });
+
+  it('has no hole where a stroke is much wider than its segments are long', () => {
+    const width = 400;
+    const radius = 0.9 * getPointRadius(0, width);
+    checkStrokeProperty(({points}) => {
+      const outline = computeStrokeOutline(points, width);
+
+      const samples = listCoordinates(points).flatMap(point =>
+        listCirclePoints(3, radius, point),
+      );
+      expect(listUncoveredPoints(outline, samples)).toEqual([]);
+    });
+  });
+
   it('covers both ends of a stroke of 10,000 corners', () => {
     const zigzag = Array.from({length: 10000}, (_, index) => [
       index,

@@ -94,7 +94,7 @@ export class Tile {
     };
   }
 
-  // Takes the tile's pixels.
+  // The canvas's units are the tile's pixels.
   getCanvas() {
     this.surface ??= createAreaSurface(PIXEL_BOUNDS, 1);
     return this.surface.getCanvas();

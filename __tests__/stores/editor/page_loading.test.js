@@ -56,6 +56,25 @@ describe('loading a page in batches', () => {
     expect(page.items).toHaveLength(STROKE_COUNT + 1);
   });
 
+  it('puts a stroke that is written between two batches above all others', async () => {
+    const {page, editor, repositories} = await openDensePage();
+    const topZ = repositories.items.listItems(page.id).at(-1).z;
+    loadOneBatch(page);
+
+    const stroke = editor.addStroke(page.id, createLine(200));
+
+    expect(stroke.z).toBeGreaterThan(topZ);
+  });
+
+  it('copies every stroke when the page is duplicated between two batches', async () => {
+    const {page, editor, repositories} = await openDensePage();
+    loadOneBatch(page);
+
+    const copy = editor.duplicatePage(page.id);
+
+    expect(repositories.items.listItems(copy.id)).toHaveLength(STROKE_COUNT);
+  });
+
   it('includes an edit that the database has not accepted', async () => {
     const {page, editor, services} = await openDensePage();
     fillDatabase(services);
