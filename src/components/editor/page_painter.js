@@ -162,20 +162,23 @@ export class PagePainter {
         ? GESTURE_TILE_BUDGET_MS
         : IDLE_TILE_BUDGET_MS;
     const deadline = performance.now() + budgetMs;
-    const areas = [...this.listAreas(0), ...this.listAreas(OVERSCAN)];
-    areas.forEach(({page}) => page.loadItems(deadline));
-    // Time is left only if every page is loaded.
+    const visibleAreas = this.listAreas(0);
+    const areas = [...visibleAreas, ...this.listAreas(OVERSCAN)];
+    visibleAreas.forEach(({page}) => page.loadItems(deadline));
+    // Time is left only if every visible page is loaded.
     const hasTime = performance.now() < deadline;
+    const drawnAreas = hasTime ? areas.filter(({page}) => page.is_loaded) : [];
     this.updateContents();
     const {drawnTileCount, isComplete} = this.tiles.updateTiles(
-      hasTime ? areas : [],
+      drawnAreas,
       this.tileScale,
       deadline - performance.now(),
     );
     if (drawnTileCount > 0 || camera.view !== this.drawnView) {
       this.recordPages();
     }
-    if (!hasTime || !isComplete) {
+    areas.forEach(({page}) => page.loadItems(deadline));
+    if (!isComplete || drawnAreas.length < areas.length) {
       this.requestFrame();
     }
   }
