@@ -33,6 +33,11 @@ async function createAndSelectFolder(page, name) {
   await pressButton(page, name);
 }
 
+async function lockNotebook(page, title) {
+  await chooseLongPressAction(getByTitle(page, title), 'Lock');
+  await expect(getByTitle(page, title)).toHaveAccessibleName(/Locked/);
+}
+
 test.beforeEach(({page}) => openPreview(page));
 
 test('9. Notebook lock: cancelling biometrics returns to the Library', async ({
@@ -40,7 +45,7 @@ test('9. Notebook lock: cancelling biometrics returns to the Library', async ({
 }) => {
   await createTitledNote(page, 'Exam answers');
   await goBack(page);
-  await chooseLongPressAction(getByTitle(page, 'Algebra'), 'Lock');
+  await lockNotebook(page, 'Algebra');
   await page.evaluate(() => {
     window.previewServices.biometrics.result = 'cancelled';
   });
@@ -58,7 +63,7 @@ test('a relock closes the editor and the sheet above it', async ({page}) => {
   const titleField = page.getByRole('textbox', {name: 'Title'});
   await createTitledNote(page, 'Exam answers');
   await goBack(page);
-  await chooseLongPressAction(getByTitle(page, 'Algebra'), 'Lock');
+  await lockNotebook(page, 'Algebra');
   await openNoteFromLibrary(page, 'Algebra', 'Exam answers');
   await pressButton(page, 'More actions');
   await page.getByRole('menuitem', {name: 'Rename'}).click();
