@@ -1,3 +1,4 @@
+import {isAlive} from 'mobx-state-tree';
 import {
   createFakeCloud,
   createFakeCloudStorage,
@@ -10,7 +11,7 @@ import {registerCleanup} from './cleanup';
 import {createElement, createStroke} from './item_factories';
 import {seedCourse} from './playback';
 import {openTestRepositories, seedNote, TEST_VIDEO} from './repositories';
-import {createTestServices, launchTestStore} from './store';
+import {createTestServices, launchTestStore, terminateStore} from './store';
 
 const TABLE_NAMES = [
   'folders',
@@ -70,9 +71,19 @@ export function waitForBackupTasks(store) {
   return store.backup.enqueueTask(null, () => {});
 }
 
+// A task runs until its next step after the store ends, and needs the database until then.
+async function stopBackupTasks(store) {
+  if (isAlive(store)) {
+    const tasksPromise = waitForBackupTasks(store);
+    terminateStore(store);
+    await tasksPromise;
+  }
+}
+
 // Starts the app on the device, and resolves to its root store after the first cloud lookup.
 export async function launchDevice(device) {
   const {store} = await launchTestStore(device);
+  registerCleanup(() => stopBackupTasks(store));
   await waitForBackupTasks(store);
   return store;
 }
